@@ -1,0 +1,17 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+
+const GENERATED = '@generated/';
+// Tests and checks bundle data of their own, so that they never touch the app's.
+const dataDir = path.resolve(__dirname, process.env.TOWNLAND_DATA ?? 'assets/generated');
+
+const config = getDefaultConfig(__dirname);
+config.resolver.assetExts.push('wasm', 'mbtiles', 'pbf');
+config.resolver.resolveRequest = (context, name, platform) =>
+  context.resolveRequest(
+    context,
+    name.startsWith(GENERATED) ? path.join(dataDir, name.slice(GENERATED.length)) : name,
+    platform,
+  );
+
+module.exports = config;
