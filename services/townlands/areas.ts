@@ -1,0 +1,68 @@
+import type { Database } from '@/services/database/Database';
+import { type LatLon, type Shape, toLatLon } from '@/utils/geometry/outline';
+import type { Level, Names } from '@/utils/townland';
+
+export interface AreaLink extends Names {
+  id: string;
+  level: Level;
+}
+
+export interface AreaDetail extends AreaLink, Shape {
+  areaHa: number;
+  accuracyM: number;
+  logainmId: string | null;
+  inside: LatLon;
+  /** From the civil parish up, without the levels that the data lacks. */
+  hierarchy: AreaLink[];
+  neighbours: AreaLink[];
+}
+
+export interface Preset extends LatLon {
+  id: string;
+  labelEn: string;
+  labelGa: string;
+  countyEn: string;
+  countyGa: string | null;
+}
+
+type AreaRow = Omit<AreaDetail, 'inside' | 'hierarchy' | 'neighbours'> & {
+  key: number;
+  insideX: number;
+  insideY: number;
+};
+
+const LINK_COLUMNS = 'a.id, a.level, a.nameEn, a.nameGa';
+
+export async function readArea(db: Database, id: string): Promise<AreaDetail | null> {
+  const [row] = await db.getAllAsync<AreaRow>(
+    `SELECT ${LINK_COLUMNS}, key, areaHa, accuracyM, logainmId, minX, minY, maxX, maxY, insideX,
+      insideY, geometry
+    FROM Area a WHERE id = ?`,
+    [id],
+  );
+  if (!row) return null;
+  const { key, insideX, insideY, ...area } = row;
+  const [hierarchy, neighbours] = await Promise.all([
+    // Keys run from the highest level to the lowest.
+    db.getAllAsync<AreaLink>(
+      `SELECT ${LINK_COLUMNS} FROM Area child
+      JOIN Area a ON a.key IN (child.parishKey, child.baronyKey, child.countyKey, child.provinceKey)
+      WHERE child.key = ? ORDER BY a.key DESC`,
+      [key],
+    ),
+    db.getAllAsync<AreaLink>(
+      `SELECT ${LINK_COLUMNS} FROM Neighbour JOIN Area a ON a.key = neighbourKey
+      WHERE areaKey = ? ORDER BY a.nameEn`,
+      [key],
+    ),
+  ]);
+  return { ...area, inside: toLatLon([insideX, insideY]), hierarchy, neighbours };
+}
+
+export function readPresets(db: Database): Promise<Preset[]> {
+  return db.getAllAsync<Preset>(
+    `SELECT county.id, labelEn, labelGa, lat, lon, county.nameEn AS countyEn, county.nameGa AS countyGa
+    FROM Preset JOIN Area county ON county.key = Preset.countyKey ORDER BY labelEn`,
+    [],
+  );
+}

@@ -1,0 +1,54 @@
+import { castFacing, type Facing, FACING_REACH_M } from '@/utils/geometry/facing';
+import { type Box, boxAround, type LatLon, scaleAt, UNITS_PER_DEG } from '@/utils/geometry/outline';
+import { createTownlandGrid } from '@/utils/geometry/townlandGrid';
+import type { Townland } from '@/utils/townland';
+
+/** How far a walker can go from where the surroundings were loaded and still get exact answers. */
+export const ROAM_M = 400;
+/** The scales differ a little between the centre and the walker. */
+const SCALE_DRIFT_M = 5;
+
+/** The townlands within reach of a point. Every answer is synchronous, pure and exact. */
+export interface Surroundings {
+  readonly centre: LatLon;
+  readonly townlands: readonly Townland[];
+  /** Where outlines overlap the smaller townland wins; on a shared edge, the lowest id. */
+  locate(lat: number, lon: number): Townland | null;
+  /** Never names `currentId`, which by default is the townland at the point. */
+  facing(lat: number, lon: number, headingDeg: number, currentId?: string): Facing | null;
+}
+
+/** The ground whose townlands `createSurroundings` needs. */
+export function reachOf(centre: LatLon): Box {
+  return boxAround(centre, FACING_REACH_M + ROAM_M + SCALE_DRIFT_M);
+}
+
+export function createSurroundings(centre: LatLon, townlands: readonly Townland[]): Surroundings {
+  const grid = createTownlandGrid(townlands, reachOf(centre));
+  const { townlandAt } = grid;
+  // Turning asks about one point many times.
+  let last = { lat: NaN, lon: NaN, xM: NaN, yM: NaN, townland: null as Townland | null };
+
+  function locate(lat: number, lon: number): Townland | null {
+    return townlandAt(lon * UNITS_PER_DEG, lat * UNITS_PER_DEG);
+  }
+
+  function facing(lat: number, lon: number, headingDeg: number, currentId?: string): Facing | null {
+    if (lat !== last.lat || lon !== last.lon) {
+      const { xM, yM } = scaleAt(lat);
+      last = { lat, lon, xM, yM, townland: locate(lat, lon) };
+    }
+    const fromId = currentId ?? last.townland?.id;
+    if (fromId === undefined) return null;
+    const headingRad = (headingDeg * Math.PI) / 180;
+    const ray = {
+      x: lon * UNITS_PER_DEG,
+      y: lat * UNITS_PER_DEG,
+      dx: Math.sin(headingRad) / last.xM,
+      dy: Math.cos(headingRad) / last.yM,
+    };
+    return castFacing(grid, ray, last.townland, fromId);
+  }
+
+  return { centre, townlands, locate, facing };
+}

@@ -1,0 +1,51 @@
+const SMOOTHING = 0.2;
+const SETTLED_DEG = 0.25;
+
+/** Into 0 ≤ degrees < 360. */
+export function normaliseDeg(degrees: number): number {
+  return ((degrees % 360) + 360) % 360;
+}
+
+/** The shorter turn from one heading to another: −180 ≤ turn < 180, clockwise positive. */
+export function turnDeg(fromDeg: number, toDeg: number): number {
+  return normaliseDeg(toDeg - fromDeg + 180) - 180;
+}
+
+/** One tick of exponential smoothing. Lands exactly on the target, so that the clock can stop. */
+export function smoothToward(headingDeg: number, targetDeg: number): number {
+  const turn = turnDeg(headingDeg, targetDeg);
+  return Math.abs(turn) < SETTLED_DEG ? targetDeg : normaliseDeg(headingDeg + turn * SMOOTHING);
+}
+
+/** 0 for north, 1 for north-east, and so on to 7. */
+export function compassPoint(headingDeg: number): number {
+  return Math.round(normaliseDeg(headingDeg) / 45) % 8;
+}
+
+export interface Vector {
+  x: number;
+  y: number;
+  z: number;
+}
+
+/**
+ * The magnetic heading of the phone's top edge, from its field and gravity in the phone's own axes.
+ * The screen is taken to face the sky, which also hides that the platforms give gravity opposite signs.
+ */
+export function magneticHeadingDeg(field: Vector, gravity: Vector): number {
+  const size = Math.hypot(gravity.x, gravity.y, gravity.z) * (gravity.z < 0 ? -1 : 1);
+  const up = { x: gravity.x / size, y: gravity.y / size, z: gravity.z / size };
+  const east = field.z * up.x - field.x * up.z;
+  const north = field.y - up.y * (field.x * up.x + field.y * up.y + field.z * up.z);
+  return normaliseDeg((Math.atan2(east, north) * 180) / Math.PI);
+}
+
+/**
+ * The change of heading when a finger on the dial moves by (byX, byY) to (x, y), in screen points
+ * from the centre. The ground follows the finger, so dragging clockwise turns the walker left.
+ */
+export function dragTurnDeg(x: number, y: number, byX: number, byY: number): number {
+  const angleDeg = (right: number, down: number): number =>
+    (Math.atan2(right, -down) * 180) / Math.PI;
+  return turnDeg(angleDeg(x, y), angleDeg(x - byX, y - byY));
+}
