@@ -1,0 +1,25 @@
+import { createInterface } from 'node:readline';
+import { parseArgs } from 'node:util';
+
+import { answer } from '@/services/cli/answer';
+import { openDataFolder } from '@/services/cli/nodeDatabase';
+import { runCommand } from '@/services/cli/runCommand';
+import { APP_DATA_FOLDER, needManifest } from '@/services/dataBuild/output';
+import { messageOf } from '@/utils/errors';
+
+runCommand(async () => {
+  const { values } = parseArgs({ options: { data: { type: 'string', default: APP_DATA_FOLDER } } });
+  needManifest(values.data);
+  const db = openDataFolder(values.data);
+  for await (const line of createInterface({ input: process.stdin })) {
+    const text = line.trim();
+    if (!text) continue;
+    try {
+      console.log(JSON.stringify(await answer(db, JSON.parse(text) ?? {})));
+    } catch (error) {
+      if (!(error instanceof SyntaxError)) throw error;
+      console.log(JSON.stringify({ error: `The line is not JSON: ${messageOf(error)}` }));
+      process.exitCode = 1;
+    }
+  }
+});

@@ -1,0 +1,57 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import dayjs from 'dayjs';
+
+import type { ByLevel, PlacedArea } from '@/services/dataBuild/area';
+import { COUNTIES, type CountyFacts } from '@/services/dataBuild/counties';
+import { placeAreas } from '@/services/dataBuild/insidePoints';
+import { SAMPLE_COUNTIES, SAMPLE_CREDIT, sampleLevels } from '@/services/dataBuild/sample/hyBrasil';
+import { writeLevelZips } from '@/services/dataBuild/sample/writeShapefile';
+import { simplifyAreas } from '@/services/dataBuild/simplify';
+import { SAMPLE } from '@/services/dataBuild/sources/chooseSources';
+import { LEVEL_FILES, readOsmLevel } from '@/services/dataBuild/sources/osmLevels';
+import type { SourceCredit } from '@/utils/dataVersion';
+import { LEVELS } from '@/utils/townland';
+
+const OSM_CREDIT = {
+  name: 'OpenStreetMap, through townlands.ie',
+  credit: '© OpenStreetMap contributors. Open Database Licence.',
+};
+
+export interface Sources {
+  levels: ByLevel<PlacedArea>;
+  credits: SourceCredit[];
+  countyTable: CountyFacts[];
+}
+
+export async function readSources(sources: string, log: (line: string) => void): Promise<Sources> {
+  if (sources !== SAMPLE)
+    return { ...(await readFolder(sources, OSM_CREDIT, log)), countyTable: COUNTIES };
+
+  const folder = await mkdtemp(path.join(tmpdir(), 'hy-brasil-'));
+  try {
+    writeLevelZips(folder, sampleLevels());
+    return { ...(await readFolder(folder, SAMPLE_CREDIT, log)), countyTable: SAMPLE_COUNTIES };
+  } finally {
+    await rm(folder, { recursive: true });
+  }
+}
+
+async function readFolder(
+  folder: string,
+  credit: Omit<SourceCredit, 'date'>,
+  log: (line: string) => void,
+): Promise<Omit<Sources, 'countyTable'>> {
+  const levels = {} as ByLevel<PlacedArea>;
+  let date = '';
+  // The small files first, so that a fault in one of them shows at once.
+  for (const level of [...LEVELS].reverse()) {
+    log(`Reading ${LEVEL_FILES[level]}`);
+    const { areas, modified } = await readOsmLevel(folder, level);
+    levels[level] = placeAreas(simplifyAreas(areas));
+    date = dayjs(modified).format('YYYY-MM-DD');
+  }
+  return { levels, credits: [{ ...credit, date }] };
+}

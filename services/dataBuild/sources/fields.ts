@@ -1,0 +1,13 @@
+/** A field as tidy text, or null when it is blank. Some .dbf writers pad with NUL. */
+export function textOf(value: unknown): string | null {
+  const text = String(value ?? '')
+    .normalize('NFC')
+    .replace(/[\s\0]+/g, ' ')
+    .replace(/^[ ,;]+|[ ,;]+$/g, '');
+  return text || null;
+}
+
+/** The first of a field's Logainm ids. Remarks such as "No entry" give null. */
+export function logainmIdOf(value: unknown): string | null {
+  return /^(\d+) ?([;,]|$)/.exec(textOf(value) ?? '')?.[1] ?? null;
+}

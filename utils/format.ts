@@ -1,0 +1,17 @@
+import { normaliseDeg } from '@/utils/heading';
+
+/** No finer than a boundary is known, so that the figure does not flutter. */
+export function formatDistance(distanceM: number): string {
+  const roundedM = Math.round(distanceM / 5) * 5;
+  if (roundedM === 0) return '<5\u00a0m';
+  return roundedM < 1000 ? `${roundedM}\u00a0m` : `${(distanceM / 1000).toFixed(1)}\u00a0km`;
+}
+
+export function wholeDeg(degrees: number): number {
+  return normaliseDeg(Math.round(degrees));
+}
+
+/** Joins the parts that there are. */
+export function joinParts(parts: (string | null | undefined | false)[], separator = ' · '): string {
+  return parts.filter(Boolean).join(separator);
+}

@@ -1,0 +1,41 @@
+import { type Bilingual, bilingual } from '@/utils/strings/bilingual';
+import { MAX_TYPED_LENGTH, type Refusal } from '@/utils/typedLocation/reading';
+
+export const refusalStrings: Bilingual<Record<Refusal, string>> = bilingual(
+  {
+    empty: 'Type coordinates or a grid reference, or choose a town below.',
+    tooLong: `That is more than ${MAX_TYPED_LENGTH} characters. Enter only the coordinates.`,
+    unreadable: 'That is not a location the app can read. Try 53.0104, -6.3275 or T 123 968.',
+    ambiguous: 'That can be read in two ways. Put a comma between the latitude and the longitude.',
+    oneNumber: 'That is one coordinate. Give both the latitude and the longitude.',
+    minutesRange: 'Minutes and seconds must be less than 60.',
+    latitudeRange: 'Latitude must be between -90 and 90.',
+    longitudeRange: 'Longitude must be between -180 and 180.',
+    gridLetter: 'The Irish Grid has no square with that letter.',
+    gridFigures: 'A grid reference needs two groups of the same length, each of 2 to 5 figures.',
+    missingMinus:
+      'Pick a point in Ireland. The longitude is west, so it needs a minus sign or a W.',
+    swapped: 'Pick a point in Ireland. Latitude and longitude look swapped: latitude comes first.',
+    outsideIreland: 'Pick a point in Ireland',
+  },
+  {
+    empty: 'Clóscríobh comhordanáidí nó tagairt eangaí, nó roghnaigh baile thíos.',
+    tooLong: `Tá níos mó ná ${MAX_TYPED_LENGTH} carachtar ansin. Cuir isteach na comhordanáidí amháin.`,
+    unreadable:
+      'Ní féidir é sin a léamh mar shuíomh. Bain triail as 53.0104, -6.3275 nó T 123 968.',
+    ambiguous:
+      'Is féidir é sin a léamh ar dhá bhealach. Cuir camóg idir an domhanleithead agus an domhanfhad.',
+    oneNumber: 'Níl ansin ach comhordanáid amháin. Tabhair an domhanleithead agus an domhanfhad.',
+    minutesRange: 'Caithfidh nóiméid agus soicindí a bheith faoi bhun 60.',
+    latitudeRange: 'Caithfidh an domhanleithead a bheith idir -90 agus 90.',
+    longitudeRange: 'Caithfidh an domhanfhad a bheith idir -180 agus 180.',
+    gridLetter: 'Níl aon chearnóg leis an litir sin ar Eangach na hÉireann.',
+    gridFigures:
+      'Teastaíonn dhá ghrúpa ar comhfhad, idir 2 agus 5 fhigiúr an ceann, i dtagairt eangaí.',
+    missingMinus:
+      'Roghnaigh pointe in Éirinn. Is siar atá an domhanfhad, mar sin teastaíonn míneas nó W.',
+    swapped:
+      'Roghnaigh pointe in Éirinn. Tá na huimhreacha droim ar ais: an domhanleithead ar dtús.',
+    outsideIreland: 'Roghnaigh pointe in Éirinn',
+  },
+);
