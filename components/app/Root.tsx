@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
+
+import { AppNotices } from '@/components/app/AppNotices';
+import { FailureScreen } from '@/components/app/FailureScreen';
+import { Navigation } from '@/components/app/Navigation';
+import { ErrorBoundary } from '@/components/common/ErrorBoundary';
+import { ThemeProvider } from '@/components/theme/ThemeProvider';
+import { useColours } from '@/components/theme/tokens';
+import { AppContext, useApp, useStartedApp } from '@/hooks/useApp';
+import { useDataFailure } from '@/hooks/useFailures';
+import type { Device } from '@/services/app';
+
+export function Root({ device }: { device: Device }): ReactNode {
+  const { ground } = useColours();
+  return (
+    <GestureHandlerRootView style={[styles.fill, { backgroundColor: ground }]}>
+      <SafeAreaProvider>
+        <ThemeProvider>
+          <SafeAreaView edges={['top', 'left', 'right']} style={styles.fill}>
+            <ErrorBoundary
+              fallback={(retry) => <FailureScreen kind="unexpected" onRetry={retry} />}
+            >
+              <Launch device={device} />
+            </ErrorBoundary>
+          </SafeAreaView>
+        </ThemeProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+function Launch({ device }: { device: Device }): ReactNode {
+  const app = useStartedApp(device);
+  return (
+    app && (
+      <AppContext value={app}>
+        <Screens />
+      </AppContext>
+    )
+  );
+}
+
+function Screens(): ReactNode {
+  const { device } = useApp();
+  const failure = useDataFailure();
+  if (failure) return <FailureScreen kind={failure} onRetry={device.relaunch} />;
+  return (
+    <>
+      <AppNotices />
+      <Navigation />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { ScrollView, type ScrollViewProps, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { COLUMN, GUTTER } from '@/components/theme/tokens';
+
+/** A scrolling column that keeps clear of the keyboard and the home bar. */
+export function Page({ contentContainerStyle, ...props }: ScrollViewProps): ReactNode {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      automaticallyAdjustKeyboardInsets
+      contentContainerStyle={[
+        styles.column,
+        { paddingBottom: GUTTER + bottom },
+        contentContainerStyle,
+      ]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { ...COLUMN, gap: 10, paddingHorizontal: GUTTER, paddingTop: 12 },
+});

@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { Notice, type NoticeProps } from '@/components/common/Notice';
+import { useApp } from '@/hooks/useApp';
+import { useCompass } from '@/hooks/useCompass';
+import { useStrings } from '@/hooks/useSettings';
+import { type Banner, bannersOf } from '@/utils/compassState';
+import { compassStrings } from '@/utils/strings/compass';
+
+export function Banners(): ReactNode {
+  const navigation = useNavigation();
+  const { device, chooseLocation } = useApp();
+  const strings = useStrings(compassStrings);
+  const banners = useCompass(bannersOf);
+  const { access, label } = useCompass((state) => ({
+    access: state.access,
+    label: state.setLocation?.label,
+  }));
+
+  const { openSettings } = device.positionSensor;
+  const setLocation = {
+    label: strings.setLocation,
+    onPress: () => navigation.navigate('SetLocation'),
+  };
+  const allow =
+    openSettings && access && access !== 'unasked'
+      ? { label: strings.openSettings, onPress: () => void openSettings(access) }
+      : { label: strings.useMyLocation, onPress: () => chooseLocation(null) };
+
+  const notices: Record<Banner, Omit<NoticeProps, 'text'>> = {
+    locating: { icon: 'crosshairs-question' },
+    simulated: { icon: 'map-marker', detail: label },
+    locationOff: { icon: 'crosshairs-off', isWarning: true, actions: [allow, setLocation] },
+    approximateOnly: { icon: 'map-marker-radius', isWarning: true, actions: [allow] },
+    outside: { icon: 'map-marker-off', isWarning: true, actions: [setLocation] },
+    unreadable: { icon: 'alert', isWarning: true, actions: [setLocation] },
+  };
+  return banners.map((banner) => (
+    <Notice key={banner} {...notices[banner]} text={strings.banners[banner]} />
+  ));
+}

@@ -1,0 +1,101 @@
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { IconAction } from '@/components/common/Action';
+import { Notice } from '@/components/common/Notice';
+import { Page } from '@/components/common/Page';
+import { Header } from '@/components/common/Header';
+import { Banners } from '@/components/compass/Banners';
+import { CompassHelp } from '@/components/compass/CompassHelp';
+import { CurrentCard } from '@/components/compass/CurrentCard';
+import { FacingCard } from '@/components/compass/FacingCard';
+import { LocationMenu } from '@/components/compass/LocationMenu';
+import { Readout } from '@/components/compass/Readout';
+import { Sightings } from '@/components/compass/Sightings';
+import { Dial } from '@/components/dial/Dial';
+import { GUTTER } from '@/components/theme/tokens';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useCompass, useHeadingSensor } from '@/hooks/useCompass';
+import { useDialHeading } from '@/hooks/useDialHeading';
+import { useSetting, useStrings } from '@/hooks/useSettings';
+import { bannersOf, livePlaceOf } from '@/utils/compassState';
+import { joinParts } from '@/utils/format';
+import { commonStrings } from '@/utils/strings/common';
+import { compassStrings } from '@/utils/strings/compass';
+
+const DIAL_SIZE = { least: 216, most: 420 };
+/** What the two cards and the readout usually take, and what a banner adds. */
+const BESIDE_DIAL = { cards: 320, banner: 44 };
+
+export function CompassScreen(): ReactNode {
+  const strings = useStrings(compassStrings);
+  const { compass: title } = useStrings(commonStrings);
+  const [isCompassMode] = useSetting('compassMode');
+  const [sheet, setSheet] = useState<'menu' | 'help' | null>(null);
+  const heading = useDialHeading();
+  useHeadingSensor(useIsFocused());
+
+  const { canFace, isHeadingPoor, bannerCount, announcement } = useCompass((state) => {
+    const place = state.isForeground ? livePlaceOf(state) : null;
+    const names = place?.current && joinParts([place.current.nameEn, place.current.nameGa], ', ');
+    return {
+      canFace: state.headingDeg !== null && !!livePlaceOf(state)?.current,
+      isHeadingPoor: state.isHeadingPoor,
+      bannerCount: bannersOf(state).length,
+      announcement: place && (names ? strings.nowIn(names) : strings.banners.outside),
+    };
+  });
+  useAnnouncement(announcement);
+  const showsFacing = isCompassMode && canFace;
+
+  const { width } = useWindowDimensions();
+  const [height, setHeight] = useState(0);
+  const roomForDial = height - BESIDE_DIAL.cards - BESIDE_DIAL.banner * bannerCount;
+  const dialSize = Math.max(
+    DIAL_SIZE.least,
+    Math.min(DIAL_SIZE.most, width - 2 * GUTTER, roomForDial),
+  );
+
+  return (
+    <>
+      <Header title={title}>
+        <IconAction
+          icon="help-circle-outline"
+          label={strings.help}
+          onPress={() => setSheet('help')}
+        />
+        <IconAction
+          icon="crosshairs-gps"
+          label={strings.locationMenu}
+          onPress={() => setSheet('menu')}
+        />
+      </Header>
+      <Page
+        contentContainerStyle={styles.page}
+        onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      >
+        <Banners />
+        <CurrentCard />
+        {height > 0 && (
+          <Dial radius={Math.floor(dialSize / 2)} heading={heading} showsFacing={showsFacing} />
+        )}
+        <Readout />
+        {isHeadingPoor && (
+          <Notice
+            isWarning
+            icon="compass-off"
+            text={strings.headingPoor}
+            actions={[{ label: strings.help, onPress: () => setSheet('help') }]}
+          />
+        )}
+        {showsFacing ? <FacingCard /> : <Sightings heading={heading} />}
+      </Page>
+      {sheet === 'menu' && <LocationMenu onClose={() => setSheet(null)} />}
+      {sheet === 'help' && <CompassHelp onClose={() => setSheet(null)} />}
+    </>
+  );
+}
+
+// The tab bar already clears the home bar.
+const styles = StyleSheet.create({ page: { paddingTop: 6, paddingBottom: 12 } });

@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { Glyph } from '@/components/common/Glyph';
+import { Row } from '@/components/common/Row';
+import { Sheet } from '@/components/common/Sheet';
+import { SwitchRow } from '@/components/common/SwitchRow';
+import { Type } from '@/components/common/Type';
+import { useApp } from '@/hooks/useApp';
+import { useStrings } from '@/hooks/useSettings';
+import { compassStrings } from '@/utils/strings/compass';
+
+export function LocationMenu({ onClose }: { onClose: () => void }): ReactNode {
+  const navigation = useNavigation();
+  const { chooseLocation } = useApp();
+  const strings = useStrings(compassStrings);
+  const items = [
+    { icon: 'crosshairs-gps', label: strings.useMyLocation, choose: () => chooseLocation(null) },
+    {
+      icon: 'map-marker',
+      label: strings.setLocation,
+      choose: () => navigation.navigate('SetLocation'),
+    },
+  ];
+  return (
+    <Sheet title={strings.locationMenu} onClose={onClose}>
+      <SwitchRow setting="compassMode" label={strings.compassMode} help={strings.compassModeHelp} />
+      {items.map(({ icon, label, choose }) => (
+        <Row
+          key={icon}
+          left={<Glyph name={icon} tone="accent" />}
+          onPress={() => {
+            onClose();
+            choose();
+          }}
+        >
+          <Type kind="strong">{label}</Type>
+        </Row>
+      ))}
+    </Sheet>
+  );
+}

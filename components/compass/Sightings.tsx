@@ -1,0 +1,82 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
+
+import { BothNames } from '@/components/common/BothNames';
+import { Glyph } from '@/components/common/Glyph';
+import { Row } from '@/components/common/Row';
+import { Section } from '@/components/common/Section';
+import { Type } from '@/components/common/Type';
+import { useCompass } from '@/hooks/useCompass';
+import { useStrings } from '@/hooks/useSettings';
+import { livePlaceOf } from '@/utils/compassState';
+import { formatDistance, wholeDeg } from '@/utils/format';
+import { compassPoint } from '@/utils/heading';
+import type { Sighting } from '@/utils/place';
+import { compassStrings } from '@/utils/strings/compass';
+
+interface Props {
+  heading: SharedValue<number>;
+}
+
+/** The neighbours or, outside coverage, the nearest townland. */
+export function Sightings({ heading }: Props): ReactNode {
+  const strings = useStrings(compassStrings);
+  const place = useCompass(livePlaceOf);
+  if (place?.nearest) {
+    return (
+      <Section title={strings.nearest}>
+        <SightingRow {...place.nearest} heading={heading} />
+      </Section>
+    );
+  }
+  if (!place?.current) return null;
+  return (
+    <Section title={strings.neighbours}>
+      {place.neighbours.map((neighbour) => (
+        <SightingRow key={neighbour.townland.id} {...neighbour} heading={heading} />
+      ))}
+      {place.neighbours.length === 0 && (
+        <Row>
+          <Type>{strings.noNeighbours}</Type>
+        </Row>
+      )}
+    </Section>
+  );
+}
+
+function SightingRow({ townland, distanceM, bearingDeg, heading }: Sighting & Props): ReactNode {
+  const { points, pointNames } = useStrings(compassStrings);
+  const pointing = useAnimatedStyle(() => ({
+    transform: [{ rotate: `${bearingDeg - heading.get()}deg` }],
+  }));
+  const point = compassPoint(bearingDeg);
+  return (
+    <Row
+      testID="sighting"
+      left={
+        <Animated.View style={pointing}>
+          <Glyph name="arrow-up-bold" tone="accent" size={28} />
+        </Animated.View>
+      }
+    >
+      <View style={styles.columns}>
+        <View style={styles.names}>
+          <BothNames {...townland} size="small" />
+        </View>
+        <View style={styles.course}>
+          <Type kind="strong">{formatDistance(distanceM)}</Type>
+          <Type kind="small" tone="muted" accessibilityLabel={pointNames[point]}>
+            {`${wholeDeg(bearingDeg)}° ${points[point]}`}
+          </Type>
+        </View>
+      </View>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
+  names: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+  course: { alignItems: 'flex-end' },
+});

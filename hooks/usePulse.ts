@@ -1,0 +1,41 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+import {
+  cancelAnimation,
+  Easing,
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated';
+
+import { useCompass } from '@/hooks/useCompass';
+
+export const PULSE_MS = 1400;
+
+/** Whether the current townland should pulse: its fix is live, it is in view, and motion is welcome. */
+export function useShouldPulse(): boolean {
+  const isLive = useCompass(
+    ({ isForeground, staleMinutes }) => isForeground && staleMinutes === null,
+  );
+  const isFocused = useIsFocused();
+  const isMotionReduced = useReducedMotion();
+  return isLive && isFocused && !isMotionReduced;
+}
+
+/** A style whose opacity breathes between `least` and 1. */
+export function usePulse(least: number): ReturnType<typeof useAnimatedStyle<{ opacity: number }>> {
+  const shouldPulse = useShouldPulse();
+  const opacity = useSharedValue(1);
+  useEffect(() => {
+    if (!shouldPulse) return;
+    const breath = withTiming(least, { duration: PULSE_MS, easing: Easing.inOut(Easing.sin) });
+    opacity.set(withRepeat(breath, -1, true));
+    return () => {
+      cancelAnimation(opacity);
+      opacity.set(1);
+    };
+  }, [shouldPulse, least, opacity]);
+  return useAnimatedStyle(() => ({ opacity: opacity.get() }));
+}

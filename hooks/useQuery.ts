@@ -1,0 +1,34 @@
+import { useEffect, useState } from 'react';
+
+export interface Query<T> {
+  /** The latest answer. While `isLoading`, it is the one to the question before. */
+  data: T | undefined;
+  isLoading: boolean;
+  hasFailed: boolean;
+  retry(): void;
+}
+
+/** Runs `load` whenever it changes. A slow answer never replaces a newer one. */
+export function useQuery<T>(load: () => Promise<T>): Query<T> {
+  const [attempt, setAttempt] = useState(0);
+  const [answer, setAnswer] = useState<{ load: unknown; data?: T; hasFailed?: true }>({
+    load: null,
+  });
+  useEffect(() => {
+    let isLatest = true;
+    load().then(
+      (data) => isLatest && setAnswer({ load, data }),
+      () => isLatest && setAnswer({ load, hasFailed: true }),
+    );
+    return () => {
+      isLatest = false;
+    };
+  }, [load, attempt]);
+  const isLoading = answer.load !== load;
+  return {
+    data: answer.data,
+    isLoading,
+    hasFailed: !isLoading && !!answer.hasFailed,
+    retry: () => setAttempt(attempt + 1),
+  };
+}

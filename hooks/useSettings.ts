@@ -1,0 +1,18 @@
+import { useStore } from 'zustand';
+
+import { useApp } from '@/hooks/useApp';
+import type { Settings } from '@/utils/settings';
+import type { Bilingual } from '@/utils/strings/bilingual';
+
+export function useSetting<K extends keyof Settings>(
+  name: K,
+): [Settings[K], (value: Settings[K]) => void] {
+  const { settings } = useApp();
+  const value = useStore(settings.store, (state) => state[name]);
+  return [value, (next) => void settings.change({ [name]: next })];
+}
+
+/** A string table in the interface language. */
+export function useStrings<T>(table: Bilingual<T>): T {
+  return table[useSetting('uiLanguage')[0]];
+}

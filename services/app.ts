@@ -1,0 +1,87 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { type Compass, createCompass } from '@/services/compass/compass';
+import { type Database, whenOpen } from '@/services/database/Database';
+import type { HeadingSensor, PositionSensor, Stop } from '@/services/sensors/sensors';
+import { createTownlands } from '@/services/townlands/townlands';
+import { problemOf } from '@/services/userData/problems';
+import { loadSettings, type SettingsService } from '@/services/userData/settings';
+import { createUserData, type UserData, type UserFile } from '@/services/userData/userData';
+import type { DataManifest } from '@/utils/dataVersion';
+import type { SetLocation } from '@/utils/position';
+
+/** All that the app takes from the machine it runs on. */
+export interface Device {
+  manifest: DataManifest;
+  openBundled(manifest: DataManifest): Promise<Database>;
+  userFile: UserFile;
+  positionSensor: PositionSensor;
+  headingSensor: HeadingSensor;
+  /** Calls back at once, and then on each change. */
+  watchForeground(listener: (isForeground: boolean) => void): Stop;
+  relaunch(): void;
+  tick(): void;
+  announce(text: string): void;
+  now(): number;
+}
+
+export type DataFailure = 'damaged' | 'inUse';
+
+export interface App {
+  device: Device;
+  bundled: Database;
+  /** Set when the bundled database cannot be opened. */
+  dataFailure: StoreApi<DataFailure | null>;
+  userData: UserData;
+  settings: SettingsService;
+  compass: Compass;
+  /** Null goes back to the phone's own position, and asks for it if need be. */
+  chooseLocation(location: SetLocation | null): void;
+  stop: Stop;
+}
+
+/** Joins the services. The bundled database is checked while the first fix is awaited. */
+export async function startApp(device: Device): Promise<App> {
+  const dataFailure = createStore<DataFailure | null>(() => null);
+  const opening = device.openBundled(device.manifest);
+  opening.catch((error) =>
+    dataFailure.setState(problemOf(error) === 'locked' ? 'inUse' : 'damaged', true),
+  );
+  const bundled = whenOpen(opening);
+  const userData = createUserData(device.userFile);
+  const settings = await loadSettings(userData);
+
+  const compass = createCompass({
+    ...device,
+    townlands: createTownlands(bundled),
+    onCrossing: device.tick,
+  });
+  compass.setLocation(settings.store.getState().simulatedLocation ?? device.manifest.start);
+  const stopWatching = device.watchForeground(compass.setForeground);
+
+  // A permission given for one use has lapsed by the next launch.
+  const stopAsking = compass.store.subscribe(({ access }) => {
+    if (access === null) return;
+    stopAsking();
+    if (access === 'unasked') void compass.requestAccess();
+  });
+
+  return {
+    device,
+    bundled,
+    dataFailure,
+    userData,
+    settings,
+    compass,
+    chooseLocation(location) {
+      stopAsking();
+      void settings.change({ simulatedLocation: location });
+      compass.setLocation(location);
+      if (!location) void compass.requestAccess();
+    },
+    stop() {
+      stopWatching();
+      compass.setForeground(false);
+    },
+  };
+}

@@ -1,0 +1,72 @@
+import type { PositionSensor, Stop } from '@/services/sensors/sensors';
+import { type Fix, isGranted, type LocationAccess } from '@/utils/position';
+
+/** Neither platform announces that location was switched off, so access is read this often. */
+const CHECK_MS = 5000;
+/** A watch can die without an error after the signal is lost. */
+const SILENT_MS = 60_000;
+
+interface GpsListener {
+  onAccess(access: LocationAccess): void;
+  onFix(fix: Fix): void;
+  onError(): void;
+}
+
+export interface GpsFeed {
+  /** Reads the access now instead of at the next check. */
+  check(): Promise<void>;
+  stop: Stop;
+}
+
+/** Keeps a position watch alive for as long as the system allows one. Never prompts. */
+export function startGpsFeed(
+  sensor: PositionSensor,
+  listener: GpsListener,
+  now: () => number,
+): GpsFeed {
+  let watch: { access: LocationAccess; heardAtMs: number; hasFailed: boolean; stop?: Stop } | null =
+    null;
+  let isStopped = false;
+
+  function stopWatch(): void {
+    watch?.stop?.();
+    watch = null;
+  }
+
+  function startWatch(access: LocationAccess): void {
+    const own: NonNullable<typeof watch> = (watch = { access, heardAtMs: now(), hasFailed: false });
+    own.stop = sensor.watch(
+      (fix) => {
+        if (watch !== own) return;
+        own.heardAtMs = now();
+        own.hasFailed = false;
+        listener.onFix(fix);
+      },
+      () => {
+        if (watch !== own) return;
+        own.hasFailed = true;
+        listener.onError();
+      },
+    );
+  }
+
+  async function check(): Promise<void> {
+    const access = await sensor.readAccess().catch((): LocationAccess => 'off');
+    if (isStopped) return;
+    listener.onAccess(access);
+    if (watch?.access === access && !watch.hasFailed && now() - watch.heardAtMs < SILENT_MS) return;
+    stopWatch();
+    if (isGranted(access)) startWatch(access);
+  }
+
+  const timer = setInterval(check, CHECK_MS);
+  void check();
+  return {
+    check,
+    stop() {
+      isStopped = true;
+      clearInterval(timer);
+      stopWatch();
+    },
+  };
+}

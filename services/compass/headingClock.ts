@@ -1,0 +1,45 @@
+import { smoothToward } from '@/utils/heading';
+
+export const TICK_MS = 33;
+
+export interface HeadingClock {
+  /** Eases toward a heading. The first one after `stop` is taken at once. */
+  aim(targetDeg: number): void;
+  stop(): void;
+}
+
+/**
+ * Smooths on a clock and not per reading, because sensors fall silent when the phone is steady.
+ * The clock runs only while the heading is still on its way.
+ */
+export function createHeadingClock(
+  onHeading: (headingDeg: number, isSettled: boolean) => void,
+): HeadingClock {
+  let headingDeg: number | null = null;
+  let targetDeg = 0;
+  let timer: ReturnType<typeof setInterval> | undefined;
+
+  function pause(): void {
+    clearInterval(timer);
+    timer = undefined;
+  }
+
+  function tick(): void {
+    headingDeg = smoothToward(headingDeg ?? targetDeg, targetDeg);
+    const isSettled = headingDeg === targetDeg;
+    if (isSettled) pause();
+    onHeading(headingDeg, isSettled);
+  }
+
+  return {
+    aim(degrees) {
+      targetDeg = degrees;
+      if (headingDeg === null) tick();
+      else timer ??= setInterval(tick, TICK_MS);
+    },
+    stop() {
+      pause();
+      headingDeg = null;
+    },
+  };
+}

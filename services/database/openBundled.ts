@@ -1,0 +1,47 @@
+import bundledFile from '@generated/townlands.db';
+import { Asset } from 'expo-asset';
+import * as Files from 'expo-file-system/legacy';
+import { openDatabaseAsync } from 'expo-sqlite';
+
+import type { Database } from '@/services/database/Database';
+import { DATABASE_FOLDER } from '@/services/database/folder';
+import type { DataManifest } from '@/utils/dataVersion';
+
+const PREFIX = 'townlands-';
+
+/**
+ * Opens a verified copy of the bundled database. The copy is named by its hash, so an update brings
+ * a new one. A missing or bad copy is made afresh; this rejects if that one is bad too.
+ */
+export async function openBundled({ databaseMd5: md5 }: DataManifest): Promise<Database> {
+  const name = `${PREFIX}${md5}.db`;
+  const copy = DATABASE_FOLDER + name;
+  await Files.makeDirectoryAsync(DATABASE_FOLDER, { intermediates: true });
+  for (const other of await Files.readDirectoryAsync(DATABASE_FOLDER)) {
+    if (other.startsWith(PREFIX) && other !== name) await remove(DATABASE_FOLDER + other);
+  }
+
+  let found = await md5Of(copy);
+  // A first install makes its copy and then, like any other launch, has one more try.
+  for (let triesLeft = found === null ? 2 : 1; found !== md5 && triesLeft > 0; triesLeft--) {
+    await remove(copy);
+    const [{ localUri, uri }] = await Asset.loadAsync(bundledFile);
+    await Files.copyAsync({ from: localUri ?? uri, to: copy });
+    found = await md5Of(copy);
+  }
+  if (found !== md5) throw new Error('The bundled database is damaged');
+
+  const db = await openDatabaseAsync(name);
+  await db.execAsync('PRAGMA query_only = ON');
+  return db;
+}
+
+/** The legacy API hashes natively on a background queue; the current one blocks JavaScript. */
+async function md5Of(uri: string): Promise<string | null> {
+  const info = await Files.getInfoAsync(uri, { md5: true });
+  return (info.exists && info.md5) || null;
+}
+
+function remove(uri: string): Promise<void> {
+  return Files.deleteAsync(uri, { idempotent: true });
+}

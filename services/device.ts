@@ -1,0 +1,30 @@
+import manifest from '@generated/townlands.json';
+import { reloadAppAsync } from 'expo';
+import { AppState } from 'react-native';
+
+import type { Device } from '@/services/app';
+import { openBundled } from '@/services/database/openBundled';
+import { announce, tick } from '@/services/feedback';
+import { headingSensor } from '@/services/sensors/heading';
+import { positionSensor } from '@/services/sensors/position';
+import { userFile } from '@/services/userData/userFile';
+
+/** The phone or browser that the app is running on. */
+export const device: Device = {
+  manifest,
+  openBundled,
+  userFile,
+  positionSensor,
+  headingSensor,
+  watchForeground(listener) {
+    // iOS is "inactive" under a prompt or Control Centre, with the app still in view.
+    const report = (state: string): void => listener(state !== 'background');
+    const subscription = AppState.addEventListener('change', report);
+    report(AppState.currentState);
+    return () => subscription.remove();
+  },
+  relaunch: () => void reloadAppAsync(),
+  tick,
+  announce,
+  now: () => Date.now(),
+};

@@ -1,0 +1,12 @@
+declare module '@generated/townlands.json' {
+  import type { DataManifest } from '@/utils/dataVersion';
+
+  const manifest: DataManifest;
+  export default manifest;
+}
+
+/** Metro turns any other generated file into a reference that expo-asset can load. */
+declare module '@generated/*' {
+  const asset: number;
+  export default asset;
+}

@@ -1,0 +1,39 @@
+import type { Fix, LocationAccess } from '@/utils/position';
+
+export type Stop = () => void;
+
+export interface PositionSensor {
+  /** Never prompts. */
+  readAccess(): Promise<LocationAccess>;
+  /** Prompts, where the system still allows that. */
+  requestAccess(): Promise<void>;
+  /** Null where the app cannot open the system's settings. */
+  openSettings: ((access: LocationAccess) => Promise<void>) | null;
+  watch(onFix: (fix: Fix) => void, onError: () => void): Stop;
+}
+
+export interface HeadingReading {
+  degrees: number;
+  north: 'true' | 'magnetic';
+  isPoor: boolean;
+}
+
+export interface HeadingSensor {
+  watch(onReading: (reading: HeadingReading) => void, onError: () => void): Stop;
+}
+
+interface Subscription {
+  remove(): void;
+}
+
+/** A watch that can be stopped at once, even though it starts asynchronously. */
+export function stoppable(starting: Promise<Subscription>, onError: () => void): Stop {
+  let isStopped = false;
+  const started = starting.catch(() => {
+    if (!isStopped) onError();
+  });
+  return () => {
+    isStopped = true;
+    void started.then((subscription) => subscription?.remove());
+  };
+}

@@ -1,0 +1,30 @@
+import * as Files from 'expo-file-system/legacy';
+import { openDatabaseAsync } from 'expo-sqlite';
+
+import { DATABASE_FOLDER } from '@/services/database/folder';
+import type { UserFile } from '@/services/userData/userData';
+
+const NAME = 'user.db';
+const SET_ASIDE = 'damaged-';
+
+async function filesNamed(prefix: string): Promise<string[]> {
+  return (await Files.readDirectoryAsync(DATABASE_FOLDER)).filter((name) =>
+    name.startsWith(prefix),
+  );
+}
+
+export const userFile: UserFile = {
+  open: () => openDatabaseAsync(NAME),
+
+  async setAside() {
+    const prefix = `${DATABASE_FOLDER}${SET_ASIDE}${Date.now()}-`;
+    // The journal goes with it.
+    for (const name of await filesNamed(NAME)) {
+      await Files.moveAsync({ from: DATABASE_FOLDER + name, to: prefix + name });
+    }
+  },
+
+  async deleteSetAside() {
+    for (const name of await filesNamed(SET_ASIDE)) await Files.deleteAsync(DATABASE_FOLDER + name);
+  },
+};

@@ -1,0 +1,83 @@
+import { execFileSync } from 'node:child_process';
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+
+import { chromium } from 'playwright-core';
+import sirv from 'sirv';
+
+import { declinationDeg } from '@/utils/declination';
+
+export async function listen(handler) {
+  const server = createServer(handler).listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  return {
+    url: `http://127.0.0.1:${server.address().port}`,
+    close: () => new Promise((resolve) => server.close(resolve).closeAllConnections()),
+  };
+}
+
+export function serveFolder(folder) {
+  return listen(sirv(folder));
+}
+
+export function launchChromium() {
+  const executablePath =
+    process.env.CHROMIUM ?? execFileSync('which', ['chromium']).toString().trim();
+  return chromium.launch({
+    executablePath,
+    args: ['--disable-quic', '--enable-unsafe-swiftshader'],
+  });
+}
+
+/** A phone-sized page whose position and orientation the caller drives. */
+export async function openPhone(browser, { at, hasCompass = true, ...options } = {}) {
+  const context = await browser.newContext({
+    viewport: { width: 390, height: 844 },
+    timezoneId: 'Europe/Dublin',
+    permissions: ['accelerometer', 'gyroscope', 'magnetometer', ...(at ? ['geolocation'] : [])],
+    ...options,
+  });
+  context.setDefaultTimeout(15_000);
+  const page = await context.newPage();
+  const cdp = await context.newCDPSession(page);
+  const errors = [];
+  const requests = [];
+  page.on('pageerror', (error) => errors.push(error.message));
+  context.on('request', (request) => requests.push(request.url()));
+  const sensor = { type: 'absolute-orientation' };
+  if (hasCompass)
+    await cdp.send('Emulation.setSensorOverrideEnabled', { ...sensor, enabled: true });
+
+  let point = { lat: 53.4, lon: -7.9 };
+  const phone = {
+    context,
+    page,
+    cdp,
+    errors,
+    requests,
+    moveTo({ lat, lon }, accuracy = 5) {
+      point = { lat, lon };
+      return context.setGeolocation({ latitude: lat, longitude: lon, accuracy });
+    },
+    /** Takes a true heading. The sensor itself is magnetic. */
+    face(headingDeg, tiltDeg = 0) {
+      const turn = (-(headingDeg - declinationDeg(point, Date.now())) * Math.PI) / 360;
+      const tilt = (tiltDeg * Math.PI) / 360;
+      const quaternion = {
+        x: Math.cos(turn) * Math.sin(tilt),
+        y: Math.sin(turn) * Math.sin(tilt),
+        z: Math.sin(turn) * Math.cos(tilt),
+        w: Math.cos(turn) * Math.cos(tilt),
+      };
+      return cdp.send('Emulation.setSensorOverrideReadings', {
+        ...sensor,
+        reading: { quaternion },
+      });
+    },
+    press: (name, role = 'button') => page.getByRole(role, { name }).first().click(),
+    sees: (text, within = page) =>
+      within.getByText(text).filter({ visible: true }).first().waitFor(),
+  };
+  if (at) await phone.moveTo(at);
+  return phone;
+}
