@@ -44,8 +44,9 @@ export interface App {
 export async function startApp(device: Device): Promise<App> {
   const dataFailure = createStore<DataFailure | null>(() => null);
   const opening = device.openBundled(device.manifest);
-  opening.catch((error) =>
-    dataFailure.setState(problemOf(error) === 'locked' ? 'inUse' : 'damaged', true),
+  const failure = opening.then(
+    () => null,
+    (error): DataFailure => (problemOf(error) === 'locked' ? 'inUse' : 'damaged'),
   );
   const bundled = whenOpen(opening);
   const userData = createUserData(device.userFile);
@@ -66,6 +67,15 @@ export async function startApp(device: Device): Promise<App> {
     if (access === 'unasked') void compass.requestAccess();
   });
 
+  function stop(): void {
+    stopWatching();
+    compass.setForeground(false);
+  }
+  void failure.then((kind) => {
+    if (kind) stop();
+    dataFailure.setState(kind, true);
+  });
+
   return {
     device,
     bundled,
@@ -79,9 +89,6 @@ export async function startApp(device: Device): Promise<App> {
       compass.setLocation(location);
       if (!location) void compass.requestAccess();
     },
-    stop() {
-      stopWatching();
-      compass.setForeground(false);
-    },
+    stop,
   };
 }

@@ -5,12 +5,24 @@ import type { Fix } from '@/utils/position';
 import type { Townland } from '@/utils/townland';
 
 const SETTLE_MS = 15_000;
+/**
+ * A fix's accuracy holds only about two times in three, so on a road that is a boundary stray fixes
+ * would flip the card. Such a road shows as fixes that keep changing sides, and there one fix must
+ * be further over before it counts alone.
+ */
+const ON_THE_LINE = { sideChanges: 3, withinMs: 60_000, accuracies: 3 };
 
 export interface Standing {
   /** Null outside every townland. */
   current: Townland | null;
-  /** Where the latest fixes lie instead, and since when. */
-  rival: { id: string | undefined; sinceMs: number } | null;
+  /** The townland at the latest fix. */
+  located: Townland | null;
+  /** When the last few fixes that lay in a different townland from the one before were taken. */
+  sideChangesMs: number[];
+}
+
+export function firstStanding(located: Townland | null): Standing {
+  return { current: located, located, sideChangesMs: [] };
 }
 
 /**
@@ -18,14 +30,20 @@ export interface Standing {
  * after 15 s of fixes in the new one. `located` is the townland at the fix.
  */
 export function nextStanding(previous: Standing, fix: Fix, located: Townland | null): Standing {
-  const { current, rival } = previous;
-  if (located?.id === current?.id) return { current, rival: null };
-  const sinceMs = rival && rival.id === located?.id ? rival.sinceMs : fix.atMs;
+  const { current, sideChangesMs: before } = previous;
+  const sideChangesMs =
+    located?.id === previous.located?.id
+      ? before
+      : [fix.atMs, ...before].slice(0, ON_THE_LINE.sideChanges);
+  if (located?.id === current?.id) return { current, located, sideChangesMs };
+
+  const isOnTheLine =
+    before.length === ON_THE_LINE.sideChanges &&
+    before.every((atMs) => fix.atMs - atMs < ON_THE_LINE.withinMs);
+  const marginM = fix.accuracyM * (isOnTheLine ? ON_THE_LINE.accuracies : 1);
   const hasCrossed =
-    fix.atMs - sinceMs >= SETTLE_MS || overByM(fix, current, located) > fix.accuracyM;
-  return hasCrossed
-    ? { current: located, rival: null }
-    : { current, rival: { id: located?.id, sinceMs } };
+    fix.atMs - sideChangesMs[0] >= SETTLE_MS || overByM(fix, current, located) > marginM;
+  return { current: hasCrossed ? located : current, located, sideChangesMs };
 }
 
 /**

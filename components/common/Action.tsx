@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { IconButton, TouchableRipple } from 'react-native-paper';
 
+import { Glyph } from '@/components/common/Glyph';
 import { type Tone, Type } from '@/components/common/Type';
 import { GUTTER, RADIUS, TARGET, useColours } from '@/components/theme/tokens';
 
@@ -62,10 +63,9 @@ export function IconAction({
   const colours = useColours();
   return (
     <IconButton
-      icon={icon}
+      icon={() => <Glyph name={icon} tone={tone} />}
       accessibilityLabel={label}
       onPress={onPress}
-      iconColor={colours[tone]}
       mode={isRaised ? 'outlined' : undefined}
       containerColor={isRaised ? colours.plate : undefined}
       style={styles.icon}

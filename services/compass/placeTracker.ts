@@ -1,6 +1,6 @@
 import { cacheSurroundings } from '@/services/compass/surroundingsCache';
 import type { Townlands } from '@/services/townlands/townlands';
-import { nextStanding, type Standing } from '@/utils/currentTownland';
+import { firstStanding, nextStanding, type Standing } from '@/utils/currentTownland';
 import { courseBetween } from '@/utils/geometry/nearest';
 import { type Border, bordersOf, describePlace, type Place } from '@/utils/place';
 import { isApproximate, isStale, type Position } from '@/utils/position';
@@ -47,10 +47,9 @@ export function createPlaceTracker(
     if (position !== latest) return;
     const located = surroundings.locate(position.lat, position.lon);
     const follows = shown !== null && position.source === 'gps' && !isStale(shown.position, now());
-    const { current } = (standing =
-      follows && standing
-        ? nextStanding(standing, position, located)
-        : { current: located, rival: null });
+    standing =
+      follows && standing ? nextStanding(standing, position, located) : firstStanding(located);
+    const { current } = standing;
 
     const hasChanged = current?.id !== shown?.current?.id;
     if (follows && shown && !hasChanged && !isNews(shown.position, position)) return;

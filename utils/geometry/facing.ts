@@ -1,5 +1,7 @@
-import { CELL_HEIGHT, CELL_WIDTH, ON_EDGE, type TownlandGrid } from '@/utils/geometry/townlandGrid';
+import { GRID, type TownlandGrid } from '@/utils/geometry/townlandGrid';
 import type { Townland } from '@/utils/townland';
+
+const { CELL_WIDTH, CELL_HEIGHT, ON_EDGE } = GRID;
 
 export const FACING_REACH_M = 3000;
 const STEP_M = 25;

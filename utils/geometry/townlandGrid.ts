@@ -2,10 +2,12 @@ import { type Box, boxesMeet, ringsOf, type Shape } from '@/utils/geometry/outli
 import { bySize, type Sized, type Townland } from '@/utils/townland';
 
 /** About 85 m by 70 m: most cells lie in one townland, and the rest hold a few edges. */
-export const CELL_WIDTH = 128;
-export const CELL_HEIGHT = 64;
+const CELL_WIDTH = 128;
+const CELL_HEIGHT = 64;
 /** A point this near an edge is on it. About a micrometre: it absorbs only rounding. */
-export const ON_EDGE = 1e-6;
+const ON_EDGE = 1e-6;
+/** One object, because hot loops would pay for each read of an exported constant. */
+export const GRID = { CELL_WIDTH, CELL_HEIGHT, ON_EDGE };
 
 export type Ground = Shape & Sized;
 
