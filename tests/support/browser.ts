@@ -1,20 +1,11 @@
 import { execFileSync } from 'node:child_process';
-import { once } from 'node:events';
-import { createServer } from 'node:http';
 
 import { chromium } from 'playwright-core';
 import sirv from 'sirv';
 
 import { declinationDeg } from '@/utils/declination';
 
-export async function listen(handler) {
-  const server = createServer(handler).listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  return {
-    url: `http://127.0.0.1:${server.address().port}`,
-    close: () => new Promise((resolve) => server.close(resolve).closeAllConnections()),
-  };
-}
+import { listen } from './server';
 
 export function serveFolder(folder) {
   return listen(sirv(folder));

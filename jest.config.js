@@ -1,0 +1,65 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
+// Dates in tests are a walker's in Ireland, wherever the tests run.
+process.env.TZ = 'Europe/Dublin';
+
+const ES_MODULES = 'cheap-ruler|flatbush|flatqueue|polylabel|tinyqueue';
+const shared = {
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  modulePathIgnorePatterns: ['<rootDir>/(build|dist|android|ios)/'],
+  globalSetup: '<rootDir>/tests/support/globalSetup.js',
+};
+
+const inNode = {
+  ...shared,
+  testEnvironment: 'node',
+  transform: {
+    '\\.[jt]s$': [
+      'babel-jest',
+      {
+        configFile: false,
+        presets: ['@babel/preset-typescript'],
+        plugins: ['@babel/plugin-transform-modules-commonjs'],
+      },
+    ],
+  },
+  transformIgnorePatterns: [`/node_modules/(?!${ES_MODULES})`],
+};
+
+const onPhone = (platform) => ({
+  ...shared,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/tests/**/*.phone.test.ts?(x)'],
+  resolver: 'react-native-worklets/jest/resolver.js',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/tests/support/phoneSetup.js'],
+  moduleNameMapper: {
+    ...shared.moduleNameMapper,
+    '^@generated/(.*\\.json)$': '<rootDir>/build/test/district/$1',
+    '^@generated/': '<rootDir>/tests/support/assetReference.js',
+  },
+  transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+    pattern.replace('(?!(', `(?!(${ES_MODULES}|`),
+  ),
+});
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...inNode,
+      displayName: 'node',
+      testMatch: ['<rootDir>/tests/**/*.test.ts'],
+      testPathIgnorePatterns: ['\\.phone\\.test', '<rootDir>/tests/browser/'],
+    },
+    onPhone('ios'),
+    onPhone('android'),
+    {
+      ...inNode,
+      displayName: 'browser',
+      testMatch: ['<rootDir>/tests/browser/*.test.ts'],
+      globalSetup: '<rootDir>/tests/support/browserSetup.js',
+    },
+  ],
+};

@@ -1,0 +1,121 @@
+import { turnDeg } from '@/utils/heading';
+
+import { at } from '../../support/district';
+import { wait } from '../../support/fakeDevice';
+import { runningApp, withFakeClock } from '../../support/runningApp';
+
+withFakeClock();
+
+test('headings 5, 355, 5, 355 settle near north and never swing through south', async () => {
+  const { app, device, state } = await runningApp();
+  const seen = [];
+  app.compass.store.subscribe(({ headingDeg }) => seen.push(Math.abs(turnDeg(0, headingDeg))));
+  for (const degrees of Array(10).fill([5, 355]).flat()) {
+    device.turn(degrees);
+    await wait(66);
+  }
+  expect(Math.max(...seen)).toBeLessThanOrEqual(5);
+  expect(Math.abs(turnDeg(0, state().headingDeg))).toBeLessThan(2);
+});
+
+test('a 180° turn in ten events, then silence, arrives within a second and Facing follows', async () => {
+  const { device, state, faced } = await runningApp();
+  await device.fix(at(0, 0));
+  device.turn(90);
+  expect([faced(), state().facing.distanceM]).toEqual(['Eastfield', expect.closeTo(200, 0)]);
+  for (let i = 1; i <= 10; i++) device.turn(90 + 18 * i);
+  await wait(1000);
+  expect(Math.abs(turnDeg(270, state().headingDeg))).toBeLessThan(0.5);
+  await wait(100);
+  expect([faced(), state().facing.distanceM]).toEqual(['Westfield', expect.closeTo(300, 0)]);
+});
+
+test('Facing waits for more than 3° or 10 m, and turning runs no SQL', async () => {
+  const { app, device, state } = await runningApp();
+  await device.fix(at(0, 0));
+  device.turn(90);
+  const before = state().facing;
+  const query = jest.spyOn(app.bundled, 'getAllAsync');
+  device.turn(92.5);
+  await wait(6000);
+  await device.fix(at(8, 0));
+  expect(state().facing).toBe(before);
+  await device.fix(at(20, 0));
+  expect(state().facing.distanceM).toBeCloseTo(180, 0);
+  device.turn(200);
+  await wait(2000);
+  expect(state().facing.townland.nameEn).toBe('Southfield');
+  expect(query).not.toHaveBeenCalled();
+});
+
+test("a magnetic heading gets the World Magnetic Model's declination", async () => {
+  const { device, state } = await runningApp();
+  await device.fix(at(0, 0));
+  device.turn(0, { north: 'magnetic' });
+  // In the midlands in 2027 the needle points between one and three degrees west.
+  expect(state().headingDeg).toBeGreaterThan(357);
+  expect(state().headingDeg).toBeLessThan(359);
+});
+
+test('poor heading accuracy is reported, and so is its end', async () => {
+  const { device, state } = await runningApp();
+  device.turn(10, { isPoor: true });
+  expect(state().isHeadingPoor).toBe(true);
+  device.turn(10);
+  await wait(50);
+  expect(state().isHeadingPoor).toBe(false);
+});
+
+test('a sensor that never emits, or fails, leaves no heading and no Facing', async () => {
+  const { device, state } = await runningApp();
+  await device.fix(at(0, 0));
+  expect(state()).toMatchObject({ headingDeg: null, facing: null });
+  device.turn(90);
+  device.headingSensor.fail();
+  expect(state()).toMatchObject({ headingDeg: null, facing: null });
+});
+
+test.each(['precise', 'denied'])(
+  'at a set location (%s), the hand takes over until the location changes',
+  async (access) => {
+    const { app, device, state, faced } = await runningApp({ access });
+    app.chooseLocation({ ...at(0, 0), label: 'Here' });
+    await wait(0);
+    device.turn(90);
+    expect(faced()).toBe('Eastfield');
+
+    app.compass.turnBy(180);
+    device.turn(0);
+    await wait(2000);
+    expect([state().headingDeg, faced()]).toEqual([270, 'Westfield']);
+
+    app.chooseLocation({ ...at(10, 0), label: 'There' });
+    await wait(0);
+    device.turn(0);
+    expect(faced()).toBe('Northfield');
+  },
+);
+
+test('the dial cannot be turned by hand at a real position', async () => {
+  const { app, device, state } = await runningApp();
+  await device.fix(at(0, 0));
+  app.compass.turnBy(90);
+  expect(state().headingDeg).toBeNull();
+});
+
+test('heading stops off the Compass tab, and every sensor and timer stops in the background', async () => {
+  const { app, device } = await runningApp();
+  const running = () => [device.positionSensor.watches.size, device.headingSensor.watches.size];
+  await device.fix(at(0, 0));
+  app.compass.setDialShown(false);
+  expect(running()).toEqual([1, 0]);
+  app.compass.setDialShown(true);
+  device.turn(0);
+  device.turn(170);
+
+  device.setForeground(false);
+  expect([...running(), jest.getTimerCount()]).toEqual([0, 0, 0]);
+  device.setForeground(true);
+  await wait(0);
+  expect(running()).toEqual([1, 1]);
+});

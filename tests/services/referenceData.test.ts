@@ -1,0 +1,113 @@
+import { existsSync, readFileSync } from 'node:fs';
+
+import { openDataFolder } from '@/services/cli/nodeDatabase';
+import { createPlaceTracker } from '@/services/compass/placeTracker';
+import { cacheSurroundings } from '@/services/compass/surroundingsCache';
+import { readPresets } from '@/services/townlands/areas';
+import { createTownlands } from '@/services/townlands/townlands';
+import { courseBetween, courseToLines } from '@/utils/geometry/nearest';
+import { ringsOf } from '@/utils/geometry/outline';
+
+import { ask, command } from '../support/commands';
+import { NOISES } from '../support/noise';
+import { readRoute } from '../support/route';
+
+const SHARED = '../shared';
+const hasShared = existsSync(`${SHARED}/cases`);
+if (!hasShared)
+  process.stderr.write(`Skipped: the tests on reference data, because there is no ${SHARED}\n`);
+
+const folderOf = (set) => `build/test/${set}`;
+
+/** The cases whose answers are not right, each with its answer. */
+async function wrongAnswers(set, file, isRight) {
+  const cases = readFileSync(`${SHARED}/cases/${file}.jsonl`, 'utf8')
+    .trim()
+    .split('\n')
+    .map((line) => JSON.parse(line));
+  const answers = await ask(folderOf(set), cases);
+  expect(answers).toHaveLength(cases.length);
+  return cases.map((each, i) => [each, answers[i]]).filter((pair) => !isRight(...pair));
+}
+
+(hasShared ? describe : describe.skip)('on the reference data', () => {
+  beforeAll(async () => {
+    for (const set of ['island', 'wicklow']) {
+      const env = { TOWNLAND_SOURCES: `${SHARED}/data/${set}`, TOWNLAND_DATA: folderOf(set) };
+      const { code, stderr } = await command('withData', ['--version'], { env });
+      if (code !== 0) throw new Error(stderr);
+    }
+  }, 900_000);
+
+  test.each(['island', 'wicklow'])('every compass case is right: %s', async (set) => {
+    const isRight = (expected, { townland, facing, distanceM }) =>
+      townland === expected.townland &&
+      facing === expected.facing &&
+      Math.abs(distanceM - expected.distanceM) <= 6;
+    expect(await wrongAnswers(set, `compass-${set}`, isRight)).toEqual([]);
+  });
+
+  test.each(['island', 'wicklow'])('every neighbour case is right: %s', async (set) => {
+    const isRight = ({ must, may }, { neighbours }) =>
+      must.every((id) => neighbours.includes(id)) && neighbours.every((id) => may.includes(id));
+    expect(await wrongAnswers(set, `neighbours-${set}`, isRight)).toEqual([]);
+  });
+
+  test('every typed location is right', async () => {
+    const isRight = (expected, answer) =>
+      expected.error
+        ? 'error' in answer
+        : courseBetween(expected, answer).distanceM <= expected.withinM;
+    expect(await wrongAnswers('wicklow', 'typed-locations', isRight)).toEqual([]);
+  });
+
+  test('the island has every townland, each with a county, and 32 presets in their own counties', async () => {
+    const db = openDataFolder(folderOf('island'));
+    const counts = await db.getAllAsync(
+      "SELECT count(*) AS every, count(provinceKey) AS placed FROM Area WHERE level = 'townland'",
+      [],
+    );
+    expect(counts).toEqual([{ every: 61_119, placed: 61_119 }]);
+    const presets = await readPresets(db);
+    expect(presets).toHaveLength(32);
+    for (const { lat, lon, countyEn } of presets) {
+      expect((await createTownlands(db).loadAround(lat, lon)).locate(lat, lon).countyEn).toBe(
+        countyEn,
+      );
+    }
+  });
+
+  test.each(Object.keys(NOISES))(
+    'a replay of the hill route is steady and misses nothing, with noise %s',
+    async (noise) => {
+      const townlands = createTownlands(openDataFolder(folderOf('island')));
+      const surroundingsAt = cacheSurroundings(townlands);
+      const jitter = NOISES[noise](21);
+      const [entered, shown] = [new Set(), new Set()];
+      let [nowMs, crossings, changes, lastId] = [0, -1, 0, null];
+      const onPlace = ({ current }, hasCrossed) => {
+        shown.add(current?.id);
+        if (hasCrossed) changes++;
+      };
+      const tracker = createPlaceTracker(townlands, { onPlace }, () => nowMs);
+      for (const point of readRoute()) {
+        const townland = (await surroundingsAt(point)).locate(point.lat, point.lon);
+        if (townland?.id !== lastId) crossings++;
+        lastId = townland?.id;
+        if (townland && courseToLines(point, ringsOf(townland)).distanceM >= 50)
+          entered.add(townland.id);
+        await tracker.moveTo({
+          ...jitter(point),
+          accuracyM: 10,
+          atMs: (nowMs += 5000),
+          source: 'gps',
+        });
+      }
+      process.stderr.write(
+        `Noise ${noise}: ${changes} changes for ${crossings} crossings; ${entered.size} townlands entered\n`,
+      );
+      expect(changes).toBeLessThanOrEqual(crossings * 1.2);
+      expect([...entered].filter((id) => !shown.has(id))).toEqual([]);
+    },
+  );
+});

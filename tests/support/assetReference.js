@@ -1,0 +1,2 @@
+// What Metro gives for a bundled file.
+module.exports = 1;

@@ -1,0 +1,3 @@
+const globalSetup = require('./globalSetup');
+
+module.exports = (config, project) => globalSetup(config, project, '--web');

@@ -1,0 +1,39 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+
+import { Root } from '@/components/app/Root';
+import { loadSettings } from '@/services/userData/settings';
+import { createUserData } from '@/services/userData/userData';
+
+import { fakeDevice, wait } from './fakeDevice';
+
+export const pass = (ms = 100) => act(() => wait(ms));
+
+export async function press(name, role = 'button') {
+  fireEvent.press(screen.getAllByRole(role, { name }).at(-1));
+  await pass();
+}
+
+/** The whole app as a phone renders it, on a fake device. */
+export async function renderApp({ settings, wrapper, ...options } = {}) {
+  const device = fakeDevice(options);
+  await (
+    await loadSettings(createUserData(device.userFile))
+  ).change({ tourSeen: true, ...settings });
+  render(<Root device={device} />, { wrapper });
+  await pass();
+  await pass();
+  // Nothing is laid out in Jest, and the dial waits to know its room.
+  for (const view of screen.UNSAFE_root.findAll(
+    ({ type, props }) => type === 'RCTScrollView' && props.onLayout,
+  )) {
+    fireEvent(view, 'layout', { nativeEvent: { layout: { width: 390, height: 700 } } });
+  }
+  return {
+    device,
+    fix: (...args) => act(() => device.fix(...args)),
+    async turn(...args) {
+      await act(async () => device.turn(...args));
+      await pass(1500);
+    },
+  };
+}
