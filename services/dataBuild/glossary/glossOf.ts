@@ -1,12 +1,20 @@
+import { halvesOf } from '@/services/dataBuild/glossary/compounds';
+import { entryOf } from '@/services/dataBuild/glossary/lexicon';
+import { unmutated } from '@/services/dataBuild/glossary/mutations';
+import { withoutPersonalNames } from '@/services/dataBuild/glossary/personalNames';
+import { namesIn, type Word } from '@/services/dataBuild/glossary/words';
 import type { GlossaryEntry } from '@/utils/glossary';
 
-const TABLE: GlossaryEntry[] = [
-  { elementGa: 'baile', meaningEn: 'townland, town, homestead', meaningGa: 'áit chónaithe' },
-  { elementGa: 'cill', meaningEn: 'church', meaningGa: 'eaglais' },
-  { elementGa: 'cnoc', meaningEn: 'hill', meaningGa: 'ardán talún' },
-];
-
+/** The known elements of an Irish name, in the name's order and each once. */
 export function glossOf(nameGa: string): GlossaryEntry[] {
-  const words = new Set(nameGa.toLowerCase().split(' '));
-  return [...words].flatMap((word) => TABLE.filter(({ elementGa }) => elementGa === word));
+  const entries = namesIn(nameGa).flatMap(withoutPersonalNames).flatMap(entriesOf);
+  return entries.filter(
+    (entry, i) => entries.findIndex(({ elementGa }) => elementGa === entry.elementGa) === i,
+  );
+}
+
+function entriesOf({ text, place }: Word): GlossaryEntry[] {
+  // The word as written comes first, so that thoir is "east" and not a lenited toir.
+  const entry = entryOf(text, place) ?? entryOf(unmutated(text), place);
+  return entry ? [entry] : halvesOf(unmutated(text));
 }
