@@ -29,7 +29,7 @@ const BASES = new Set(
   (
     'baile cnoc cill cluain doire lios coill droim dromainn gort ráth ceathrú ard ardán gleann ' +
     'tulach oileán páirc achadh dún carraig mullach móin currach cloch fearann ros cathair má ' +
-    'buaile áth garraí eanach inis caisleán muine carn sliabh loch machaire muileann gráinseach ' +
+    'buaile áth garraí inis inse caisleán muine carn sliabh loch machaire muileann gráinseach ' +
     'gráig tír bealach tamhnach clais leitir srath caiseal bóthar both cúirt talamh daingean ' +
     'seisreach cartún táite learg trian leac teampall tobar poll'
   ).split(' '),

@@ -6,7 +6,7 @@ export type Place = 'first' | 'afterArticle' | 'afterWord';
 
 export interface Spelling {
   text: string;
-  /** False for datives, dialect forms and older spellings, which dictionaries leave out. */
+  /** False for datives, older forms and dialect, which the standard tables leave out. */
   isStandard: boolean;
   places: Place[];
   entry: GlossaryEntry;

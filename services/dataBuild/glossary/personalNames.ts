@@ -12,7 +12,7 @@ const NAME_STARTS = setOf(
 const NAME_LINKS = setOf('maol maoil con cú dubh duibh');
 /** With no article between, the next word is usually a saint's name: Cill Chuáin. */
 const HOLY_PLACES = setOf(
-  'cill cille cillín teampall teampaill tobar tobair díseart domhnach tearmann mainistir',
+  'cill cille cillín teach tigh teampall teampaill tobar tobair díseart domhnach tearmann mainistir',
 );
 const PLAIN_ADJECTIVES = setOf(
   'mór móire beag nua dubh bán rua buí glas liath geal garbh fada gearr ard breac riabhach úr ' +
@@ -24,13 +24,18 @@ const DIVISIONS = setOf('thiar thoir theas thuaidh uachtarach íochtarach láir 
 /** The words of a name, less those that their neighbours show to be a surname or a saint. */
 export function withoutPersonalNames(words: Word[]): Word[] {
   let expectsName = false;
-  return words.filter(({ text, place }, i) => {
+  return words.filter(({ text }, i) => {
     const word = unmutated(text);
-    const isInName = expectsName;
+    const isInName = expectsName || (word === 'maol' && couldBeSaint(words[i + 1]));
     expectsName = NAME_STARTS.has(word) || (isInName && NAME_LINKS.has(word));
     if (DIVISIONS.has(text)) return true;
-    if (isInName) return false;
-    const followsHolyPlace = place === 'afterWord' && HOLY_PLACES.has(unmutated(words[i - 1].text));
-    return !followsHolyPlace || PLAIN_ADJECTIVES.has(word);
+    const followsHolyPlace = i > 0 && HOLY_PLACES.has(unmutated(words[i - 1].text));
+    return !isInName && !(followsHolyPlace && couldBeSaint(words[i]));
   });
+}
+
+/** True of the second word of Cill Chuáin and of Maol Domhnaigh, but not of An Chill Mhór. */
+function couldBeSaint(word: Word | undefined): boolean {
+  if (word?.place !== 'afterWord' || DIVISIONS.has(word.text)) return false;
+  return !PLAIN_ADJECTIVES.has(unmutated(word.text));
 }

@@ -1,5 +1,6 @@
+import { halvesOf } from '@/services/dataBuild/glossary/compounds';
 import type { Place } from '@/services/dataBuild/glossary/lexicon';
-import { withoutMarkedPrefixes } from '@/services/dataBuild/glossary/mutations';
+import { unmutated, withoutMarkedPrefixes } from '@/services/dataBuild/glossary/mutations';
 
 export interface Word {
   /** Lower case, with any lenition or eclipsis still on it. */
@@ -12,6 +13,8 @@ const ARTICLES = new Set(['an', 'na', 'a']);
 const BRACKETED = /\([^)]*\)?|\[[^\]]*\]?/g;
 /** Some names start with the Irish for "townland", which is a label and not a part of them. */
 const LABEL = /^baile fearainn /;
+/** In Droim Dhá Thiar the last word is a noun after "two", and not "west". */
+const NOT_WEST = / dhá thiar/g;
 const BETWEEN_NAMES = /[,;/&]|\s(?:nó|no|agus|or|and)\s/;
 
 /** The words of each name in the text, without articles. "X nó Y" holds two names. */
@@ -19,8 +22,15 @@ export function namesIn(nameGa: string): Word[][] {
   return withoutMarkedPrefixes(nameGa.normalize('NFC').replace(BRACKETED, ' '))
     .toLowerCase()
     .replace(LABEL, '')
+    .replace(NOT_WEST, '')
+    .replace(/(\p{L}+)-(\p{L}+)/gu, closeCompound)
     .split(BETWEEN_NAMES)
     .map(wordsOf);
+}
+
+/** Corr-lios is read as Corrlios, where corr has another sense than it has alone. */
+function closeCompound(hyphenated: string, left: string, right: string): string {
+  return halvesOf(unmutated(left + right)).length > 0 ? left + right : hyphenated;
 }
 
 function wordsOf(name: string): Word[] {
