@@ -1,6 +1,6 @@
 import { courseToLines } from '@/utils/geometry/nearest';
-import { boxOf, ringsOf, toVertex } from '@/utils/geometry/outline';
-import { createTownlandGrid } from '@/utils/geometry/townlandGrid';
+import { ringsOf, toVertex } from '@/utils/geometry/outline';
+import { groundAt } from '@/utils/geometry/townlandGrid';
 import type { Fix } from '@/utils/position';
 import type { Townland } from '@/utils/townland';
 
@@ -51,9 +51,7 @@ export function nextStanding(previous: Standing, fix: Fix, located: Townland | n
  * leaves it. Where that one is absent, or lies beneath the new one, the new one's edge is the line.
  */
 function overByM(fix: Fix, current: Townland | null, located: Townland | null): number {
-  const vertex = toVertex(fix);
-  const isStillOver =
-    current && createTownlandGrid([current], boxOf([vertex])).townlandAt(...vertex);
+  const isStillOver = current && groundAt([current], toVertex(fix));
   const crossed = current && !isStillOver ? current : located;
   return crossed ? courseToLines(fix, ringsOf(crossed)).distanceM : 0;
 }

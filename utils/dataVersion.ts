@@ -1,3 +1,4 @@
+import type { Box } from '@/utils/geometry/outline';
 import type { SetLocation } from '@/utils/position';
 
 export interface SourceCredit {
@@ -14,7 +15,13 @@ export interface DataVersion {
   sources: SourceCredit[];
 }
 
-export const DATA_FILES = { database: 'townlands.db', manifest: 'townlands.json' } as const;
+export const DATA_FILES = {
+  database: 'townlands.db',
+  manifest: 'townlands.json',
+  tiles: 'tiles.mbtiles',
+  boldGlyphs: 'bold.pbf',
+  irishGlyphs: 'irish.pbf',
+} as const;
 
 /** What the data build says of its output. It is bundled as JSON beside the database. */
 export interface DataManifest extends DataVersion {
@@ -22,6 +29,9 @@ export interface DataManifest extends DataVersion {
   databaseMd5: string;
   /** In base 64, for browsers. */
   databaseSha256: string;
+  tilesMd5: string;
+  /** The box round all the land. */
+  extent: Box;
   /** Where the app opens on the sample. Null for real data. */
   start: SetLocation | null;
   /** Changes when the source files or the build's code change. */

@@ -1,12 +1,20 @@
 import type { Database } from '@/services/database/Database';
 import { readArea } from '@/services/townlands/areas';
+import { searchAreas } from '@/services/townlands/search';
 import { createTownlands } from '@/services/townlands/townlands';
+import { MAX_SEARCH_LENGTH } from '@/utils/searchTerms';
 import { refusalStrings } from '@/utils/strings/refusals';
+import { searchStrings } from '@/utils/strings/search';
 import { readTypedLocation } from '@/utils/typedLocation/readTypedLocation';
 
 /** Answers one question of the `ask` command through the app's own services. */
 export async function answer(db: Database, question: Record<string, unknown>): Promise<object> {
-  const { lat, lon, heading, area, typed } = question;
+  const { lat, lon, heading, area, typed, search } = question;
+
+  if (typeof search === 'string') {
+    if (search.length > MAX_SEARCH_LENGTH) return { error: searchStrings.en.tooLong };
+    return { ids: (await searchAreas(db, search)).matches.map(({ id }) => id) };
+  }
 
   if (typeof typed === 'string') {
     const reading = readTypedLocation(typed);
@@ -22,6 +30,7 @@ export async function answer(db: Database, question: Record<string, unknown>): P
       areaHa: found.areaHa,
       hierarchy: found.hierarchy.map(({ id }) => id),
       neighbours: found.neighbours.map(({ id }) => id),
+      glossary: found.glossary.map(({ elementGa, meaningEn }) => ({ elementGa, meaningEn })),
     };
   }
 
@@ -37,5 +46,5 @@ export async function answer(db: Database, question: Record<string, unknown>): P
     };
   }
 
-  return { error: 'Give the numbers lat, lon and heading, or the text area or typed' };
+  return { error: 'Give the numbers lat, lon and heading, or the text area, typed or search' };
 }

@@ -2,7 +2,7 @@ import Flatbush from 'flatbush';
 
 import { nearestShape } from '@/utils/geometry/nearest';
 import { type Box, boxAround, boxOf, toLatLon, type Vertex } from '@/utils/geometry/outline';
-import { createTownlandGrid, type Ground } from '@/utils/geometry/townlandGrid';
+import { type Ground, groundAt } from '@/utils/geometry/townlandGrid';
 
 export interface AreaIndex<T> {
   meeting(box: Box): T[];
@@ -30,8 +30,7 @@ export function indexAreas<T extends Ground>(areas: T[]): AreaIndex<T> {
   }
 
   function at(vertex: Vertex): T | null {
-    const box = boxOf([vertex]);
-    return ask(box, (copies) => createTownlandGrid(copies, box).townlandAt(...vertex));
+    return ask(boxOf([vertex]), (copies) => groundAt(copies, vertex));
   }
 
   function atOrNearest(vertex: Vertex, withinM: number): T | null {

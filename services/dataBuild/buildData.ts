@@ -4,6 +4,8 @@ import path from 'node:path';
 
 import { linkAreas, separateIds } from '@/services/dataBuild/hierarchy';
 import { inputKeyOf } from '@/services/dataBuild/inputKey';
+import { writeGlyphs } from '@/services/dataBuild/map/glyphs';
+import { writeTiles } from '@/services/dataBuild/map/tiles';
 import { findNeighbours } from '@/services/dataBuild/neighbours';
 import { replaceFolder } from '@/services/dataBuild/output';
 import { choosePresets } from '@/services/dataBuild/presets';
@@ -11,6 +13,7 @@ import { readSources } from '@/services/dataBuild/readSources';
 import { SAMPLE } from '@/services/dataBuild/sources/chooseSources';
 import { writeDatabase } from '@/services/dataBuild/writeDatabase';
 import { DATA_FILES, type DataManifest, type DataVersion } from '@/utils/dataVersion';
+import { boxOf, type Vertex } from '@/utils/geometry/outline';
 import { isEstimated, LEVELS } from '@/utils/townland';
 
 export interface BuildOptions {
@@ -42,10 +45,23 @@ export function buildData({ sources, out, log }: BuildOptions): Promise<DataMani
     writeDatabase(databaseFile, { areas, neighbours, presets, dataVersion });
     const database = await readFile(databaseFile);
 
+    log('Cutting map tiles');
+    const extent = boxOf(
+      areas.flatMap(({ minX, minY, maxX, maxY }): Vertex[] => [
+        [minX, minY],
+        [maxX, maxY],
+      ]),
+    );
+    writeTiles(path.join(folder, DATA_FILES.tiles), levels, extent);
+    await writeGlyphs(folder);
+    const tiles = await readFile(path.join(folder, DATA_FILES.tiles));
+
     const manifest: DataManifest = {
       ...dataVersion,
       databaseMd5: createHash('md5').update(database).digest('hex'),
       databaseSha256: createHash('sha256').update(database).digest('base64'),
+      tilesMd5: createHash('md5').update(tiles).digest('hex'),
+      extent,
       start: isSample
         ? { lat: presets[0].lat, lon: presets[0].lon, label: presets[0].labelEn }
         : null,
@@ -63,6 +79,7 @@ export function buildData({ sources, out, log }: BuildOptions): Promise<DataMani
       'pairs of neighbours': neighbours.length,
       presets: presets.length,
       'kB of database': Math.ceil(database.length / 1000),
+      'kB of tiles': Math.ceil(tiles.length / 1000),
     };
     for (const [what, count] of Object.entries(counts)) {
       log(`${count.toLocaleString('en').padStart(9)} ${what.replace('_', ' ')}`);

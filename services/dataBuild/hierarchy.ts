@@ -35,7 +35,7 @@ export function linkAreas(levels: ByLevel<PlacedArea>, countyTable: CountyFacts[
   }
 
   return LEVELS.flatMap((level) => levels[level]).map((area) => {
-    const listed = area.countyIds.filter((id) => countyIds.has(id));
+    const listed = [...new Set(area.countyIds)].filter((id) => countyIds.has(id));
     const countyId = countyIdOf(area, listed);
     const county = counties.get(countyId ?? area.id);
     const otherCountyNames = area.level === 'county' ? (county?.facts?.names ?? []) : [];

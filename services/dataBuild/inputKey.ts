@@ -5,7 +5,7 @@ import path from 'node:path';
 import { SAMPLE } from '@/services/dataBuild/sources/chooseSources';
 import { LEVEL_FILES } from '@/services/dataBuild/sources/osmLevels';
 
-const BUILD_CODE = ['services/dataBuild', 'utils/geometry', 'utils/fold.ts'];
+const BUILD_CODE = ['services/dataBuild', 'utils/geometry', 'utils/map', 'utils/fold.ts'];
 
 /** Changes when the source files or the code that builds from them change. */
 export function inputKeyOf(sources: string): string {

@@ -22,6 +22,7 @@ CREATE TABLE Area (
   insideY REAL NOT NULL,
   geometry TEXT NOT NULL
 );
+CREATE INDEX HigherArea ON Area (level, minX, maxX, minY, maxY) WHERE level <> 'townland';
 CREATE TABLE AreaCell (
   cell INTEGER,
   areaKey INTEGER,
@@ -33,6 +34,28 @@ CREATE TABLE Neighbour (
   sharedBoundaryM INTEGER NOT NULL,
   PRIMARY KEY (areaKey, neighbourKey)
 ) WITHOUT ROWID;
+CREATE TABLE GlossaryWord (
+  key INTEGER PRIMARY KEY,
+  elementGa TEXT NOT NULL,
+  meaningEn TEXT NOT NULL,
+  meaningGa TEXT
+);
+CREATE TABLE GlossaryItem (
+  areaKey INTEGER,
+  position INTEGER,
+  wordKey INTEGER NOT NULL,
+  PRIMARY KEY (areaKey, position)
+) WITHOUT ROWID;
+CREATE TABLE SearchIndex (
+  foldedName TEXT,
+  areaKey INTEGER,
+  countyKey INTEGER,
+  PRIMARY KEY (foldedName, areaKey, countyKey)
+) WITHOUT ROWID;
+CREATE TABLE CountyName (
+  foldedName TEXT NOT NULL,
+  countyKey INTEGER NOT NULL
+);
 CREATE TABLE Preset (
   countyKey INTEGER PRIMARY KEY,
   labelEn TEXT NOT NULL,

@@ -1,7 +1,10 @@
 import type { Area } from '@/services/dataBuild/area';
+import { glossOf } from '@/services/dataBuild/glossary/glossOf';
+import { glossaryTablesOf } from '@/services/dataBuild/glossaryTables';
 import type { NeighbourPair } from '@/services/dataBuild/neighbours';
 import type { PresetRow } from '@/services/dataBuild/presets';
 import { SCHEMA } from '@/services/dataBuild/schema';
+import { searchNamesOf } from '@/services/dataBuild/searchNames';
 import { writeTables } from '@/services/dataBuild/writeTables';
 import type { DataVersion } from '@/utils/dataVersion';
 import { cellsOf } from '@/utils/geometry/areaCells';
@@ -45,6 +48,22 @@ export function writeDatabase(file: string, contents: Contents): void {
         sharedBoundaryM: Math.round(sharedBoundaryM),
       })),
     ),
+    ...glossaryTablesOf(areas.map(({ nameGa }) => (nameGa ? glossOf(nameGa) : []))),
+    SearchIndex: areas.flatMap((area) =>
+      searchNamesOf(area).flatMap((foldedName) =>
+        // A parish that spans counties is found under each, and a county or province under itself.
+        (area.countyIds.length ? area.countyIds : [area.id]).map((countyId) => ({
+          foldedName,
+          areaKey: keyOf(area.id),
+          countyKey: keyOf(countyId),
+        })),
+      ),
+    ),
+    CountyName: areas
+      .filter(({ level }) => level === 'county')
+      .flatMap((area) =>
+        searchNamesOf(area).map((foldedName) => ({ foldedName, countyKey: keyOf(area.id) })),
+      ),
     Preset: contents.presets.map((preset) => ({ ...preset, countyKey: keyOf(preset.countyId) })),
     DataVersion: [
       {

@@ -1,6 +1,9 @@
 import type { Database } from '@/services/database/Database';
-import { type LatLon, type Shape, toLatLon } from '@/utils/geometry/outline';
-import type { Level, Names } from '@/utils/townland';
+import { createTownlands } from '@/services/townlands/townlands';
+import { type LatLon, type Shape, toLatLon, toVertex } from '@/utils/geometry/outline';
+import { type Ground, groundAt } from '@/utils/geometry/townlandGrid';
+import type { GlossaryEntry } from '@/utils/glossary';
+import type { Level, Names, Townland } from '@/utils/townland';
 
 export interface AreaLink extends Names {
   id: string;
@@ -15,6 +18,7 @@ export interface AreaDetail extends AreaLink, Shape {
   /** From the civil parish up, without the levels that the data lacks. */
   hierarchy: AreaLink[];
   neighbours: AreaLink[];
+  glossary: GlossaryEntry[];
 }
 
 export interface Preset extends LatLon {
@@ -25,7 +29,7 @@ export interface Preset extends LatLon {
   countyGa: string | null;
 }
 
-type AreaRow = Omit<AreaDetail, 'inside' | 'hierarchy' | 'neighbours'> & {
+type AreaRow = Omit<AreaDetail, 'inside' | 'hierarchy' | 'neighbours' | 'glossary'> & {
   key: number;
   insideX: number;
   insideY: number;
@@ -42,7 +46,7 @@ export async function readArea(db: Database, id: string): Promise<AreaDetail | n
   );
   if (!row) return null;
   const { key, insideX, insideY, ...area } = row;
-  const [hierarchy, neighbours] = await Promise.all([
+  const [hierarchy, neighbours, glossary] = await Promise.all([
     // Keys run from the highest level to the lowest.
     db.getAllAsync<AreaLink>(
       `SELECT ${LINK_COLUMNS} FROM Area child
@@ -55,8 +59,30 @@ export async function readArea(db: Database, id: string): Promise<AreaDetail | n
       WHERE areaKey = ? ORDER BY a.nameEn`,
       [key],
     ),
+    db.getAllAsync<GlossaryEntry>(
+      `SELECT elementGa, meaningEn, meaningGa FROM GlossaryItem JOIN GlossaryWord ON key = wordKey
+      WHERE areaKey = ? ORDER BY position`,
+      [key],
+    ),
   ]);
-  return { ...area, inside: toLatLon([insideX, insideY]), hierarchy, neighbours };
+  return { ...area, inside: toLatLon([insideX, insideY]), hierarchy, neighbours, glossary };
+}
+
+/** The id of the area of one level at a point. */
+export async function areaIdAt(db: Database, level: Level, point: LatLon): Promise<string | null> {
+  if (level === 'townland') return (await townlandAt(db, point))?.id ?? null;
+  const [x, y] = toVertex(point);
+  // SQLite uses the HigherArea index only when the query repeats its condition.
+  const areas = await db.getAllAsync<Ground>(
+    `SELECT id, areaHa, minX, minY, maxX, maxY, geometry FROM Area
+    WHERE level <> 'townland' AND level = ? AND minX <= ? AND maxX >= ? AND minY <= ? AND maxY >= ?`,
+    [level, x, x, y, y],
+  );
+  return groundAt(areas, [x, y])?.id ?? null;
+}
+
+export async function townlandAt(db: Database, { lat, lon }: LatLon): Promise<Townland | null> {
+  return (await createTownlands(db).loadAround(lat, lon)).locate(lat, lon);
 }
 
 export function readPresets(db: Database): Promise<Preset[]> {

@@ -1,4 +1,11 @@
-import { type Box, boxesMeet, ringsOf, type Shape } from '@/utils/geometry/outline';
+import {
+  type Box,
+  boxesMeet,
+  boxOf,
+  ringsOf,
+  type Shape,
+  type Vertex,
+} from '@/utils/geometry/outline';
 import { bySize, type Sized, type Townland } from '@/utils/townland';
 
 /** About 85 m by 70 m: most cells lie in one townland, and the rest hold a few edges. */
@@ -72,6 +79,11 @@ export function createTownlandGrid<T extends Ground>(
   }
 
   return { cellAt, townlandAt };
+}
+
+/** For a single question, where no grid is worth keeping. */
+export function groundAt<T extends Ground>(areas: readonly T[], vertex: Vertex): T | null {
+  return createTownlandGrid(areas, boxOf([vertex])).townlandAt(...vertex);
 }
 
 const OUTSIDE = 0;

@@ -1,0 +1,20 @@
+import type { GlossaryEntry } from '@/utils/glossary';
+
+interface GlossaryTables {
+  GlossaryWord: (GlossaryEntry & { key: number })[];
+  GlossaryItem: { areaKey: number; position: number; wordKey: number }[];
+}
+
+/** Stores each meaning once. `glossaries` has each area's rows, in the order of the areas' keys. */
+export function glossaryTablesOf(glossaries: GlossaryEntry[][]): GlossaryTables {
+  const words = new Map<string, GlossaryEntry & { key: number }>();
+  const GlossaryItem = glossaries.flatMap((entries, i) =>
+    entries.map((entry, position) => {
+      const sense = `${entry.elementGa}: ${entry.meaningEn}`;
+      const word = words.get(sense) ?? { ...entry, key: words.size + 1 };
+      words.set(sense, word);
+      return { areaKey: i + 1, position, wordKey: word.key };
+    }),
+  );
+  return { GlossaryWord: [...words.values()], GlossaryItem };
+}

@@ -1,0 +1,13 @@
+import type { Area } from '@/services/dataBuild/area';
+import { fold } from '@/utils/fold';
+
+/** Every folded name that finds an area: each in full, each half of "X or Y", and with no article. */
+export function searchNamesOf({ nameEn, nameGa, otherNames }: Area): string[] {
+  const names = [nameEn, nameGa ?? '', ...otherNames]
+    .flatMap((name) => [name, ...name.split(/ (?:or|nó) /)])
+    .flatMap((name) => [
+      name,
+      name.replace(/^(An t(?=[A-ZÁÉÍÓÚ])|Na h(?=[AEIOUÁÉÍÓÚ])|An |Na |The )/, ''),
+    ]);
+  return [...new Set(names.map(fold))].filter(Boolean);
+}
