@@ -1,9 +1,16 @@
+const fs = require('node:fs');
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
 const GENERATED = '@generated/';
 // Tests and checks bundle data of their own, so that they never touch the app's.
 const dataDir = path.resolve(__dirname, process.env.TOWNLAND_DATA ?? 'assets/generated');
+
+// maplibre-gl loads its worker by address, and Expo serves public/ as it is.
+fs.cpSync(
+  require.resolve('maplibre-gl/dist/maplibre-gl-worker.mjs'),
+  path.join(__dirname, 'public/maplibre-worker.js'),
+);
 
 const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push('wasm', 'mbtiles', 'pbf');

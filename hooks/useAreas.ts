@@ -2,10 +2,20 @@ import { useCallback } from 'react';
 
 import { useApp } from '@/hooks/useApp';
 import { type Query, useQuery } from '@/hooks/useQuery';
-import { type Preset, readPresets } from '@/services/townlands/areas';
-import { createTownlands } from '@/services/townlands/townlands';
+import {
+  type AreaDetail,
+  areaIdAt,
+  type Preset,
+  readArea,
+  readPresets,
+  townlandAt,
+} from '@/services/townlands/areas';
+import { searchAreas, type SearchResult } from '@/services/townlands/search';
 import type { LatLon } from '@/utils/geometry/outline';
-import type { Townland } from '@/utils/townland';
+import type { Level, Townland } from '@/utils/townland';
+
+/** An area by its id, or as the one of a level that lies at a point. */
+export type AreaChoice = { areaId: string } | { level: Level; point: LatLon };
 
 export function usePresets(): Query<Preset[]> {
   const { bundled } = useApp();
@@ -14,10 +24,28 @@ export function usePresets(): Query<Preset[]> {
 
 export function useTownlandAt({ lat, lon }: LatLon): Query<Townland | null> {
   const { bundled } = useApp();
+  return useQuery(useCallback(() => townlandAt(bundled, { lat, lon }), [bundled, lat, lon]));
+}
+
+export function useArea(choice: AreaChoice | null): Query<AreaDetail | null> {
+  const { bundled } = useApp();
+  return useQuery(
+    useCallback(async () => {
+      if (!choice) return null;
+      const id =
+        'areaId' in choice ? choice.areaId : await areaIdAt(bundled, choice.level, choice.point);
+      return id ? readArea(bundled, id) : null;
+    }, [bundled, choice]),
+  );
+}
+
+/** Null while there is nothing to search for. */
+export function useSearch(text: string, isTownlandsOnly: boolean): Query<SearchResult | null> {
+  const { bundled } = useApp();
   return useQuery(
     useCallback(
-      async () => (await createTownlands(bundled).loadAround(lat, lon)).locate(lat, lon),
-      [bundled, lat, lon],
+      async () => (text.trim() ? searchAreas(bundled, text, isTownlandsOnly) : null),
+      [bundled, text, isTownlandsOnly],
     ),
   );
 }

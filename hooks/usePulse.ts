@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import {
   cancelAnimation,
   Easing,
@@ -12,10 +12,10 @@ import {
 
 import { useCompass } from '@/hooks/useCompass';
 
-export const PULSE_MS = 1400;
+const PULSE_MS = 1400;
 
 /** Whether the current townland should pulse: its fix is live, it is in view, and motion is welcome. */
-export function useShouldPulse(): boolean {
+function useShouldPulse(): boolean {
   const isLive = useCompass(
     ({ isForeground, staleMinutes }) => isForeground && staleMinutes === null,
   );
@@ -38,4 +38,16 @@ export function usePulse(least: number): ReturnType<typeof useAnimatedStyle<{ op
     };
   }, [shouldPulse, least, opacity]);
   return useAnimatedStyle(() => ({ opacity: opacity.get() }));
+}
+
+/** The same breath for MapLibre, which animates a change of opacity by itself. */
+export function useMapPulse(): { isDim: boolean; durationMs: number } {
+  const shouldPulse = useShouldPulse();
+  const [isDim, setDim] = useState(false);
+  useEffect(() => {
+    if (!shouldPulse) return;
+    const timer = setInterval(() => setDim((wasDim) => !wasDim), PULSE_MS);
+    return () => clearInterval(timer);
+  }, [shouldPulse]);
+  return { isDim: isDim && shouldPulse, durationMs: PULSE_MS };
 }

@@ -8,8 +8,8 @@ export interface Query<T> {
   retry(): void;
 }
 
-/** Runs `load` whenever it changes. A slow answer never replaces a newer one. */
-export function useQuery<T>(load: () => Promise<T>): Query<T> {
+/** Runs `load` whenever it or `revision` changes. A slow answer never replaces a newer one. */
+export function useQuery<T>(load: () => Promise<T>, revision = 0): Query<T> {
   const [attempt, setAttempt] = useState(0);
   const [answer, setAnswer] = useState<{ load: unknown; data?: T; hasFailed?: true }>({
     load: null,
@@ -23,7 +23,7 @@ export function useQuery<T>(load: () => Promise<T>): Query<T> {
     return () => {
       isLatest = false;
     };
-  }, [load, attempt]);
+  }, [load, revision, attempt]);
   const isLoading = answer.load !== load;
   return {
     data: answer.data,

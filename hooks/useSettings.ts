@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import { useApp } from '@/hooks/useApp';
 import type { Settings } from '@/utils/settings';
 import type { Bilingual } from '@/utils/strings/bilingual';
+import type { Names } from '@/utils/townland';
 
 export function useSetting<K extends keyof Settings>(
   name: K,
@@ -15,4 +16,10 @@ export function useSetting<K extends keyof Settings>(
 /** A string table in the interface language. */
 export function useStrings<T>(table: Bilingual<T>): T {
   return table[useSetting('uiLanguage')[0]];
+}
+
+/** For the few places that have room for one name: the one in the interface language, if there is one. */
+export function useLocalName(): (names: Names) => string {
+  const [language] = useSetting('uiLanguage');
+  return ({ nameEn, nameGa }) => (language === 'ga' && nameGa) || nameEn;
 }

@@ -7,18 +7,26 @@ import { createTownlands } from '@/services/townlands/townlands';
 import { problemOf } from '@/services/userData/problems';
 import { loadSettings, type SettingsService } from '@/services/userData/settings';
 import { createUserData, type UserData, type UserFile } from '@/services/userData/userData';
+import { createVisitLog, type VisitLog } from '@/services/visits/visitLog';
+import { startVisitRecorder, type VisitRecorder } from '@/services/visits/visitRecorder';
 import type { DataManifest } from '@/utils/dataVersion';
+import type { MapFiles } from '@/utils/map/style';
 import type { SetLocation } from '@/utils/position';
 
 /** All that the app takes from the machine it runs on. */
 export interface Device {
+  appVersion: string;
   manifest: DataManifest;
   openBundled(manifest: DataManifest): Promise<Database>;
   userFile: UserFile;
   positionSensor: PositionSensor;
   headingSensor: HeadingSensor;
-  /** Calls back at once, and then on each change. */
+  /** This and the next call back with the present state, and then on each change. */
   watchForeground(listener: (isForeground: boolean) => void): Stop;
+  watchOnline(listener: (isOnline: boolean) => void): Stop;
+  openMapFiles(manifest: DataManifest): Promise<MapFiles>;
+  openUrl(url: string): Promise<void>;
+  newId(): string;
   relaunch(): void;
   tick(): void;
   announce(text: string): void;
@@ -35,6 +43,12 @@ export interface App {
   userData: UserData;
   settings: SettingsService;
   compass: Compass;
+  visitLog: VisitLog;
+  visitRecorder: VisitRecorder;
+  /** Opens them on the first call. */
+  mapFiles(): Promise<MapFiles>;
+  /** The first moment at which the app asks for the phone's position. */
+  finishTour(): void;
   /** Null goes back to the phone's own position, and asks for it if need be. */
   chooseLocation(location: SetLocation | null): void;
   stop: Stop;
@@ -58,13 +72,16 @@ export async function startApp(device: Device): Promise<App> {
     onCrossing: device.tick,
   });
   compass.setLocation(settings.store.getState().simulatedLocation ?? device.manifest.start);
+  const visitLog = createVisitLog(userData, device.newId);
+  const visitRecorder = startVisitRecorder(compass.store, settings.store, visitLog, device.now);
+  let mapFiles: MapFiles | undefined;
   const stopWatching = device.watchForeground(compass.setForeground);
 
   // A permission given for one use has lapsed by the next launch.
   const stopAsking = compass.store.subscribe(({ access }) => {
     if (access === null) return;
     stopAsking();
-    if (access === 'unasked') void compass.requestAccess();
+    if (access === 'unasked' && settings.store.getState().tourSeen) void compass.requestAccess();
   });
 
   function stop(): void {
@@ -83,6 +100,14 @@ export async function startApp(device: Device): Promise<App> {
     userData,
     settings,
     compass,
+    visitLog,
+    visitRecorder,
+    mapFiles: async () => (mapFiles ??= await device.openMapFiles(device.manifest)),
+    finishTour() {
+      stopAsking();
+      void settings.change({ tourSeen: true });
+      void compass.requestAccess();
+    },
     chooseLocation(location) {
       stopAsking();
       void settings.change({ simulatedLocation: location });

@@ -1,4 +1,9 @@
+import 'dayjs/locale/ga';
+
+import dayjs from 'dayjs';
+
 import { normaliseDeg } from '@/utils/heading';
+import type { Language } from '@/utils/strings/bilingual';
 
 /** No finer than a boundary is known, so that the figure does not flutter. */
 export function formatDistance(distanceM: number): string {
@@ -7,11 +12,25 @@ export function formatDistance(distanceM: number): string {
   return roundedM < 1000 ? `${roundedM}\u00a0m` : `${(distanceM / 1000).toFixed(1)}\u00a0km`;
 }
 
+export function formatDate(localDate: string, language: Language): string {
+  return dayjs(localDate).locale(language).format('dddd D MMMM YYYY');
+}
+
+export function formatTime(instant: string): string {
+  return dayjs(instant).format('HH:mm');
+}
+
+export function formatHectares(areaHa: number): string {
+  return areaHa.toLocaleString('en-IE', {
+    maximumFractionDigits: areaHa < 1 ? 3 : areaHa < 1000 ? 1 : 0,
+  });
+}
+
 export function wholeDeg(degrees: number): number {
   return normaliseDeg(Math.round(degrees));
 }
 
 /** Joins the parts that there are. */
-export function joinParts(parts: (string | null | undefined | false)[], separator = ' · '): string {
+export function joinParts(parts: (string | null | undefined | false)[], separator = ' • '): string {
   return parts.filter(Boolean).join(separator);
 }

@@ -16,7 +16,7 @@ interface Props {
 
 /** In both languages, since the settings may be what failed. */
 export function FailureScreen({ kind, onRetry }: Props): ReactNode {
-  const retry = LANGUAGES.map((language) => commonStrings[language].tryAgain).join(' · ');
+  const retry = LANGUAGES.map((language) => commonStrings[language].tryAgain).join(' • ');
   return (
     <Page contentContainerStyle={styles.centred}>
       {LANGUAGES.map((language) => (

@@ -1,30 +1,25 @@
-import {
-  type BottomTabNavigationOptions,
-  createBottomTabNavigator,
-} from '@react-navigation/bottom-tabs';
 import { NavigationContainer } from '@react-navigation/native';
 import {
   createNativeStackNavigator,
   type NativeStackHeaderProps,
 } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { StackRoutes, TabRoutes } from '@/components/app/routes';
-import { Glyph } from '@/components/common/Glyph';
+import type { StackRoutes } from '@/components/app/routes';
+import { Tabs } from '@/components/app/Tabs';
 import { Header } from '@/components/common/Header';
-import { CompassScreen } from '@/components/compass/CompassScreen';
+import { DetailScreen } from '@/components/detail/DetailScreen';
+import { SearchScreen } from '@/components/search/SearchScreen';
 import { SetLocationScreen } from '@/components/setLocation/SetLocationScreen';
 import { navigationTheme } from '@/components/theme/ThemeProvider';
 import { useColours } from '@/components/theme/tokens';
 import { useStrings } from '@/hooks/useSettings';
 import { commonStrings } from '@/utils/strings/common';
+import { detailStrings } from '@/utils/strings/detail';
+import { searchStrings } from '@/utils/strings/search';
 import { setLocationStrings } from '@/utils/strings/setLocation';
 
-const TAB_BAR_HEIGHT = 57;
-
 const Stack = createNativeStackNavigator<StackRoutes>();
-const Tab = createBottomTabNavigator<TabRoutes>();
 
 export function Navigation(): ReactNode {
   const common = useStrings(commonStrings);
@@ -42,35 +37,18 @@ export function Navigation(): ReactNode {
           component={SetLocationScreen}
           options={{ title: setLocation }}
         />
+        <Stack.Screen
+          name="Search"
+          component={SearchScreen}
+          options={{ title: useStrings(searchStrings).title }}
+        />
+        <Stack.Screen
+          name="Detail"
+          component={DetailScreen}
+          options={{ title: useStrings(detailStrings).title }}
+        />
       </Stack.Navigator>
     </NavigationContainer>
-  );
-}
-
-function Tabs(): ReactNode {
-  const common = useStrings(commonStrings);
-  const { muted } = useColours();
-  const { bottom } = useSafeAreaInsets();
-  const tab = (title: string, icon: string): BottomTabNavigationOptions => ({
-    title,
-    tabBarAccessibilityLabel: title,
-    tabBarIcon: ({ focused }) => <Glyph name={icon} tone={focused ? 'accent' : 'muted'} />,
-  });
-  return (
-    <Tab.Navigator
-      screenOptions={{
-        headerShown: false,
-        tabBarInactiveTintColor: muted,
-        tabBarLabelStyle: { fontSize: 12, lineHeight: 17 },
-        tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
-      }}
-    >
-      <Tab.Screen
-        name="Compass"
-        component={CompassScreen}
-        options={tab(common.compass, 'compass')}
-      />
-    </Tab.Navigator>
   );
 }
 

@@ -9,8 +9,10 @@ import { Navigation } from '@/components/app/Navigation';
 import { ErrorBoundary } from '@/components/common/ErrorBoundary';
 import { ThemeProvider } from '@/components/theme/ThemeProvider';
 import { useColours } from '@/components/theme/tokens';
+import { Tour } from '@/components/tour/Tour';
 import { AppContext, useApp, useStartedApp } from '@/hooks/useApp';
 import { useDataFailure } from '@/hooks/useFailures';
+import { useSetting } from '@/hooks/useSettings';
 import type { Device } from '@/services/app';
 
 export function Root({ device }: { device: Device }): ReactNode {
@@ -46,11 +48,12 @@ function Launch({ device }: { device: Device }): ReactNode {
 function Screens(): ReactNode {
   const { device } = useApp();
   const failure = useDataFailure();
+  const [isTourSeen] = useSetting('tourSeen');
   if (failure) return <FailureScreen kind={failure} onRetry={device.relaunch} />;
   return (
     <>
       <AppNotices />
-      <Navigation />
+      {isTourSeen ? <Navigation /> : <Tour />}
     </>
   );
 }

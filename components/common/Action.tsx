@@ -50,24 +50,14 @@ export function Action({
 interface IconActionProps extends Props {
   icon: string;
   tone?: Tone;
-  isRaised?: boolean;
 }
 
-export function IconAction({
-  icon,
-  label,
-  onPress,
-  tone = 'ink',
-  isRaised,
-}: IconActionProps): ReactNode {
-  const colours = useColours();
+export function IconAction({ icon, label, onPress, tone = 'ink' }: IconActionProps): ReactNode {
   return (
     <IconButton
       icon={() => <Glyph name={icon} tone={tone} />}
       accessibilityLabel={label}
       onPress={onPress}
-      mode={isRaised ? 'outlined' : undefined}
-      containerColor={isRaised ? colours.plate : undefined}
       style={styles.icon}
     />
   );

@@ -28,7 +28,7 @@ export function Notice({ icon, text, detail, isWarning, actions = [] }: NoticePr
           <Type kind="label" tone={tone}>
             {text}
           </Type>
-          {detail ? ` · ${detail}` : null}
+          {detail ? ` • ${detail}` : null}
         </Type>
       </View>
       {actions.map((action) => (

@@ -1,15 +1,15 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { Notice, type NoticeProps } from '@/components/common/Notice';
 import { useApp } from '@/hooks/useApp';
 import { useCompass } from '@/hooks/useCompass';
+import { useGoTo } from '@/hooks/useGoTo';
 import { useStrings } from '@/hooks/useSettings';
 import { type Banner, bannersOf } from '@/utils/compassState';
 import { compassStrings } from '@/utils/strings/compass';
 
 export function Banners(): ReactNode {
-  const navigation = useNavigation();
+  const goTo = useGoTo();
   const { device, chooseLocation } = useApp();
   const strings = useStrings(compassStrings);
   const banners = useCompass(bannersOf);
@@ -21,7 +21,7 @@ export function Banners(): ReactNode {
   const { openSettings } = device.positionSensor;
   const setLocation = {
     label: strings.setLocation,
-    onPress: () => navigation.navigate('SetLocation'),
+    onPress: goTo.setLocation,
   };
   const allow =
     openSettings && access && access !== 'unasked'

@@ -7,6 +7,7 @@ import { Plate } from '@/components/common/Plate';
 import { Type } from '@/components/common/Type';
 import { RADIUS, useColours } from '@/components/theme/tokens';
 import { useCompass } from '@/hooks/useCompass';
+import { useGoTo } from '@/hooks/useGoTo';
 import { usePulse } from '@/hooks/usePulse';
 import { useStrings } from '@/hooks/useSettings';
 import { joinParts } from '@/utils/format';
@@ -17,6 +18,7 @@ import { isEstimated } from '@/utils/townland';
 
 export function CurrentCard(): ReactNode {
   const strings = useStrings(compassStrings);
+  const goTo = useGoTo();
   const common = useStrings(commonStrings);
   const { current, staleMinutes, isRough, nearName } = useCompass(
     ({ place, staleMinutes, access }) => ({
@@ -38,7 +40,12 @@ export function CurrentCard(): ReactNode {
   ];
 
   return (
-    <Plate kind={isLive ? 'sign' : 'plate'} testID="current-card" highlight={isLive && <Glow />}>
+    <Plate
+      kind={isLive ? 'sign' : 'plate'}
+      testID="current-card"
+      onPress={() => goTo.detail(current.id)}
+      highlight={isLive && <Glow />}
+    >
       <View style={styles.top}>
         <Type kind="label" tone={isLive ? 'onSignMuted' : 'muted'}>
           {isLive ? strings.youAreIn : strings.lastKnown(age(staleMinutes))}

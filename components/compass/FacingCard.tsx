@@ -6,12 +6,14 @@ import { Plate } from '@/components/common/Plate';
 import { Type } from '@/components/common/Type';
 import { useColours } from '@/components/theme/tokens';
 import { useCompass } from '@/hooks/useCompass';
+import { useGoTo } from '@/hooks/useGoTo';
 import { useStrings } from '@/hooks/useSettings';
 import { formatDistance } from '@/utils/format';
 import { compassStrings } from '@/utils/strings/compass';
 
 export function FacingCard(): ReactNode {
   const strings = useStrings(compassStrings);
+  const goTo = useGoTo();
   const { ahead } = useColours();
   const { townland, distance, isAcrossGap } = useCompass(({ facing }) => ({
     townland: facing?.townland,
@@ -19,7 +21,7 @@ export function FacingCard(): ReactNode {
     isAcrossGap: facing?.isAcrossGap,
   }));
   return (
-    <Plate kind="plate" testID="facing-card">
+    <Plate kind="plate" testID="facing-card" onPress={townland && (() => goTo.detail(townland.id))}>
       <View style={styles.top}>
         <Type kind="label" tone="muted">
           {strings.facing}

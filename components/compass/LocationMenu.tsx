@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { Glyph } from '@/components/common/Glyph';
@@ -7,11 +6,12 @@ import { Sheet } from '@/components/common/Sheet';
 import { SwitchRow } from '@/components/common/SwitchRow';
 import { Type } from '@/components/common/Type';
 import { useApp } from '@/hooks/useApp';
+import { useGoTo } from '@/hooks/useGoTo';
 import { useStrings } from '@/hooks/useSettings';
 import { compassStrings } from '@/utils/strings/compass';
 
 export function LocationMenu({ onClose }: { onClose: () => void }): ReactNode {
-  const navigation = useNavigation();
+  const goTo = useGoTo();
   const { chooseLocation } = useApp();
   const strings = useStrings(compassStrings);
   const items = [
@@ -19,7 +19,7 @@ export function LocationMenu({ onClose }: { onClose: () => void }): ReactNode {
     {
       icon: 'map-marker',
       label: strings.setLocation,
-      choose: () => navigation.navigate('SetLocation'),
+      choose: goTo.setLocation,
     },
   ];
   return (

@@ -8,6 +8,7 @@ import { Row } from '@/components/common/Row';
 import { Section } from '@/components/common/Section';
 import { Type } from '@/components/common/Type';
 import { useCompass } from '@/hooks/useCompass';
+import { useGoTo } from '@/hooks/useGoTo';
 import { useStrings } from '@/hooks/useSettings';
 import { livePlaceOf } from '@/utils/compassState';
 import { formatDistance, wholeDeg } from '@/utils/format';
@@ -47,6 +48,7 @@ export function Sightings({ heading }: Props): ReactNode {
 
 function SightingRow({ townland, distanceM, bearingDeg, heading }: Sighting & Props): ReactNode {
   const { points, pointNames } = useStrings(compassStrings);
+  const goTo = useGoTo();
   const pointing = useAnimatedStyle(() => ({
     transform: [{ rotate: `${bearingDeg - heading.get()}deg` }],
   }));
@@ -54,6 +56,7 @@ function SightingRow({ townland, distanceM, bearingDeg, heading }: Sighting & Pr
   return (
     <Row
       testID="sighting"
+      onPress={() => goTo.detail(townland.id)}
       left={
         <Animated.View style={pointing}>
           <Glyph name="arrow-up-bold" tone="accent" size={28} />

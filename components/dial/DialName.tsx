@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
 import { Type } from '@/components/common/Type';
-import { useSetting } from '@/hooks/useSettings';
+import { useLocalName } from '@/hooks/useSettings';
 import { type DialLabel, LABEL_WIDTH } from '@/utils/dialScene';
 
 const HEIGHT = 28;
@@ -15,7 +15,7 @@ interface Props extends DialLabel {
 
 /** A townland's name, which rides on the dial and stays level. */
 export function DialName({ townland, x, y, radius, heading }: Props): ReactNode {
-  const [language] = useSetting('uiLanguage');
+  const nameOf = useLocalName();
   const level = useAnimatedStyle(() => ({ transform: [{ rotate: `${heading.get()}deg` }] }));
   return (
     <Animated.View
@@ -26,7 +26,7 @@ export function DialName({ townland, x, y, radius, heading }: Props): ReactNode 
       ]}
     >
       <Type kind="label" allowFontScaling={false} numberOfLines={2} style={styles.text}>
-        {(language === 'ga' && townland.nameGa) || townland.nameEn}
+        {nameOf(townland)}
       </Type>
     </Animated.View>
   );

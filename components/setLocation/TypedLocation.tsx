@@ -1,12 +1,11 @@
 import { type ReactNode, useState } from 'react';
-import { TextInput } from 'react-native-paper';
 
 import { Action } from '@/components/common/Action';
 import { BothNames } from '@/components/common/BothNames';
+import { Field } from '@/components/common/Field';
 import { Loaded } from '@/components/common/Loaded';
 import { Plate } from '@/components/common/Plate';
 import { Type } from '@/components/common/Type';
-import { RADIUS } from '@/components/theme/tokens';
 import { useTownlandAt } from '@/hooks/useAreas';
 import { useStrings } from '@/hooks/useSettings';
 import type { LatLon } from '@/utils/geometry/outline';
@@ -36,26 +35,16 @@ export function TypedLocation({
 
   return (
     <>
-      <Type kind="strong">{strings.field}</Type>
       {/* The full keyboard: the iOS number pad has no minus, and grid references have letters. */}
-      <TextInput
-        mode="outlined"
-        aria-label={strings.field}
-        outlineStyle={{ borderRadius: RADIUS.control }}
+      <Field
+        label={strings.field}
+        error={refusal}
         value={text}
         onChangeText={setText}
         onSubmitEditing={save}
-        error={refusal !== null}
         autoCapitalize="characters"
-        autoCorrect={false}
-        autoComplete="off"
         returnKeyType="done"
       />
-      {refusal && (
-        <Type kind="strong" tone="error" role="alert" aria-live="assertive">
-          {refusal}
-        </Type>
-      )}
       {'refusal' in reading ? (
         <Type kind="small" tone="muted">
           {strings.hint}

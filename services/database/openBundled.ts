@@ -1,10 +1,9 @@
 import bundledFile from '@generated/townlands.db';
-import { Asset } from 'expo-asset';
 import * as Files from 'expo-file-system/legacy';
 import { openDatabaseAsync } from 'expo-sqlite';
 
 import type { Database } from '@/services/database/Database';
-import { DATABASE_FOLDER } from '@/services/database/folder';
+import { DATABASE_FOLDER, fileOf, md5Of } from '@/services/database/phoneFiles';
 import type { DataManifest } from '@/utils/dataVersion';
 
 const PREFIX = 'townlands-';
@@ -25,8 +24,7 @@ export async function openBundled({ databaseMd5: md5 }: DataManifest): Promise<D
   // A first install makes its copy and then, like any other launch, has one more try.
   for (let triesLeft = found === null ? 2 : 1; found !== md5 && triesLeft > 0; triesLeft--) {
     await remove(copy);
-    const [{ localUri, uri }] = await Asset.loadAsync(bundledFile);
-    await Files.copyAsync({ from: localUri ?? uri, to: copy });
+    await Files.copyAsync({ from: await fileOf(bundledFile), to: copy });
     found = await md5Of(copy);
   }
   if (found !== md5) throw new Error('The bundled database is damaged');
@@ -34,12 +32,6 @@ export async function openBundled({ databaseMd5: md5 }: DataManifest): Promise<D
   const db = await openDatabaseAsync(name);
   await db.execAsync('PRAGMA query_only = ON');
   return db;
-}
-
-/** The legacy API hashes natively on a background queue; the current one blocks JavaScript. */
-async function md5Of(uri: string): Promise<string | null> {
-  const info = await Files.getInfoAsync(uri, { md5: true });
-  return (info.exists && info.md5) || null;
 }
 
 function remove(uri: string): Promise<void> {

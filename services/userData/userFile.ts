@@ -1,7 +1,7 @@
 import * as Files from 'expo-file-system/legacy';
 import { openDatabaseAsync } from 'expo-sqlite';
 
-import { DATABASE_FOLDER } from '@/services/database/folder';
+import { DATABASE_FOLDER } from '@/services/database/phoneFiles';
 import type { UserFile } from '@/services/userData/userData';
 
 const NAME = 'user.db';

@@ -4,8 +4,7 @@ import type { Colours } from '@/components/theme/tokens';
 import { FIRST_ZOOM, labelLayerOf, LAST_TILE_ZOOM, ZOOM_RANGE } from '@/utils/map/levels';
 import { type Level, LEVELS } from '@/utils/townland';
 
-export const MAP_FONTS = ['bold', 'irish'] as const;
-export type MapFont = (typeof MAP_FONTS)[number];
+export type MapFont = 'bold' | 'irish';
 
 /** Local addresses of the tiles and glyphs, in the forms that a platform's MapLibre reads. */
 export interface MapFiles {

@@ -8,6 +8,7 @@ export const setLocationStrings = bilingual(
     pointIsIn: 'This point is in',
     pointIsOutside: 'This point is in no townland.',
     save: 'Save',
+    byName: 'Find a townland by name',
     towns: 'County towns',
   },
   {
@@ -17,6 +18,7 @@ export const setLocationStrings = bilingual(
     pointIsIn: 'Seo an áit a bhfuil an pointe',
     pointIsOutside: 'Níl an pointe seo in aon bhaile fearainn.',
     save: 'Sábháil',
+    byName: 'Aimsigh baile fearainn de réir ainm',
     towns: 'Bailte contae',
   },
 );

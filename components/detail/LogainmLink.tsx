@@ -1,0 +1,44 @@
+import { type ReactNode, useState } from 'react';
+
+import { Action } from '@/components/common/Action';
+import { Type } from '@/components/common/Type';
+import { useApp } from '@/hooks/useApp';
+import { useOnline } from '@/hooks/useOnline';
+import { useSetting, useStrings } from '@/hooks/useSettings';
+import { detailStrings } from '@/utils/strings/detail';
+
+/** The app's only use of the network, and only when pressed. */
+export function LogainmLink({ logainmId }: { logainmId: string | null }): ReactNode {
+  const { device } = useApp();
+  const strings = useStrings(detailStrings);
+  const [language] = useSetting('uiLanguage');
+  const isOnline = useOnline();
+  const [hasFailed, setFailed] = useState(false);
+
+  function open(): void {
+    setFailed(false);
+    device
+      .openUrl(`https://www.logainm.ie/${language}/${encodeURIComponent(logainmId ?? '')}`)
+      .catch(() => setFailed(true));
+  }
+
+  return (
+    <>
+      <Action
+        label={isOnline || !logainmId ? strings.openLogainm : strings.needsConnection}
+        isDisabled={!isOnline || !logainmId}
+        onPress={open}
+      />
+      {!logainmId && (
+        <Type kind="small" tone="muted">
+          {strings.noLogainmId}
+        </Type>
+      )}
+      {hasFailed && (
+        <Type kind="label" tone="error" role="alert">
+          {strings.openFailed}
+        </Type>
+      )}
+    </>
+  );
+}

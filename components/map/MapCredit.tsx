@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Type } from '@/components/common/Type';
+import { useApp } from '@/hooks/useApp';
+import { useStrings } from '@/hooks/useSettings';
+import { joinParts } from '@/utils/format';
+import { mapStrings } from '@/utils/strings/map';
+
+export function MapCredit(): ReactNode {
+  const { sources, estimatedCount } = useApp().device.manifest;
+  const { someEstimated } = useStrings(mapStrings);
+  const credits = new Set(sources.map(({ credit }) => credit));
+  return (
+    <Type tone="muted" maxFontSizeMultiplier={1.3} style={styles.credit}>
+      {joinParts([estimatedCount > 0 && someEstimated, ...credits])}
+    </Type>
+  );
+}
+
+const styles = StyleSheet.create({
+  credit: { fontSize: 11, lineHeight: 15, paddingHorizontal: 8, paddingVertical: 3 },
+});

@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+
+import { Action } from '@/components/common/Action';
+import { Header } from '@/components/common/Header';
+import { Page } from '@/components/common/Page';
+import { Row } from '@/components/common/Row';
+import { Section } from '@/components/common/Section';
+import { SwitchRow } from '@/components/common/SwitchRow';
+import { Type } from '@/components/common/Type';
+import { LanguageChoice } from '@/components/settings/LanguageChoice';
+import { useApp } from '@/hooks/useApp';
+import { useSetting, useStrings } from '@/hooks/useSettings';
+import { formatDate, joinParts } from '@/utils/format';
+import { historyStrings } from '@/utils/strings/history';
+import { settingsStrings } from '@/utils/strings/settings';
+
+export function SettingsScreen(): ReactNode {
+  const strings = useStrings(settingsStrings);
+  const history = useStrings(historyStrings);
+  const { appVersion, manifest } = useApp().device;
+  const [language] = useSetting('uiLanguage');
+  const [, setTourSeen] = useSetting('tourSeen');
+  return (
+    <>
+      <Header title={strings.title} />
+      <Page>
+        <LanguageChoice />
+        <Section title={history.title}>
+          <SwitchRow setting="recordVisits" label={history.record} help={history.whileOpen} />
+          <Row>
+            <Type>{strings.privacy}</Type>
+          </Row>
+        </Section>
+        <Action label={strings.replayTour} onPress={() => setTourSeen(false)} />
+        <Section title={strings.about}>
+          <Fact name={strings.appVersion} value={appVersion} />
+          <Fact name={strings.dataVersion} value={manifest.version} />
+        </Section>
+        <Section title={strings.sources}>
+          {manifest.sources.map(({ name, date, credit }, i) => (
+            <Fact
+              key={i}
+              name={name}
+              value={joinParts([credit, formatDate(date, language)], '\n')}
+            />
+          ))}
+        </Section>
+      </Page>
+    </>
+  );
+}
+
+function Fact({ name, value }: { name: string; value: string }): ReactNode {
+  return (
+    <Row>
+      <Type kind="strong">{name}</Type>
+      <Type kind="small" tone="muted" selectable>
+        {value}
+      </Type>
+    </Row>
+  );
+}
