@@ -1,18 +1,69 @@
+// Lets this file import the plugins, which are TypeScript.
+import 'tsx/cjs';
+
 import type { ExpoConfig } from 'expo/config';
 
 import { version } from './package.json';
+import { withNoBackup } from './services/configPlugins/withNoBackup';
+import { withOfflineRelease } from './services/configPlugins/withOfflineRelease';
+
+const APP_ID = 'ie.townlandcompass.app';
+const SIGN_GREEN = '#07573A';
+const LOCATION_PROMPT = {
+  en: 'Your location is used to name the townland you are in. It never leaves this phone.',
+  ga: 'Úsáidtear do shuíomh chun an baile fearainn ina bhfuil tú a ainmniú. Ní fhágann sé an fón seo riamh.',
+};
 
 const config: ExpoConfig = {
   name: 'Townland Compass',
   slug: 'offline-townland-compass',
   version,
+  icon: './assets/icon.png',
   // Both platforms give the heading of the phone's top edge, so the screen must stay upright.
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: 'ie.townlandcompass.app' },
-  android: { package: 'ie.townlandcompass.app' },
-  web: { output: 'single' },
-  plugins: ['expo-sqlite', 'expo-asset', 'expo-font', 'expo-location'],
+  locales: {
+    en: { ios: { NSLocationWhenInUseUsageDescription: LOCATION_PROMPT.en } },
+    ga: { ios: { NSLocationWhenInUseUsageDescription: LOCATION_PROMPT.ga } },
+  },
+  ios: {
+    bundleIdentifier: APP_ID,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { CFBundleAllowMixedLocalizations: true },
+  },
+  android: {
+    package: APP_ID,
+    allowBackup: false,
+    adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: SIGN_GREEN },
+    // Libraries and the template ask for these, and the app uses none of them.
+    blockedPermissions: [
+      'ACTIVITY_RECOGNITION',
+      'READ_EXTERNAL_STORAGE',
+      'WRITE_EXTERNAL_STORAGE',
+      'SYSTEM_ALERT_WINDOW',
+    ].map((name) => `android.permission.${name}`),
+  },
+  web: { output: 'single', favicon: './assets/icon.png' },
+  plugins: [
+    'expo-sqlite',
+    'expo-asset',
+    'expo-font',
+    '@maplibre/maplibre-react-native',
+    [
+      'expo-splash-screen',
+      { image: './assets/mark.png', imageWidth: 240, backgroundColor: SIGN_GREEN },
+    ],
+    ['expo-sensors', { motionPermission: false }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: LOCATION_PROMPT.en,
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+  ],
 };
 
-export default config;
+export default withOfflineRelease(withNoBackup(config));
