@@ -14,6 +14,10 @@ const LOCATION_PROMPT = {
   ga: 'Úsáidtear do shuíomh chun an baile fearainn ina bhfuil tú a ainmniú. Ní fhágann sé an fón seo riamh.',
 };
 
+// Never shown. The App Store rejects a build without it, because expo-location links Core Motion:
+// https://github.com/expo/expo/issues/49319
+const MOTION_STATEMENT = 'This app never reads your motion or fitness activity.';
+
 const config: ExpoConfig = {
   name: 'Townland Compass',
   slug: 'offline-townland-compass',
@@ -53,14 +57,14 @@ const config: ExpoConfig = {
       'expo-splash-screen',
       { image: './assets/mark.png', imageWidth: 240, backgroundColor: SIGN_GREEN },
     ],
-    ['expo-sensors', { motionPermission: false }],
+    ['expo-sensors', { motionPermission: MOTION_STATEMENT }],
     [
       'expo-location',
       {
         locationWhenInUsePermission: LOCATION_PROMPT.en,
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
-        motionUsagePermission: false,
+        motionUsagePermission: MOTION_STATEMENT,
       },
     ],
   ],

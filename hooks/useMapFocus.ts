@@ -9,6 +9,8 @@ import { type Camera, cameraToFit } from '@/utils/map/camera';
 import { FIRST_ZOOM } from '@/utils/map/levels';
 
 const WALKER_ZOOM = 13;
+/** A little past their first zoom, since iOS can land just short of what is asked. */
+const TOWNLANDS_IN_VIEW = FIRST_ZOOM.townland + 0.05;
 /** The share of the window's height that is left for the map with the sheet open. */
 const MAP_SHARE = 0.55;
 
@@ -41,7 +43,7 @@ export function useMapFocus(request: { areaId: string } | undefined): MapFocus {
     choose(request);
   } else if (chosen && !isLoading && choice === request && !handled.hasFlown) {
     setHandled({ request, hasFlown: true });
-    setCamera(cameraToFit(chosen, view, chosen.level === 'townland' ? FIRST_ZOOM.townland : 0));
+    setCamera(cameraToFit(chosen, view, chosen.level === 'townland' ? TOWNLANDS_IN_VIEW : 0));
   }
 
   return {

@@ -3,9 +3,8 @@ import { useStore } from 'zustand';
 
 import { useApp } from '@/hooks/useApp';
 import { type Query, useQuery } from '@/hooks/useQuery';
+import { PAGE_SIZE } from '@/services/visits/visitLog';
 import type { Visit } from '@/utils/visit';
-
-const PAGE_SIZE = 60;
 
 function orFail<T>(answer: T | null): T {
   if (answer === null) throw new Error('The history could not be read');

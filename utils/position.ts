@@ -17,8 +17,11 @@ export interface SetLocation extends LatLon {
   label: string;
 }
 
-/** Whether the app may have the phone's position. 'approximate' is the approximate-only permission. */
-export type LocationAccess = 'precise' | 'approximate' | 'unasked' | 'denied' | 'off';
+/**
+ * Whether the app may have the phone's position. 'approximate' is the approximate-only permission.
+ * 'askable' is a refusal, or a lapsed permission, about which the system will prompt again.
+ */
+export type LocationAccess = 'precise' | 'approximate' | 'unasked' | 'askable' | 'denied' | 'off';
 
 export function isGranted(access: LocationAccess | null): boolean {
   return access === 'precise' || access === 'approximate';

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 
@@ -22,11 +22,14 @@ export function Root({ device }: { device: Device }): ReactNode {
       <SafeAreaProvider>
         <ThemeProvider>
           <SafeAreaView edges={['top', 'left', 'right']} style={styles.fill}>
-            <ErrorBoundary
-              fallback={(retry) => <FailureScreen kind="unexpected" onRetry={retry} />}
-            >
-              <Launch device={device} />
-            </ErrorBoundary>
+            {/* Android draws edge to edge, so it no longer makes room for the keyboard by itself. */}
+            <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+              <ErrorBoundary
+                fallback={(retry) => <FailureScreen kind="unexpected" onRetry={retry} />}
+              >
+                <Launch device={device} />
+              </ErrorBoundary>
+            </KeyboardAvoidingView>
           </SafeAreaView>
         </ThemeProvider>
       </SafeAreaProvider>

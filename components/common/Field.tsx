@@ -3,6 +3,7 @@ import { TextInput, type TextInputProps } from 'react-native-paper';
 
 import { Type } from '@/components/common/Type';
 import { RADIUS } from '@/components/theme/tokens';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 interface Props extends Omit<TextInputProps, 'label' | 'error'> {
   label: string;
@@ -11,6 +12,7 @@ interface Props extends Omit<TextInputProps, 'label' | 'error'> {
 
 /** A labelled text field with its error beside it. What is typed is never corrected. */
 export function Field({ label, error, ...props }: Props): ReactNode {
+  useAnnouncement(error);
   return (
     <>
       <Type kind="strong">{label}</Type>
@@ -24,7 +26,7 @@ export function Field({ label, error, ...props }: Props): ReactNode {
         {...props}
       />
       {error && (
-        <Type kind="strong" tone="error" role="alert" aria-live="assertive">
+        <Type kind="strong" tone="error">
           {error}
         </Type>
       )}

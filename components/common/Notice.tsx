@@ -5,6 +5,7 @@ import { Action } from '@/components/common/Action';
 import { Glyph } from '@/components/common/Glyph';
 import { Type } from '@/components/common/Type';
 import { RADIUS, useColours } from '@/components/theme/tokens';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 export interface NoticeProps {
   icon: string;
@@ -17,11 +18,9 @@ export interface NoticeProps {
 export function Notice({ icon, text, detail, isWarning, actions = [] }: NoticeProps): ReactNode {
   const colours = useColours();
   const tone = isWarning ? 'onAhead' : 'ink';
+  useAnnouncement(text);
   return (
-    <View
-      aria-live="polite"
-      style={[styles.notice, { backgroundColor: isWarning ? colours.ahead : colours.note }]}
-    >
+    <View style={[styles.notice, { backgroundColor: isWarning ? colours.ahead : colours.note }]}>
       <View style={styles.message}>
         <Glyph name={icon} tone={tone} size={20} />
         <Type kind="small" tone={tone} style={styles.text}>

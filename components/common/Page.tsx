@@ -4,13 +4,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLUMN, GUTTER } from '@/components/theme/tokens';
 
-/** A scrolling column that keeps clear of the keyboard and the home bar. */
+/** A scrolling column that keeps clear of the home bar. */
 export function Page({ contentContainerStyle, ...props }: ScrollViewProps): ReactNode {
   const { bottom } = useSafeAreaInsets();
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      automaticallyAdjustKeyboardInsets
       contentContainerStyle={[
         styles.column,
         { paddingBottom: GUTTER + bottom },

@@ -24,7 +24,7 @@ export function Banners(): ReactNode {
     onPress: goTo.setLocation,
   };
   const allow =
-    openSettings && access && access !== 'unasked'
+    openSettings && access && access !== 'unasked' && access !== 'askable'
       ? { label: strings.openSettings, onPress: () => void openSettings(access) }
       : { label: strings.useMyLocation, onPress: () => chooseLocation(null) };
 

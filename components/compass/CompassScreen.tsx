@@ -37,13 +37,14 @@ export function CompassScreen(): ReactNode {
   useHeadingSensor(useIsFocused());
 
   const { canFace, isHeadingPoor, bannerCount, announcement } = useCompass((state) => {
-    const place = state.isForeground ? livePlaceOf(state) : null;
-    const names = place?.current && joinParts([place.current.nameEn, place.current.nameGa], ', ');
+    const current = livePlaceOf(state)?.current;
+    const names =
+      current && state.isForeground && joinParts([current.nameEn, current.nameGa], ', ');
     return {
-      canFace: state.headingDeg !== null && !!livePlaceOf(state)?.current,
+      canFace: state.headingDeg !== null && !!current,
       isHeadingPoor: state.isHeadingPoor,
       bannerCount: bannersOf(state).length,
-      announcement: place && (names ? strings.nowIn(names) : strings.banners.outside),
+      announcement: names ? strings.nowIn(names) : null,
     };
   });
   useAnnouncement(announcement);

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 
 import { Action } from '@/components/common/Action';
 import { Type } from '@/components/common/Type';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useApp } from '@/hooks/useApp';
 import { useOnline } from '@/hooks/useOnline';
 import { useSetting, useStrings } from '@/hooks/useSettings';
@@ -14,6 +15,8 @@ export function LogainmLink({ logainmId }: { logainmId: string | null }): ReactN
   const [language] = useSetting('uiLanguage');
   const isOnline = useOnline();
   const [hasFailed, setFailed] = useState(false);
+
+  useAnnouncement(hasFailed ? strings.openFailed : null);
 
   function open(): void {
     setFailed(false);
@@ -35,7 +38,7 @@ export function LogainmLink({ logainmId }: { logainmId: string | null }): ReactN
         </Type>
       )}
       {hasFailed && (
-        <Type kind="label" tone="error" role="alert">
+        <Type kind="label" tone="error">
           {strings.openFailed}
         </Type>
       )}

@@ -5,6 +5,7 @@ import { Action, IconAction } from '@/components/common/Action';
 import { BothNames } from '@/components/common/BothNames';
 import { Type } from '@/components/common/Type';
 import { COLUMN, GUTTER, useColours } from '@/components/theme/tokens';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useGoTo } from '@/hooks/useGoTo';
 import { useStrings } from '@/hooks/useSettings';
 import type { AreaDetail } from '@/services/townlands/areas';
@@ -18,6 +19,7 @@ export function AreaSheet({ area, onClose }: { area: AreaDetail; onClose: () => 
   const { levels, boundaryEstimated, close } = useStrings(commonStrings);
   const { title: details } = useStrings(detailStrings);
   const goTo = useGoTo();
+  useAnnouncement(`${area.nameEn}, ${levels[area.level]}`);
   return (
     <ScrollView
       testID="area-sheet"
@@ -25,7 +27,7 @@ export function AreaSheet({ area, onClose }: { area: AreaDetail; onClose: () => 
       contentContainerStyle={styles.content}
     >
       <View style={styles.top}>
-        <View aria-live="polite" style={styles.names}>
+        <View style={styles.names}>
           <Type kind="label" tone="muted">
             {joinParts([levels[area.level], isEstimated(area) && boundaryEstimated])}
           </Type>

@@ -8,6 +8,7 @@ import { Loaded } from '@/components/common/Loaded';
 import { Page } from '@/components/common/Page';
 import { Section } from '@/components/common/Section';
 import { Type } from '@/components/common/Type';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useSearch } from '@/hooks/useAreas';
 import { useGoTo } from '@/hooks/useGoTo';
 import { useLocalName, useStrings } from '@/hooks/useSettings';
@@ -25,6 +26,8 @@ export function SearchScreen({ route }: NativeStackScreenProps<StackRoutes, 'Sea
   const [text, setText] = useState('');
   const isTooLong = text.length > MAX_SEARCH_LENGTH;
   const isForLocation = route.params.purpose === 'location';
+  const search = useSearch(isTooLong ? '' : text, isForLocation);
+  useAnnouncement(search.data?.matches.length === 0 ? strings.none : null);
 
   function choose(match: Match): void {
     if (isForLocation) goTo.location({ lat: match.lat, lon: match.lon, label: nameOf(match) });
@@ -46,7 +49,7 @@ export function SearchScreen({ route }: NativeStackScreenProps<StackRoutes, 'Sea
         onChangeText={setText}
         returnKeyType="search"
       />
-      <Loaded query={useSearch(isTooLong ? '' : text, isForLocation)}>
+      <Loaded query={search}>
         {(result) =>
           result?.matches.length ? (
             <Section title={result.isCut ? strings.cut : strings.results}>
@@ -61,9 +64,7 @@ export function SearchScreen({ route }: NativeStackScreenProps<StackRoutes, 'Sea
               ))}
             </Section>
           ) : (
-            <Type tone="muted" aria-live="polite">
-              {result ? strings.none : strings.hint}
-            </Type>
+            <Type tone="muted">{result ? strings.none : strings.hint}</Type>
           )
         }
       </Loaded>

@@ -6,6 +6,7 @@ import { Glyph } from '@/components/common/Glyph';
 import { Page } from '@/components/common/Page';
 import { Plate } from '@/components/common/Plate';
 import { Type } from '@/components/common/Type';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useApp } from '@/hooks/useApp';
 import { useStrings } from '@/hooks/useSettings';
 import { tourStrings } from '@/utils/strings/tour';
@@ -18,9 +19,10 @@ export function Tour(): ReactNode {
   const [step, setStep] = useState(0);
   const { title, body } = strings.slides[step];
   const isLast = step === strings.slides.length - 1;
+  useAnnouncement(step > 0 ? `${title}. ${body}` : null);
   return (
     <Page contentContainerStyle={styles.page}>
-      <View aria-live="polite" style={styles.slide}>
+      <View style={styles.slide}>
         <Plate kind="sign">
           <View style={styles.sign}>
             <Glyph name={ICONS[step]} tone="ahead" size={88} />

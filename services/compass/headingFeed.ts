@@ -9,6 +9,14 @@ const MIDLANDS: LatLon = { lat: 53.4, lon: -7.9 };
 /** Over these few kilometres it varies by under 0.03°. */
 const SAME_PLACE_DEG = 0.05;
 
+/** On iOS any error, such as a strong magnet nearby, ends the watch. */
+const RETRY_MS = 5000;
+
+interface Watch {
+  stop?: Stop;
+  retry?: ReturnType<typeof setTimeout>;
+}
+
 interface TrueHeading {
   headingDeg: number;
   isSettled: boolean;
@@ -27,7 +35,7 @@ export function createHeadingFeed(
   onHeading: (heading: TrueHeading | null) => void,
   now: () => number,
 ): HeadingFeed {
-  let watch: { stop?: Stop } | null = null;
+  let watch: Watch | null = null;
   let reading: HeadingReading | null = null;
   let point = MIDLANDS;
   let eastDeg: number | null = null;
@@ -43,7 +51,7 @@ export function createHeadingFeed(
   }
 
   function start(): void {
-    const own: { stop?: Stop } = (watch = {});
+    const own: Watch = (watch = {});
     own.stop = sensor.watch(
       (next) => {
         if (watch === own) take(next);
@@ -52,17 +60,26 @@ export function createHeadingFeed(
         if (watch !== own) return;
         take(null);
         onHeading(null);
+        own.retry ??= setTimeout(() => {
+          stop();
+          start();
+        }, RETRY_MS);
       },
     );
+  }
+
+  function stop(): void {
+    clearTimeout(watch?.retry);
+    watch?.stop?.();
+    watch = null;
+    take(null);
   }
 
   return {
     setRunning(isRunning) {
       if (isRunning === (watch !== null)) return;
-      if (isRunning) return start();
-      watch?.stop?.();
-      watch = null;
-      take(null);
+      if (isRunning) start();
+      else stop();
     },
     setPlace(next) {
       if (Math.hypot(next.lat - point.lat, next.lon - point.lon) < SAME_PLACE_DEG) return;

@@ -1,9 +1,8 @@
 import bundledFile from '@generated/townlands.db';
 import * as Files from 'expo-file-system/legacy';
-import { openDatabaseAsync } from 'expo-sqlite';
 
 import type { Database } from '@/services/database/Database';
-import { DATABASE_FOLDER, fileOf, md5Of } from '@/services/database/phoneFiles';
+import { DATABASE_FOLDER, fileOf, md5Of, openPhoneDatabase } from '@/services/database/phoneFiles';
 import type { DataManifest } from '@/utils/dataVersion';
 
 const PREFIX = 'townlands-';
@@ -29,7 +28,7 @@ export async function openBundled({ databaseMd5: md5 }: DataManifest): Promise<D
   }
   if (found !== md5) throw new Error('The bundled database is damaged');
 
-  const db = await openDatabaseAsync(name);
+  const db = await openPhoneDatabase(name);
   await db.execAsync('PRAGMA query_only = ON');
   return db;
 }

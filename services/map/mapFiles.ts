@@ -1,3 +1,4 @@
+import { TransformRequestManager } from '@maplibre/maplibre-react-native';
 import * as Files from 'expo-file-system/legacy';
 
 import { fileOf, md5Of } from '@/services/database/phoneFiles';
@@ -10,6 +11,14 @@ export async function openMapFiles({ tilesMd5 }: DataManifest): Promise<MapFiles
   const tiles = await fileOf(TILES_ASSET);
   // MapLibre reads the file natively, where a failure could not be caught and would close the app.
   if ((await md5Of(tiles)) !== tilesMd5) throw new Error('The map tiles are damaged');
+
+  // On iOS a new map asks for MapLibre's demo style before it is given ours, and would so reveal the
+  // phone's address: https://github.com/maplibre/maplibre-native/issues/709
+  TransformRequestManager.addUrlTransform({
+    id: 'stay-on-phone',
+    find: '^https?://.*',
+    replace: 'https://127.0.0.1:1/',
+  });
 
   const glyphs = `${Files.cacheDirectory}glyphs`;
   for (const [font, asset] of Object.entries(GLYPH_ASSETS)) {

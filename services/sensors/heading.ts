@@ -2,7 +2,12 @@ import * as Location from 'expo-location';
 import { Accelerometer, Magnetometer } from 'expo-sensors';
 import { Platform } from 'react-native';
 
-import { type HeadingReading, type HeadingSensor, stoppable } from '@/services/sensors/sensors';
+import {
+  type HeadingReading,
+  type HeadingSensor,
+  stoppable,
+  type Subscription,
+} from '@/services/sensors/sensors';
 import { magneticHeadingDeg, normaliseDeg, type Vector } from '@/utils/heading';
 
 /** Accuracy runs from 0 to 3. On iOS, 2 means within 35°. */
@@ -17,43 +22,52 @@ export const headingSensor: HeadingSensor = {
   watch: (onReading, onError) => stoppable(subscribe(onReading, onError), onError),
 };
 
-async function subscribe(onReading: OnReading, onError: () => void): Promise<{ remove(): void }> {
+async function subscribe(onReading: OnReading, onError: () => void): Promise<Subscription> {
   if (!(await Magnetometer.isAvailableAsync())) throw new Error('No magnetometer');
+  Magnetometer.setUpdateInterval(RAW_INTERVAL_MS);
   // Without location permission expo-location has no heading: iOS rejects and Android stays silent.
   const { granted } = await Location.getForegroundPermissionsAsync();
-  return granted
-    ? Location.watchHeadingAsync((heading) => onReading(readingOf(heading)), onError)
-    : watchRawField(onReading);
+  const all = granted ? await watchSystemHeading(onReading, onError) : watchRawField(onReading);
+  return { remove: () => all.forEach((subscription) => subscription.remove()) };
 }
 
-function readingOf({
-  trueHeading,
-  magHeading,
-  accuracy,
-}: Location.LocationHeadingObject): HeadingReading {
-  // Android adds the declination without wrapping, so true headings just west of north are negative.
-  const hasTrue = Platform.OS === 'android' ? trueHeading !== -1 : trueHeading >= 0;
-  return {
-    degrees: normaliseDeg(hasTrue ? trueHeading : magHeading),
-    north: hasTrue ? 'true' : 'magnetic',
-    isPoor: accuracy < LEAST_GOOD_ACCURACY,
-  };
+async function watchSystemHeading(
+  onReading: OnReading,
+  onError: () => void,
+): Promise<Subscription[]> {
+  // Android's accuracy may be the accelerometer's, so the field is checked as well.
+  let isFieldOdd = false;
+  return [
+    await Location.watchHeadingAsync(({ trueHeading, magHeading, accuracy }) => {
+      // Android adds the declination without wrapping, so true headings just west of north are negative.
+      const hasTrue = Platform.OS === 'android' ? trueHeading !== -1 : trueHeading >= 0;
+      onReading({
+        degrees: normaliseDeg(hasTrue ? trueHeading : magHeading),
+        north: hasTrue ? 'true' : 'magnetic',
+        isPoor: isFieldOdd || accuracy < LEAST_GOOD_ACCURACY,
+      });
+    }, onError),
+    watchField((_, isOdd) => (isFieldOdd = isOdd)),
+  ];
 }
 
-function watchRawField(onReading: OnReading): { remove(): void } {
+function watchRawField(onReading: OnReading): Subscription[] {
   let gravity: Vector = { x: 0, y: 0, z: 1 };
   Accelerometer.setUpdateInterval(RAW_INTERVAL_MS);
-  Magnetometer.setUpdateInterval(RAW_INTERVAL_MS);
-  const subscriptions = [
+  return [
     Accelerometer.addListener((acceleration) => (gravity = acceleration)),
-    Magnetometer.addListener((field) => {
-      const strength = Math.hypot(field.x, field.y, field.z);
+    watchField((field, isPoor) => {
       const degrees = magneticHeadingDeg(field, gravity);
-      // iOS sends zeros until the sensor has calibrated.
-      if (strength === 0 || Number.isNaN(degrees)) return;
-      const [weakest, strongest] = FIELD_RANGE_MICROTESLA;
-      onReading({ degrees, north: 'magnetic', isPoor: strength < weakest || strength > strongest });
+      if (!Number.isNaN(degrees)) onReading({ degrees, north: 'magnetic', isPoor });
     }),
   ];
-  return { remove: () => subscriptions.forEach((subscription) => subscription.remove()) };
+}
+
+function watchField(onField: (field: Vector, isOdd: boolean) => void): Subscription {
+  const [weakest, strongest] = FIELD_RANGE_MICROTESLA;
+  return Magnetometer.addListener((field) => {
+    const strength = Math.hypot(field.x, field.y, field.z);
+    // iOS sends zeros until the sensor has calibrated.
+    if (strength > 0) onField(field, strength < weakest || strength > strongest);
+  });
 }

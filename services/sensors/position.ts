@@ -18,8 +18,10 @@ const UNKNOWN_ACCURACY_M = 1000;
 export const positionSensor: PositionSensor = {
   async readAccess() {
     if (!(await Location.hasServicesEnabledAsync())) return 'off';
-    const { granted, status, android, ios } = await Location.getForegroundPermissionsAsync();
-    if (!granted) return status === Location.PermissionStatus.UNDETERMINED ? 'unasked' : 'denied';
+    const { granted, status, canAskAgain, android, ios } =
+      await Location.getForegroundPermissionsAsync();
+    if (status === Location.PermissionStatus.UNDETERMINED) return 'unasked';
+    if (!granted) return canAskAgain ? 'askable' : 'denied';
     return android?.accuracy === 'coarse' || ios?.accuracy === 'reduced'
       ? 'approximate'
       : 'precise';

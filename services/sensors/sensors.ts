@@ -22,7 +22,7 @@ export interface HeadingSensor {
   watch(onReading: (reading: HeadingReading) => void, onError: () => void): Stop;
 }
 
-interface Subscription {
+export interface Subscription {
   remove(): void;
 }
 

@@ -1,7 +1,6 @@
 import * as Files from 'expo-file-system/legacy';
-import { openDatabaseAsync } from 'expo-sqlite';
 
-import { DATABASE_FOLDER } from '@/services/database/phoneFiles';
+import { DATABASE_FOLDER, openPhoneDatabase } from '@/services/database/phoneFiles';
 import type { UserFile } from '@/services/userData/userData';
 
 const NAME = 'user.db';
@@ -14,7 +13,7 @@ async function filesNamed(prefix: string): Promise<string[]> {
 }
 
 export const userFile: UserFile = {
-  open: () => openDatabaseAsync(NAME),
+  open: () => openPhoneDatabase(NAME),
 
   async setAside() {
     const prefix = `${DATABASE_FOLDER}${SET_ASIDE}${Date.now()}-`;

@@ -5,6 +5,9 @@ import type { UserData } from '@/services/userData/userData';
 import type { Townland } from '@/utils/townland';
 import type { Visit, VisitSpan } from '@/utils/visit';
 
+/** How many visits History reads at a time. */
+export const PAGE_SIZE = 60;
+
 export interface VisitLog {
   /** Goes up after each change. */
   revision: StoreApi<number>;
