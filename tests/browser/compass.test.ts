@@ -17,7 +17,7 @@ test('the card follows a walker over a boundary, and a screen reader is told', a
   await sees('Ballylar');
   await moveTo(at(400, 0));
   await sees('Eastfield', page.getByTestId('current-card'));
-  await sees('Now in Eastfield', page.getByRole('status'));
+  await sees('Now in Eastfield', page.getByRole('log'));
 });
 
 test('the dial turns with the heading, and its ray ends on the faced outline', async () => {
@@ -123,5 +123,5 @@ test('a damaged download is fetched again once, and only then blocks the app', a
     ({ page }) =>
       page.route('**/*.db', (route) => route.fulfill({ body: 'damaged' }), { times });
   await (await open({ at: at(0, 0), prepare: damage(1) })).sees('Ballylar');
-  await (await open({ at: at(0, 0), prepare: damage(2) })).sees('Reinstall the app');
+  await (await open({ isFirstLaunch: true, prepare: damage(2) })).sees('Reinstall the app');
 });

@@ -1,4 +1,4 @@
-import { existsSync, readFileSync } from 'node:fs';
+import { existsSync, readFileSync, statSync } from 'node:fs';
 
 import { openDataFolder } from '@/services/cli/nodeDatabase';
 import { createPlaceTracker } from '@/services/compass/placeTracker';
@@ -59,6 +59,22 @@ async function wrongAnswers(set, file, isRight) {
         ? 'error' in answer
         : courseBetween(expected, answer).distanceM <= expected.withinM;
     expect(await wrongAnswers('wicklow', 'typed-locations', isRight)).toEqual([]);
+  });
+
+  test('every search case is right', async () => {
+    expect(
+      await wrongAnswers('island', 'search', ({ finds }, { ids }) => ids.includes(finds)),
+    ).toEqual([]);
+  });
+
+  test('85% of Irish names have a glossary row, and the files keep within their sizes', async () => {
+    const [{ share }] = await openDataFolder(folderOf('island')).getAllAsync(
+      "SELECT avg(key IN (SELECT areaKey FROM GlossaryItem)) AS share FROM Area WHERE level = 'townland' AND nameGa IS NOT NULL",
+      [],
+    );
+    expect(share).toBeGreaterThanOrEqual(0.85);
+    expect(statSync(`${folderOf('island')}/townlands.db`).size).toBeLessThanOrEqual(35e6);
+    expect(statSync(`${folderOf('island')}/tiles.mbtiles`).size).toBeLessThanOrEqual(20e6);
   });
 
   test('the island has every townland, each with a county, and 32 presets in their own counties', async () => {

@@ -24,11 +24,12 @@ export function browserSuite(folder = FOLDERS.districtWeb) {
   });
   afterAll(() => Promise.all([browser.close(), server.close()]));
 
-  return async ({ prepare, ...options } = {}) => {
+  return async ({ prepare, isFirstLaunch, ...options } = {}) => {
     const phone = await openPhone(browser, options);
     phones.push(phone);
     await prepare?.(phone);
     await phone.page.goto(server.url);
+    if (!isFirstLaunch) await phone.press('Skip');
     return phone;
   };
 }
@@ -49,4 +50,29 @@ export async function opacitiesOf(locator) {
     await locator.page().waitForTimeout(200);
   }
   return seen;
+}
+
+const MAP_COLOURS = {
+  land: [248, 248, 241],
+  boundary: [102, 115, 106],
+  highlight: [253, 229, 132],
+};
+
+/** The share of an element's pixels that have one of the light map's colours, once it has come to rest. */
+export async function shareOfColour(locator, name) {
+  await locator.page().waitForTimeout(2500);
+  return locator.page().evaluate(
+    `(async () => {
+      const bytes = Uint8Array.from(atob('${(await locator.screenshot()).toString('base64')}'), (c) => c.charCodeAt(0));
+      const image = await createImageBitmap(new Blob([bytes]));
+      const context = new OffscreenCanvas(image.width, image.height).getContext('2d');
+      context.drawImage(image, 0, 0);
+      const { data } = context.getImageData(0, 0, image.width, image.height);
+      let count = 0;
+      for (let i = 0; i < data.length; i += 4) {
+        if ([${MAP_COLOURS[name]}].every((level, channel) => Math.abs(data[i + channel] - level) < 25)) count++;
+      }
+      return count / (data.length / 4);
+    })()`,
+  );
 }

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { openDataFolder, openNodeDatabase } from '@/services/cli/nodeDatabase';
 import { readManifest } from '@/services/dataBuild/output';
 
@@ -36,6 +38,17 @@ export function fakeDevice({ folder = FOLDERS.district, access = 'precise', ...o
       listener(true);
       return () => {};
     },
+    appVersion: '1.2.3',
+    watchOnline(listener) {
+      listener(device.isOnline ?? true);
+      return () => {};
+    },
+    openMapFiles: jest.fn(async () => ({
+      tiles: { url: 'mbtiles:///tiles' },
+      glyphs: 'file:///{fontstack}/{range}.pbf',
+    })),
+    openUrl: jest.fn(async () => {}),
+    newId: randomUUID,
     relaunch: jest.fn(),
     tick: jest.fn(),
     announce: jest.fn(),

@@ -18,6 +18,7 @@ export function withEmptyPhone() {
 
 export const fileSystem = {
   documentDirectory: `${pathToFileURL(DOCUMENTS)}/`,
+  cacheDirectory: `${pathToFileURL(DOCUMENTS)}/cache/`,
   makeDirectoryAsync: async (uri, { intermediates }) =>
     void fs.mkdirSync(fileURLToPath(uri), { recursive: intermediates }),
   readDirectoryAsync: async (uri) => fs.readdirSync(fileURLToPath(uri)),

@@ -17,6 +17,7 @@ export async function runningApp(options) {
     state,
     current: () => state().place?.current?.nameEn,
     faced: () => state().facing?.townland.nameEn,
+    visits: () => app.visitLog.latest(1000),
     banners: () => bannersOf(state()),
   };
 }

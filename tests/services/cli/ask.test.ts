@@ -10,6 +10,8 @@ test('answers each kind of question and ignores unknown keys', async () => {
     { area: 'r20' },
     { typed: '53,5 -7,25' },
     { typed: '48.85, 2.35' },
+    { search: 'westfield' },
+    { area: 'r11' },
     {},
   ];
   expect(await ask(FOLDERS.district, questions)).toMatchObject([
@@ -19,6 +21,8 @@ test('answers each kind of question and ignores unknown keys', async () => {
     { nameEn: 'Glebe', nameGa: null, hierarchy: ['r100', 'r301', 'r400'], neighbours: ['r19'] },
     { lat: 53.5, lon: -7.25 },
     { error: 'Pick a point in Ireland' },
+    { ids: ['r11'] },
+    { glossary: [{ elementGa: 'móin' }, { elementGa: 'mór' }] },
     { error: expect.stringContaining('Give') },
   ]);
 });

@@ -75,6 +75,17 @@ test('a sensor that never emits, or fails, leaves no heading and no Facing', asy
   expect(state()).toMatchObject({ headingDeg: null, facing: null });
 });
 
+test('a failed sensor is tried again', async () => {
+  const { device } = await runningApp();
+  const [failed] = device.headingSensor.watches;
+  device.headingSensor.fail();
+  await wait(5000);
+  expect([device.headingSensor.watches.size, device.headingSensor.watches.has(failed)]).toEqual([
+    1,
+    false,
+  ]);
+});
+
 test.each(['precise', 'denied'])(
   'at a set location (%s), the hand takes over until the location changes',
   async (access) => {

@@ -49,6 +49,7 @@ describe('position', () => {
     ['precise', granted(true)],
     ['approximate', granted(false)],
     ['denied', DENIED],
+    ['askable', { ...DENIED, canAskAgain: true }],
     ['unasked', { granted: false, status: 'undetermined' }],
   ])('reads %s access', async (access, permission) => {
     Location.getForegroundPermissionsAsync.mockResolvedValue(permission);
@@ -100,6 +101,14 @@ describe('heading', () => {
     await settle();
     Location.watchHeadingAsync.mock.calls[0][0]({ magHeading: 1, accuracy: 2, ...event });
     expect(onValue).toHaveBeenCalledWith(expect.objectContaining(reading));
+  });
+
+  test('a disturbed field is poor, whatever accuracy the system gives', async () => {
+    headingSensor.watch(onValue, onError);
+    await settle();
+    Magnetometer.addListener.mock.calls[0][0]({ x: 0, y: 300, z: -46 });
+    Location.watchHeadingAsync.mock.calls[0][0]({ trueHeading: 9, magHeading: 9, accuracy: 3 });
+    expect(onValue.mock.lastCall[0].isPoor).toBe(true);
   });
 
   test('no magnetometer is an error, though Android would stay silent', async () => {

@@ -1,0 +1,223 @@
+import { methods } from '@maplibre/maplibre-react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import * as readoutModule from '@/components/compass/Readout';
+import { openDataFolder, openNodeDatabase } from '@/services/cli/nodeDatabase';
+
+import { at } from '../support/district';
+import { FOLDERS } from '../support/folders';
+import { pass, press, renderApp } from '../support/renderApp';
+import { withFakeClock } from '../support/runningApp';
+
+withFakeClock();
+afterEach(() => jest.restoreAllMocks());
+
+async function openTab(name) {
+  fireEvent.press(screen.getByLabelText(name));
+  await pass();
+}
+
+async function type(text) {
+  fireEvent.changeText(screen.getByLabelText('Name in English or Irish'), text);
+  await pass();
+}
+
+describe('the tour', () => {
+  test.each([[['Skip']], [['Next', 'Next', 'Continue']]])(
+    'asks for location only after %j',
+    async (presses) => {
+      const { device } = await renderApp({ settings: { tourSeen: false }, access: 'unasked' });
+      for (const name of presses) {
+        expect(device.positionSensor.requestAccess).not.toHaveBeenCalled();
+        await press(name);
+      }
+      expect(device.positionSensor.requestAccess).toHaveBeenCalledTimes(1);
+      expect(screen.getByLabelText('Location menu')).toBeVisible();
+    },
+  );
+});
+
+describe('Detail', () => {
+  async function openDetail(point, options) {
+    const app = await renderApp(options);
+    await app.fix(point);
+    fireEvent.press(screen.getByTestId('current-card'));
+    await pass();
+    await pass();
+    return app;
+  }
+
+  test('shows the area, glossary, hierarchy and visits, and opens Logainm in the interface language', async () => {
+    const { device } = await openDetail(at(0, 0), { settings: { uiLanguage: 'ga' } });
+    await pass(31_000);
+    expect(screen.getByTestId('area')).toHaveTextContent(/20 heicteárAn Baile LáirBallylar/);
+    expect(screen.getByText(/^baile — /)).toBeOnTheScreen();
+    expect(screen.getAllByTestId('breadcrumb')).toHaveLength(4);
+    expect(screen.getByText('Dé Domhnaigh 20 Meitheamh 2027')).toBeOnTheScreen();
+    await press('Oscail sa bhunachar logainmneacha');
+    expect(device.openUrl).toHaveBeenCalledWith('https://www.logainm.ie/ga/34788');
+  });
+
+  test('says when the link cannot be opened', async () => {
+    await openDetail(at(0, 0), { openUrl: () => Promise.reject(new Error('No browser')) });
+    await press('Open in placenames database');
+    expect(screen.getByText('The page could not be opened.')).toBeOnTheScreen();
+  });
+
+  test('disables the link offline', async () => {
+    await openDetail(at(0, 0), { isOnline: false });
+    expect(screen.getByRole('button', { name: 'Needs connection' })).toBeDisabled();
+  });
+
+  test('leaves out what the data lacks, and says why there is no link', async () => {
+    await openDetail(at(500, -400));
+    expect(screen.getAllByTestId('breadcrumb')).toHaveLength(3);
+    expect(screen.getByText('No glossary for this name yet')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Open in placenames database' })).toBeDisabled();
+    expect(screen.getByText(/No placenames database entry/)).toBeOnTheScreen();
+  });
+});
+
+describe('the Map', () => {
+  test('loads on first opening, marks the walker, and opens a sheet on a tap', async () => {
+    const { device, fix } = await renderApp();
+    await fix(at(0, 0));
+    expect(device.openMapFiles).not.toHaveBeenCalled();
+    await openTab('Map');
+    expect(device.headingSensor.watches.size).toBe(0);
+    expect(screen.getByTestId('walker').props.data.features[0].geometry.coordinates).toEqual([
+      at(0, 0).lon,
+      at(0, 0).lat,
+    ]);
+    const opacity = () => screen.getByTestId('current-fill').props.paint['fill-opacity'];
+    const before = opacity();
+    await pass(1400);
+    expect(opacity()).not.toBe(before);
+
+    const { lat, lon } = at(0, 9000);
+    await act(async () =>
+      screen.getByTestId('Map').props.onPress({ nativeEvent: { lngLat: [lon, lat] } }),
+    );
+    await pass();
+    expect(screen.getByTestId('area-sheet')).toHaveTextContent(
+      /Townland • Boundary estimated.*Muckanagh/,
+    );
+  });
+
+  test('flies to a search result and opens its sheet, with no permission', async () => {
+    await renderApp({ access: 'denied' });
+    await openTab('Map');
+    fireEvent(screen.getByTestId('Map'), 'didFinishLoadingStyle');
+    await press('Search');
+    await type('glebe, derry');
+    expect(screen.getByTestId('match')).toHaveTextContent(
+      /GlebeTownland • Kiltest parish • Co. Londonderry/,
+    );
+    fireEvent.press(screen.getByTestId('match'));
+    await pass();
+    await pass();
+    expect(screen.getByTestId('area-sheet')).toHaveTextContent(/Glebe/);
+    expect(methods.flyTo.mock.lastCall[0].center[1]).toBeCloseTo(at(0, 20_000).lat, 4);
+    expect(screen.getByTestId('walker').props.data.features).toEqual([]);
+  });
+
+  test('with missing tiles says so, leaves the compass working and can try again', async () => {
+    jest.spyOn(console, 'error').mockImplementation(() => {});
+    const { device, fix } = await renderApp();
+    device.openMapFiles.mockRejectedValueOnce(new Error('missing'));
+    await openTab('Map');
+    expect(screen.getByText(/The map could not be drawn/)).toBeOnTheScreen();
+    await press('Try again');
+    expect(screen.getByTestId('Map')).toBeOnTheScreen();
+    await openTab('Compass');
+    await fix(at(0, 0));
+    expect(screen.getByTestId('current-card')).toHaveTextContent(/Ballylar/);
+  });
+});
+
+test('Set location lands in a townland chosen by name, and a slow answer never replaces a newer one', async () => {
+  const db = openDataFolder(FOLDERS.district);
+  const getAllAsync = async (sql, params) => {
+    if (params.includes('west')) await new Promise((resolve) => setTimeout(resolve, 500));
+    return db.getAllAsync(sql, params);
+  };
+  await renderApp({ access: 'denied', openBundled: async () => ({ getAllAsync }) });
+  await press('Set location…');
+  await press('Find a townland by name');
+  await type('west');
+  await type('north');
+  await pass(2000);
+  fireEvent.press(screen.getByTestId('match'));
+  await pass();
+  expect(screen.getByTestId('current-card')).toHaveTextContent(/Northfield/);
+});
+
+describe('History', () => {
+  async function withOneVisit(options) {
+    await (await renderApp(options)).fix(at(0, 0));
+    await openTab('History');
+    await pass(31_000);
+    await pass();
+  }
+
+  test('lists a visit by its local date and time, and deletes it with no swipe', async () => {
+    await withOneVisit();
+    expect(screen.getByText('Sunday 20 June 2027')).toBeOnTheScreen();
+    expect(screen.getByTestId('visit')).toHaveTextContent(/Ballylar11:00 • Co. Laois/);
+    await press('Delete the visit to Ballylar');
+    await pass();
+    expect(screen.getByText(/No townlands visited yet/)).toBeOnTheScreen();
+  });
+
+  test('asks before it clears', async () => {
+    await withOneVisit();
+    await press('Clear all');
+    await press('Cancel');
+    expect(screen.getByTestId('visit')).toBeOnTheScreen();
+    await press('Clear all');
+    await press('Clear all');
+    await pass();
+    expect(screen.queryByTestId('visit')).toBeNull();
+  });
+
+  test('shows a failed write', async () => {
+    const db = openNodeDatabase(':memory:');
+    const runAsync = (sql, params) =>
+      sql.includes('Visit')
+        ? Promise.reject(new Error('database or disk is full'))
+        : db.runAsync(sql, params);
+    await withOneVisit({
+      userFile: { open: async () => ({ ...db, runAsync, closeAsync: async () => {} }) },
+    });
+    expect(screen.getByText(/The storage is full/)).toBeOnTheScreen();
+  });
+});
+
+test('Settings shows the versions and credits, and replays the tour', async () => {
+  const { device } = await renderApp();
+  await openTab('Settings');
+  for (const text of [
+    '1.2.3',
+    device.manifest.version,
+    /^© OpenStreetMap contributors/,
+    /history stays on this phone/,
+  ]) {
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  }
+  await press('Replay the tour');
+  expect(screen.getByText('1 of 3')).toBeOnTheScreen();
+});
+
+test('an unexpected error shows a screen whose retry brings the compass back', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  const broken = jest.spyOn(readoutModule, 'Readout').mockImplementation(() => {
+    throw new Error('Unexpected');
+  });
+  const { fix } = await renderApp();
+  expect(screen.getByText('Something went wrong')).toBeVisible();
+  broken.mockRestore();
+  await press(/Try again/);
+  await pass();
+  await fix(at(0, 0));
+  expect(screen.getByTestId('current-card')).toHaveTextContent(/Ballylar/);
+});

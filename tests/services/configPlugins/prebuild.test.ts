@@ -1,0 +1,74 @@
+import { execFileSync } from 'node:child_process';
+import { cpSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { mkdtemp } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+const SOURCES = [
+  'app.config.ts',
+  'package.json',
+  'services/configPlugins',
+  'assets/icon.png',
+  'assets/mark.png',
+];
+let project;
+const read = (name) => readFileSync(path.join(project, name), 'utf8');
+
+beforeAll(async () => {
+  project = await mkdtemp(path.join(tmpdir(), 'townland-prebuild-'));
+  for (const name of SOURCES) cpSync(name, path.join(project, name), { recursive: true });
+  symlinkSync(path.resolve('node_modules'), path.join(project, 'node_modules'));
+  execFileSync(process.execPath, [require.resolve('expo/bin/cli'), 'prebuild', '--no-install'], {
+    cwd: project,
+    env: { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    stdio: 'pipe',
+  });
+}, 180_000);
+afterAll(() => rmSync(project, { recursive: true }));
+
+test('Android backs up nothing, to the cloud or to another phone', () => {
+  const manifest = read('android/app/src/main/AndroidManifest.xml');
+  expect(manifest).toContain('android:allowBackup="false"');
+  expect(manifest).toContain('android:dataExtractionRules="@xml/data_extraction_rules"');
+  const rules = read('android/app/src/main/res/xml/data_extraction_rules.xml');
+  for (const way of ['cloud-backup', 'device-transfer']) {
+    expect(rules).toMatch(
+      new RegExp(`<${way}>[^]*<exclude domain="file" path="\\." />[^]*</${way}>`),
+    );
+  }
+});
+
+test('Android asks for foreground location only, and a release has no INTERNET', () => {
+  const permissions = (variant) =>
+    [
+      ...read(`android/app/src/${variant}/AndroidManifest.xml`).matchAll(
+        /permission\.(\w+)"( tools:node="remove")?/g,
+      ),
+    ].map(([, name, isRemoved]) => (isRemoved ? `no ${name}` : name));
+  expect(permissions('main').filter((name) => !name.startsWith('no '))).toEqual([
+    'ACCESS_COARSE_LOCATION',
+    'ACCESS_FINE_LOCATION',
+    'INTERNET',
+    'VIBRATE',
+  ]);
+  expect(permissions('main')).toContain('no ACTIVITY_RECOGNITION');
+  expect(permissions('release')).toEqual(['no INTERNET']);
+});
+
+test('iOS leaves the databases out of backups before the app starts', () => {
+  expect(read('ios/TownlandCompass/AppDelegate.swift')).toMatch(
+    /didFinishLaunchingWithOptions[^]*"SQLite"[^]*isExcludedFromBackup = true[^]*setResourceValues[^]*startReactNative/,
+  );
+});
+
+test('iOS asks for location in use only, in both languages', () => {
+  expect(read('ios/TownlandCompass/Info.plist').match(/NSLocation\w+|UIBackgroundModes/g)).toEqual([
+    'NSLocationWhenInUseUsageDescription',
+  ]);
+  expect(read('ios/TownlandCompass/Supporting/en.lproj/InfoPlist.strings')).toMatch(
+    /WhenInUse.*Your location/,
+  );
+  expect(read('ios/TownlandCompass/Supporting/ga.lproj/InfoPlist.strings')).toMatch(
+    /WhenInUse.*do shuíomh/,
+  );
+});

@@ -1,0 +1,107 @@
+import { randomUUID } from 'node:crypto';
+import { mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { loadSettings } from '@/services/userData/settings';
+import { createUserData } from '@/services/userData/userData';
+import { userFile } from '@/services/userData/userFile';
+import { createVisitLog } from '@/services/visits/visitLog';
+
+import { sqlite, SQLITE_FOLDER, withEmptyPhone } from '../../support/phoneFiles';
+import { SPAN, townlandNumber } from '../../support/userDatabase';
+
+jest.mock(
+  'expo-file-system/legacy',
+  () => jest.requireActual('../../support/phoneFiles').fileSystem,
+);
+jest.mock('expo-sqlite', () => jest.requireActual('../../support/phoneFiles').sqlite);
+withEmptyPhone();
+
+const FILE = path.join(SQLITE_FOLDER, 'user.db');
+
+async function launch(visitCount = 0) {
+  const userData = createUserData(userFile);
+  const settings = await loadSettings(userData);
+  const log = createVisitLog(userData, randomUUID);
+  for (let i = 0; i < visitCount; i++) await log.record(townlandNumber(i), SPAN);
+  const close = () => userData.run((db) => db.closeAsync());
+  return { userData, settings, log, close, problem: userData.problem.getState };
+}
+
+test('settings survive a relaunch', async () => {
+  await (await launch()).settings.change({ compassMode: false, uiLanguage: 'ga' });
+  expect((await launch()).settings.store.getState()).toMatchObject({
+    compassMode: false,
+    uiLanguage: 'ga',
+    recordVisits: true,
+  });
+});
+
+test('a full disk is reported, loses nothing stored, and passes', async () => {
+  const { userData, log, problem } = await launch();
+  await userData.run((db) => db.execAsync('PRAGMA max_page_count = 1'));
+  let stored = 0;
+  while (stored < 1000 && (await log.record(townlandNumber(stored), SPAN))) stored++;
+  expect(problem()).toBe('full');
+  expect(await log.latest(1000)).toHaveLength(stored);
+  expect(await log.record(townlandNumber(stored), SPAN)).toBe(true);
+});
+
+test('a corrupt database is set aside with a message, and only “Clear all” deletes it', async () => {
+  mkdirSync(SQLITE_FOLDER, { recursive: true });
+  writeFileSync(FILE, 'Secretfield, but no longer a database');
+  const first = await launch(1);
+  expect([first.problem(), (await first.log.latest(9)).length]).toEqual(['corrupt', 1]);
+
+  const second = await launch();
+  await second.log.remove((await second.log.latest(1))[0].id);
+  expect([second.problem(), readdirSync(SQLITE_FOLDER)]).toEqual([
+    null,
+    [expect.stringMatching(/^damaged-/), 'user.db'],
+  ]);
+  await second.log.clear();
+  expect(readdirSync(SQLITE_FOLDER)).toEqual(['user.db']);
+});
+
+test('damage found later, in the visits, keeps the settings', async () => {
+  const first = await launch(3);
+  await first.settings.change({ recordVisits: false });
+  await first.close();
+  writeFileSync(FILE, readFileSync(FILE).fill(0xff, 3 * 4096));
+
+  const second = await launch();
+  expect([await second.log.latest(9), second.problem()]).toEqual([[], 'corrupt']);
+  await second.close();
+  expect((await launch()).settings.store.getState().recordVisits).toBe(false);
+});
+
+test.each([
+  ['locked', 'BEGIN EXCLUSIVE'],
+  ['newer', 'PRAGMA user_version = 99'],
+])('a %s database is left alone, with a message, and nothing is recorded', async (kind, sql) => {
+  await (await launch(2)).close();
+  const other = await sqlite.openDatabaseAsync('user.db');
+  await other.execAsync(sql);
+  const before = readFileSync(FILE);
+
+  const { settings, log, problem } = await launch();
+  await settings.change({ compassMode: false });
+  expect([problem(), await log.clear()]).toEqual([kind, false]);
+  expect(settings.store.getState()).toMatchObject({ compassMode: false, recordVisits: false });
+  expect([readdirSync(SQLITE_FOLDER), readFileSync(FILE).equals(before)]).toEqual([
+    ['user.db'],
+    true,
+  ]);
+  await other.closeAsync();
+});
+
+test('“Clear all” leaves no visit in any file', async () => {
+  const { log } = await launch(300);
+  const everyByte = () =>
+    readdirSync(SQLITE_FOLDER)
+      .map((name) => readFileSync(path.join(SQLITE_FOLDER, name), 'latin1'))
+      .join();
+  expect(everyByte()).toMatch(/Secretfield/);
+  await log.clear();
+  expect(/Secretfield|2027-06-20|r29\d/.test(everyByte())).toBe(false);
+});
