@@ -2,14 +2,35 @@ import { parseArgs } from 'node:util';
 
 import { runCommand } from '@/services/cli/runCommand';
 import { buildData } from '@/services/dataBuild/buildData';
+import { BuildError } from '@/services/dataBuild/BuildError';
 import { APP_DATA_FOLDER } from '@/services/dataBuild/output';
 import { chooseSources } from '@/services/dataBuild/sources/chooseSources';
 
 runCommand(async () => {
-  const { values } = parseArgs({
-    options: { sources: { type: 'string' }, out: { type: 'string' } },
+  const { values, positionals, tokens } = parseArgs({
+    options: {
+      sources: { type: 'string' },
+      out: { type: 'string' },
+      official: { type: 'string', multiple: true },
+      'tailte-names': { type: 'boolean' },
+    },
+    allowPositionals: true,
+    tokens: true,
   });
+  // parseArgs gives an option one value, so in `--official A B` it takes B for a bare argument.
+  let option = '';
+  for (const token of tokens) {
+    if (token.kind === 'option') option = token.name;
+    if (token.kind === 'positional' && option !== 'official') {
+      throw new BuildError(`Unexpected argument ${token.value}. Boundary files follow --official.`);
+    }
+  }
+  const official = {
+    files: [...(values.official ?? []), ...positionals],
+    hasTailteNames: values['tailte-names'],
+    logainmKey: process.env.LOGAINM_API_KEY?.trim(),
+  };
   const log = console.log;
   const sources = await chooseSources(values.sources, log);
-  await buildData({ sources, out: values.out ?? APP_DATA_FOLDER, log });
+  await buildData({ sources, out: values.out ?? APP_DATA_FOLDER, official, log });
 });

@@ -2,6 +2,8 @@ import type { Shape, Vertex } from '@/utils/geometry/outline';
 import type { Level, Names } from '@/utils/townland';
 
 export const PRECISE_UNITS_PER_DEG = 1e7;
+/** For a surveyed outline whose source states no accuracy. */
+export const DEFAULT_ACCURACY_M = 20;
 
 /**
  * Parts, each an outer ring and its holes, as x, y, x, y… in 1e-7° with no closing vertex. Typed

@@ -4,7 +4,7 @@ import { nearestShape } from '@/utils/geometry/nearest';
 import { type Box, boxAround, boxOf, toLatLon, type Vertex } from '@/utils/geometry/outline';
 import { type Ground, groundAt } from '@/utils/geometry/townlandGrid';
 
-export interface AreaIndex<T> {
+interface AreaIndex<T> {
   meeting(box: Box): T[];
   /** By the app's own rule. */
   at(vertex: Vertex): T | null;

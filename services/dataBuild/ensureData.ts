@@ -1,10 +1,13 @@
 import { buildData } from '@/services/dataBuild/buildData';
-import { inputKeyOf } from '@/services/dataBuild/inputKey';
+import { haveSameFiles, inputKeyOf } from '@/services/dataBuild/inputKey';
 import { readManifest } from '@/services/dataBuild/output';
 import { chooseSources, SAMPLE } from '@/services/dataBuild/sources/chooseSources';
 import { DownloadError } from '@/services/dataBuild/sources/download';
 
-/** Builds the data when it is missing or out of date. A failed download does not stop the app. */
+/**
+ * Builds the data when it is missing or out of date, from the base source alone. A failed download
+ * does not stop the app.
+ */
 export async function ensureData(out: string, log: (line: string) => void): Promise<void> {
   const existing = readManifest(out);
   let sources = SAMPLE;
@@ -16,5 +19,14 @@ export async function ensureData(out: string, log: (line: string) => void): Prom
     if (existing && !existing.isSample) return log('Keeping the last good data.');
     log('Using the sample island. Run `npm run data` when you have a connection.');
   }
-  if (existing?.inputKey !== inputKeyOf(sources)) await buildData({ sources, out, log });
+  const inputKey = inputKeyOf(sources);
+  if (existing?.inputKey === inputKey) return;
+  if (existing && existing.sources.length > 1) {
+    const remedy = 'To make it again, see docs/release-data.md.';
+    if (haveSameFiles(existing.inputKey, inputKey)) {
+      return log(`Keeping the data with official sources, which older code built. ${remedy}`);
+    }
+    log(`The base source has changed, so the data loses its official sources. ${remedy}`);
+  }
+  await buildData({ sources, out, log });
 }

@@ -7,15 +7,22 @@ import { LEVEL_FILES } from '@/services/dataBuild/sources/osmLevels';
 
 const BUILD_CODE = ['services/dataBuild', 'utils/geometry', 'utils/map', 'utils/fold.ts'];
 
-/** Changes when the source files or the code that builds from them change. */
+/** Changes when the base source's files or the code that builds from them change. */
 export function inputKeyOf(sources: string): string {
-  const hash = createHash('md5');
-  for (const file of BUILD_CODE.flatMap(filesIn)) hash.update(readFileSync(file));
-  for (const name of sources === SAMPLE ? [] : Object.values(LEVEL_FILES)) {
+  const files = (sources === SAMPLE ? [] : Object.values(LEVEL_FILES)).map((name) => {
     const stats = statSync(path.join(sources, name), { throwIfNoEntry: false });
-    hash.update(`${name} ${stats?.size} ${stats?.mtimeMs}`);
-  }
-  return hash.digest('hex');
+    return `${name} ${stats?.size} ${stats?.mtimeMs}`;
+  });
+  const code = BUILD_CODE.flatMap(filesIn).map((file) => readFileSync(file));
+  return `${digestOf(files)}-${digestOf(code)}`;
+}
+
+export function haveSameFiles(a: string, b: string): boolean {
+  return a.split('-')[0] === b.split('-')[0];
+}
+
+export function digestOf(pieces: (string | Buffer)[]): string {
+  return pieces.reduce((hash, piece) => hash.update(piece), createHash('md5')).digest('hex');
 }
 
 function filesIn(entry: string): string[] {

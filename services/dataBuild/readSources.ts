@@ -2,8 +2,6 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import dayjs from 'dayjs';
-
 import type { ByLevel, PlacedArea } from '@/services/dataBuild/area';
 import { COUNTIES, type CountyFacts } from '@/services/dataBuild/counties';
 import { placeAreas } from '@/services/dataBuild/insidePoints';
@@ -11,6 +9,7 @@ import { SAMPLE_COUNTIES, SAMPLE_CREDIT, sampleLevels } from '@/services/dataBui
 import { writeLevelZips } from '@/services/dataBuild/sample/writeShapefile';
 import { simplifyAreas } from '@/services/dataBuild/simplify';
 import { SAMPLE } from '@/services/dataBuild/sources/chooseSources';
+import { dayOf } from '@/services/dataBuild/sources/fields';
 import { LEVEL_FILES, readOsmLevel } from '@/services/dataBuild/sources/osmLevels';
 import type { SourceCredit } from '@/utils/dataVersion';
 import { LEVELS } from '@/utils/townland';
@@ -20,7 +19,7 @@ const OSM_CREDIT = {
   credit: '© OpenStreetMap contributors. Open Database Licence.',
 };
 
-export interface Sources {
+interface Sources {
   levels: ByLevel<PlacedArea>;
   credits: SourceCredit[];
   countyTable: CountyFacts[];
@@ -51,7 +50,7 @@ async function readFolder(
     log(`Reading ${LEVEL_FILES[level]}`);
     const { areas, modified } = await readOsmLevel(folder, level);
     levels[level] = placeAreas(simplifyAreas(areas));
-    date = dayjs(modified).format('YYYY-MM-DD');
+    date = dayOf(modified);
   }
   return { levels, credits: [{ ...credit, date }] };
 }

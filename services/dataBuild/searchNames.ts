@@ -1,8 +1,10 @@
-import type { Area } from '@/services/dataBuild/area';
+import type { AreaFacts } from '@/services/dataBuild/area';
 import { fold } from '@/utils/fold';
 
+export type AllNames = Pick<AreaFacts, 'nameEn' | 'nameGa' | 'otherNames'>;
+
 /** Every folded name that finds an area: each in full, each half of "X or Y", and with no article. */
-export function searchNamesOf({ nameEn, nameGa, otherNames }: Area): string[] {
+export function searchNamesOf({ nameEn, nameGa, otherNames }: AllNames): string[] {
   const names = [nameEn, nameGa ?? '', ...otherNames]
     .flatMap((name) => [name, ...name.split(/ (?:or|nó) /)])
     .flatMap((name) => [

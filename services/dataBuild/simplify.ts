@@ -9,6 +9,7 @@ import {
 import { findJunctions } from '@/services/dataBuild/junctions';
 import {
   areaHaOf,
+  mapVertices,
   type Outline,
   type Ring,
   scaleAt,
@@ -34,14 +35,19 @@ export function simplifyAreas(areas: SourceArea[]): ShapedArea[] {
   });
 }
 
+/** Rounds an outline that clipping has left between the units of the grid. */
+export function toGridOutline(outline: Outline): Outline {
+  const rounded = mapVertices(outline, ([x, y]) => [Math.round(x), Math.round(y)]);
+  return withoutFlatRings(rounded.map((rings) => rings.map(withoutRepeats)));
+}
+
 function simplifyOutline(
   outline: PreciseOutline,
   isJunction: (x: number, y: number) => boolean,
 ): Outline {
-  const parts = outline
-    .map((rings) => rings.map((ring) => simplifyRing(ring, isJunction)))
-    .filter(([outer]) => hasArea(outer))
-    .map((rings) => rings.filter(hasArea));
+  const parts = withoutFlatRings(
+    outline.map((rings) => rings.map((ring) => simplifyRing(ring, isJunction))),
+  );
   if (parts.length > 0) return parts;
   // A rock too small for the grid keeps one unit of ground.
   const [x, y] = toUnits([outline[0][0][0], outline[0][0][1]]);
@@ -83,9 +89,15 @@ function simplifyStretch(stretch: Vertex[]): Vertex[] {
 }
 
 function toRing(precise: Vertex[]): Ring {
-  return [...precise, precise[0]]
-    .map(toUnits)
-    .filter((vertex, i, ring) => i === 0 || compare(vertex, ring[i - 1]) !== 0);
+  return withoutRepeats([...precise, precise[0]].map(toUnits));
+}
+
+function withoutRepeats(ring: Ring): Ring {
+  return ring.filter((vertex, i) => i === 0 || compare(vertex, ring[i - 1]) !== 0);
+}
+
+function withoutFlatRings(outline: Outline): Outline {
+  return outline.filter(([outer]) => hasArea(outer)).map((rings) => rings.filter(hasArea));
 }
 
 function toUnits([x, y]: Vertex): Vertex {

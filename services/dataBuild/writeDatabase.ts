@@ -11,10 +11,11 @@ import { cellsOf } from '@/utils/geometry/areaCells';
 import { boxOf } from '@/utils/geometry/outline';
 import { LEVELS } from '@/utils/townland';
 
-export interface Contents {
+interface Contents {
   areas: Area[];
   neighbours: NeighbourPair[];
   presets: PresetRow[];
+  meanings: Map<string, string>;
   dataVersion: DataVersion;
 }
 
@@ -48,7 +49,10 @@ export function writeDatabase(file: string, contents: Contents): void {
         sharedBoundaryM: Math.round(sharedBoundaryM),
       })),
     ),
-    ...glossaryTablesOf(areas.map(({ nameGa }) => (nameGa ? glossOf(nameGa) : []))),
+    ...glossaryTablesOf(
+      areas.map(({ nameGa }) => (nameGa ? glossOf(nameGa) : [])),
+      contents.meanings,
+    ),
     SearchIndex: areas.flatMap((area) =>
       searchNamesOf(area).flatMap((foldedName) =>
         // A parish that spans counties is found under each, and a county or province under itself.

@@ -1,3 +1,10 @@
+import dayjs from 'dayjs';
+
+/** A source's date, as the data version records it. */
+export function dayOf(date: Date): string {
+  return dayjs(date).format('YYYY-MM-DD');
+}
+
 /** A field as tidy text, or null when it is blank. Some .dbf writers pad with NUL. */
 export function textOf(value: unknown): string | null {
   const text = String(value ?? '')
@@ -7,7 +14,7 @@ export function textOf(value: unknown): string | null {
   return text || null;
 }
 
-/** The first of a field's Logainm ids. Remarks such as "No entry" give null. */
+/** The first of a field's Logainm ids. Zero and remarks such as "No entry" give null. */
 export function logainmIdOf(value: unknown): string | null {
-  return /^(\d+) ?([;,]|$)/.exec(textOf(value) ?? '')?.[1] ?? null;
+  return /^([1-9]\d*) ?([;,]|$)/.exec(textOf(value) ?? '')?.[1] ?? null;
 }

@@ -1,9 +1,8 @@
-import type { AreaFacts } from '@/services/dataBuild/area';
+import { type AreaFacts, DEFAULT_ACCURACY_M } from '@/services/dataBuild/area';
 import { logainmIdOf, textOf } from '@/services/dataBuild/sources/fields';
 import type { Fields } from '@/services/dataBuild/sources/zippedShapefile';
 import type { Level } from '@/utils/townland';
 
-const DEFAULT_ACCURACY_M = 20;
 /** A fada or an Irish article, which no anglicised name has. */
 const PLAINLY_IRISH = /[áéíóúÁÉÍÓÚ]|^(An|Na) | (an|na) [a-z]*[A-Z]/;
 

@@ -6,9 +6,12 @@ import { open } from 'shapefile';
 import { BuildError } from '@/services/dataBuild/BuildError';
 import { messageOf } from '@/utils/errors';
 
+/** How a .cpg names Windows-1252 or Latin-1. */
+const WESTERN_CODE_PAGE = /1252|8859|latin/i;
+
 export type Fields = Record<string, unknown>;
 
-export interface ZippedShapefile {
+interface ZippedShapefile {
   /** The .prj file's well-known text, where there is one. */
   projection: string | null;
   modified: Date;
@@ -43,7 +46,11 @@ export function openZippedShapefile(file: string, label = file): ZippedShapefile
 
   const shp = unpack(need('.shp'));
   const dbf = unpack(need('.dbf'));
-  const prj = find('.prj');
+  const textIn = (extension: string): string | null => {
+    const entry = find(extension);
+    return entry ? unpack(entry).toString() : null;
+  };
+  const encoding = WESTERN_CODE_PAGE.test(textIn('.cpg') ?? '') ? 'windows-1252' : 'utf-8';
   // The reader stops quietly at the end of a short file, so hold each to the size in its header.
   if (shp.length < 100 || shp.length < shp.readUInt32BE(24) * 2) fail('its .shp is truncated');
   if (dbf.length < 32) fail('its .dbf is truncated');
@@ -53,12 +60,12 @@ export function openZippedShapefile(file: string, label = file): ZippedShapefile
   }
 
   return {
-    projection: prj ? unpack(prj).toString() : null,
+    projection: textIn('.prj'),
     modified: need('.shp').header.time,
     async *features() {
       const unreadable = (error: unknown): never =>
         fail(`the shapefile cannot be read (${messageOf(error)})`);
-      const source = await open(shp, dbf, { encoding: 'utf-8' }).catch(unreadable);
+      const source = await open(shp, dbf, { encoding }).catch(unreadable);
       let count = 0;
       for (; ; count++) {
         const { done, value } = await source.read().catch(unreadable);
