@@ -102,7 +102,7 @@ function placeLabels(
       (axis) => points.reduce((sum, p) => sum + p[axis], 0) / points.length,
     );
     // Labels stay level as the dial turns, so each needs room on every side.
-    const inward = Math.min(1, (radius - LABEL_WIDTH * 0.4) / Math.hypot(meanX, meanY));
+    const inward = Math.min(1, (radius - LABEL_WIDTH * 0.53) / Math.hypot(meanX, meanY));
     const [x, y] = [meanX * inward, meanY * inward];
     const isClear =
       Math.hypot(x, y) > LABEL_WIDTH / 2 &&

@@ -87,7 +87,7 @@ export function CompassScreen(): ReactNode {
             isWarning
             icon="compass-off"
             text={strings.headingPoor}
-            actions={[{ label: strings.help, onPress: () => setSheet('help') }]}
+            actions={[{ label: strings.helpBriefly, onPress: () => setSheet('help') }]}
           />
         )}
         {showsFacing ? <FacingCard /> : <Sightings heading={heading} />}

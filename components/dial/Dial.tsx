@@ -22,7 +22,7 @@ interface Props {
 
 /** The ground around the walker inside a compass ring, with the way ahead at the top. */
 export function Dial({ radius, heading, showsFacing }: Props): ReactNode {
-  const { water, plate, ink, ahead, onAhead } = useColours();
+  const { gap, plate, ink, ahead, onAhead } = useColours();
   const place = useCompass(livePlaceOf);
   const hasHeading = useCompass(({ headingDeg }) => headingDeg !== null);
   const canTurn = useCompass(({ setLocation }) => setLocation !== null);
@@ -34,7 +34,7 @@ export function Dial({ radius, heading, showsFacing }: Props): ReactNode {
     <View style={styles.dial}>
       <View aria-hidden style={[disc, styles.clipped]}>
         <View
-          style={[styles.ground, { borderRadius: radius, backgroundColor: scene ? water : plate }]}
+          style={[styles.ground, { borderRadius: radius, backgroundColor: scene ? gap : plate }]}
         >
           {scene && (
             <View style={[disc, styles.underRing]}>

@@ -18,6 +18,8 @@ const LIGHT = {
   error: '#A31515',
   scrim: '#00000099',
   water: '#BBD9EA',
+  /** In no townland, which may be a lake or a city centre. */
+  gap: '#CDD7DC',
   land: '#F8F8F1',
   boundary: '#66736A',
   here: '#7CCB9F',
@@ -40,6 +42,7 @@ const DARK: Colours = {
   note: '#223129',
   error: '#FFB0A6',
   water: '#10293A',
+  gap: '#0C151B',
   land: '#1C2722',
   boundary: '#84968B',
   here: '#1E8558',

@@ -48,6 +48,7 @@ export const compassStrings = bilingual(
       'north-west',
     ],
     help: 'Compass help',
+    helpBriefly: 'Help',
     helpTopics: [
       ['Hold the phone flat', 'Point its top edge the way you are looking.'],
       [
@@ -56,7 +57,7 @@ export const compassStrings = bilingual(
       ],
       [
         'Read the dial',
-        'You are at the centre, in the green townland. The line runs to the yellow one that you face. Headings are from true north.',
+        'You are at the centre, in the green townland. The line runs to the yellow one that you face. Plain grey is water or ground in no townland. Headings are from true north.',
       ],
       [
         'With a set location',
@@ -111,6 +112,7 @@ export const compassStrings = bilingual(
       'siar ó thuaidh',
     ],
     help: 'Cabhair leis an gcompás',
+    helpBriefly: 'Cabhair',
     helpTopics: [
       ['Coinnigh an fón cothrom', 'Dírigh a bharr sa treo a bhfuil tú ag féachaint.'],
       [
@@ -119,7 +121,7 @@ export const compassStrings = bilingual(
       ],
       [
         'Léigh an diail',
-        'Tá tusa sa lár, sa bhaile fearainn uaine. Téann an líne chuig an gceann buí atá os do chomhair. Tomhaistear an treo ón bhfíorthuaisceart.',
+        'Tá tusa sa lár, sa bhaile fearainn uaine. Téann an líne chuig an gceann buí atá os do chomhair. Uisce nó talamh gan bhaile fearainn atá sa liath. Tomhaistear an treo ón bhfíorthuaisceart.',
       ],
       [
         'Le suíomh socraithe',
