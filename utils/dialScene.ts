@@ -11,21 +11,13 @@ import {
   type Vertex,
 } from '@/utils/geometry/outline';
 import { courseToLines } from '@/utils/geometry/nearest';
+import { type DialLabel, placeLabels } from '@/utils/dialLabels';
 import type { Place } from '@/utils/place';
 import { bySize, type Townland } from '@/utils/townland';
 
 /** The scale moves in steps, so that it holds still as the walker moves. */
 const RADII_M = [100, 150, 250, 400, 600, 800, 1000, 1250, 1500, 2000, 3000];
-const MARGIN = 1.12;
-const SAMPLE_SPACING = 12;
-export const LABEL_WIDTH = 84;
-const MIN_LABEL_SAMPLES = 14;
-
-export interface DialLabel {
-  townland: Townland;
-  x: number;
-  y: number;
-}
+const MARGIN = 1.15;
 
 /** The ground around the walker in screen points, with the walker at 0, 0 and north up. */
 export interface DialScene {
@@ -77,37 +69,4 @@ function furthestM(from: LatLon, ring: Ring): number {
   const { xM, yM } = scaleAt(from.lat);
   const [x, y] = toVertex(from);
   return ring.reduce((most, v) => Math.max(most, Math.hypot((v[0] - x) * xM, (v[1] - y) * yM)), 0);
-}
-
-/** Names the townlands that show most, each at the middle of what shows, clear of one another. */
-function placeLabels(
-  townlandAt: (point: Vertex) => Townland | null,
-  radius: number,
-  current: Townland | null,
-): DialLabel[] {
-  const samples = new Map<Townland, Vertex[]>();
-  for (let x = -radius; x <= radius; x += SAMPLE_SPACING) {
-    for (let y = -radius; y <= radius; y += SAMPLE_SPACING) {
-      const townland = Math.hypot(x, y) <= radius ? townlandAt([x, y]) : null;
-      if (!townland || townland.id === current?.id) continue;
-      if (!samples.has(townland)) samples.set(townland, []);
-      samples.get(townland)?.push([x, y]);
-    }
-  }
-
-  const labels: DialLabel[] = [];
-  for (const [townland, points] of [...samples].sort((a, b) => b[1].length - a[1].length)) {
-    if (points.length < MIN_LABEL_SAMPLES) break;
-    const [meanX, meanY] = [0, 1].map(
-      (axis) => points.reduce((sum, p) => sum + p[axis], 0) / points.length,
-    );
-    // Labels stay level as the dial turns, so each needs room on every side.
-    const inward = Math.min(1, (radius - LABEL_WIDTH * 0.53) / Math.hypot(meanX, meanY));
-    const [x, y] = [meanX * inward, meanY * inward];
-    const isClear =
-      Math.hypot(x, y) > LABEL_WIDTH / 2 &&
-      labels.every((label) => Math.hypot(label.x - x, label.y - y) > LABEL_WIDTH * 0.8);
-    if (isClear && townlandAt([x, y]) === townland) labels.push({ townland, x, y });
-  }
-  return labels;
 }

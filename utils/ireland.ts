@@ -1,6 +1,6 @@
 import type { LatLon } from '@/utils/geometry/outline';
 
-export const IRELAND = { south: 51.3, north: 55.5, west: -11, east: -5.3 };
+const IRELAND = { south: 51.3, north: 55.5, west: -11, east: -5.3 };
 
 export function isInIreland({ lat, lon }: LatLon): boolean {
   return lat >= IRELAND.south && lat <= IRELAND.north && lon >= IRELAND.west && lon <= IRELAND.east;

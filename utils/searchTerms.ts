@@ -9,7 +9,7 @@ export interface CountyName {
   countyKey: number;
 }
 
-export interface SearchTerm {
+interface SearchTerm {
   folded: string;
   /** Null for anywhere. */
   countyKeys: number[] | null;

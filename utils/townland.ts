@@ -20,7 +20,7 @@ export interface Townland extends Shape, Names, CountyNames {
   accuracyM: number;
 }
 
-export const MAX_SURVEYED_ACCURACY_M = 100;
+const MAX_SURVEYED_ACCURACY_M = 100;
 
 export function isEstimated({ accuracyM }: { accuracyM: number }): boolean {
   return accuracyM > MAX_SURVEYED_ACCURACY_M;

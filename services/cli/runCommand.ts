@@ -12,11 +12,11 @@ export function runCommand(body: () => Promise<void>): void {
   });
 }
 
-/** Hands over to Expo's command line, with its telemetry off. */
+/** Hands over to Expo's command line, with its telemetry off and no call to Expo's servers. */
 export function runExpo(args: string[]): void {
   const { status } = spawnSync(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
     stdio: 'inherit',
-    env: { ...process.env, EXPO_NO_TELEMETRY: '1' },
+    env: { EXPO_OFFLINE: '1', ...process.env, EXPO_NO_TELEMETRY: '1' },
   });
   process.exitCode = status ?? 1;
 }

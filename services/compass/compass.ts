@@ -18,7 +18,7 @@ import {
 
 const MINUTE_MS = 60_000;
 
-export interface CompassParts {
+interface CompassParts {
   townlands: Townlands;
   positionSensor: PositionSensor;
   headingSensor: HeadingSensor;

@@ -2,7 +2,7 @@ import { smoothToward } from '@/utils/heading';
 
 export const TICK_MS = 33;
 
-export interface HeadingClock {
+interface HeadingClock {
   /** Eases toward a heading. The first one after `stop` is taken at once. */
   aim(targetDeg: number): void;
   stop(): void;

@@ -15,7 +15,7 @@ interface PlaceListener {
   onError(): void;
 }
 
-export interface PlaceTracker {
+interface PlaceTracker {
   moveTo(position: Position): Promise<void>;
   /** Forgets the past, so that the next position sets the townland at once. */
   reset(): void;

@@ -8,7 +8,7 @@ import { openNodeDatabase } from '@/services/cli/nodeDatabase';
 
 // Stand-ins for expo-file-system/legacy and expo-sqlite, over a real folder and real SQLite.
 
-export const DOCUMENTS = fs.mkdtempSync(path.join(tmpdir(), 'townland-phone-'));
+const DOCUMENTS = fs.mkdtempSync(path.join(tmpdir(), 'townland-phone-'));
 export const SQLITE_FOLDER = path.join(DOCUMENTS, 'SQLite');
 
 /** Call at the top of a test file. */

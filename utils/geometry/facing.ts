@@ -17,7 +17,7 @@ export interface Facing {
 }
 
 /** A start in units, and the units covered by each metre along it. */
-export interface Ray {
+interface Ray {
   x: number;
   y: number;
   dx: number;

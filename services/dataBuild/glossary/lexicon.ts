@@ -4,7 +4,7 @@ import type { GlossaryEntry } from '@/utils/glossary';
 /** Where a word stands in a name. A leading article does not count as a word. */
 export type Place = 'first' | 'afterArticle' | 'afterWord';
 
-export interface Spelling {
+interface Spelling {
   text: string;
   /** False for datives, older forms and dialect, which the standard tables leave out. */
   isStandard: boolean;
