@@ -39,7 +39,7 @@ export function applyBoundaries(
     ...joinParts(parts),
   }));
 
-  const { townlands, clippedCount, covered } = clipTo([...redrawn, ...added], others);
+  const { townlands, clippedCount, covered, tangled } = clipTo([...redrawn, ...added], others);
   levels.townland = placeAreas(townlands);
   findParents(levels, new Set(added.map(({ id }) => id)));
 
@@ -50,6 +50,7 @@ export function applyBoundaries(
       .filter((outline) => !free.has(outline))
       .map(labelOf),
     'kept whole under official outlines, because they would vanish': covered.map(labelOf),
+    'kept whole, because they could not be clipped': tangled.map(labelOf),
   });
 
   const used = [...matches.map(({ outline }) => outline), ...added];

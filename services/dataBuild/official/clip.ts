@@ -1,4 +1,4 @@
-import { difference, union } from 'polyclip-ts';
+import { difference, setPrecision, union } from 'polyclip-ts';
 
 import type { ShapedArea } from '@/services/dataBuild/area';
 import { indexAreas } from '@/services/dataBuild/areaIndex';
@@ -19,6 +19,7 @@ import { isEstimated } from '@/utils/townland';
 const MIN_LEFT = 0.02;
 /** Absorbs the rounding of doubles, in units and in hectares. */
 const EPSILON = 1e-6;
+const SNAP = 1e-12;
 
 interface Clipping {
   /** The winners and then the others, in the order given. */
@@ -26,6 +27,8 @@ interface Clipping {
   clippedCount: number;
   /** Those that would vanish, and so keep their outlines. */
   covered: ShapedArea[];
+  /** Those that the clipper gave up on, which keep their outlines too. */
+  tangled: ShapedArea[];
 }
 
 /** Takes from each of the others the ground that a winner covers. */
@@ -33,6 +36,7 @@ export function clipTo(winners: ShapedArea[], others: ShapedArea[]): Clipping {
   const index = indexAreas(winners);
   const corners = new Map<ShapedArea, Vertex[][]>();
   const covered: ShapedArea[] = [];
+  const tangled: ShapedArea[] = [];
 
   function clip(other: ShapedArea): ShapedArea {
     const near = index.meeting(other);
@@ -41,7 +45,11 @@ export function clipTo(winners: ShapedArea[], others: ShapedArea[]): Clipping {
     const cutters = near
       .flatMap(({ geometry }) => decodeOutline(geometry))
       .filter(([outer]) => boxesMeet(boxOf(outer), other));
-    const exact = difference(whole, ...cutters);
+    const exact = attempt(() => difference(whole, ...cutters));
+    if (!exact) {
+      tangled.push(other);
+      return other;
+    }
     if (Math.abs(areaHaOf(whole) - areaHaOf(exact)) < EPSILON) return other;
     const left = toGridOutline(exact);
     if (areaHaOf(left) < MIN_LEFT * areaHaOf(whole)) {
@@ -69,14 +77,27 @@ export function clipTo(winners: ShapedArea[], others: ShapedArea[]): Clipping {
     townlands: [...stitched, ...clipped],
     clippedCount: clipped.filter((area, i) => area !== others[i]).length,
     covered,
+    tangled,
   };
 }
 
 /** One shape for the parts of a townland, with no line left between parts that touch. */
 export function joinParts(parts: ShapedArea[]): Shape & { areaHa: number } {
-  const [first, ...rest] = parts.map(({ geometry }) => decodeOutline(geometry));
-  const outline = rest.length > 0 ? toGridOutline(union(first, ...rest)) : first;
+  const outlines = parts.map(({ geometry }) => decodeOutline(geometry));
+  const joined = parts.length > 1 && attempt(() => union(outlines[0], ...outlines.slice(1)));
+  const outline = joined ? toGridOutline(joined) : outlines.flat();
   return { ...toShape(outline), areaHa: areaHaOf(outline) };
+}
+
+/** Null when polyclip cannot close a ring, which snapping makes rare. */
+function attempt(operation: () => Outline): Outline | null {
+  // Setting this again also drops the coordinates that it has kept to snap to.
+  setPrecision(SNAP);
+  try {
+    return operation();
+  } catch {
+    return null;
+  }
 }
 
 /**

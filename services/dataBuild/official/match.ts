@@ -1,7 +1,7 @@
 import type { ShapedArea } from '@/services/dataBuild/area';
 import { indexAreas } from '@/services/dataBuild/areaIndex';
 import { likenessOf, spellingsOf } from '@/services/dataBuild/official/likeness';
-import { overlapHa } from '@/services/dataBuild/official/overlap';
+import { boxOverlapHa, overlapHa } from '@/services/dataBuild/official/overlap';
 import { areaHaOf, boxAround, decodeOutline, toLatLon } from '@/utils/geometry/outline';
 
 /** An islet drawn twice may miss itself by this much. */
@@ -75,8 +75,11 @@ function findCandidates<T extends ShapedArea>(
     return index.meeting({ minX, minY, maxX, maxY }).flatMap(({ townland, drawnHa, ...other }) => {
       const likeness = likenessOf(spellings, other.spellings);
       const [isSame, isNameAlike] = [likeness === 1, likeness >= ALIKE];
-      const sharedHa = overlapHa(parts, decodeOutline(townland.geometry));
       const [smallerHa, largerHa] = [outline.areaHa, drawnHa].sort((a, b) => a - b);
+      // Most neighbours are ruled out before they are decoded.
+      const mostHa = Math.min(smallerHa, boxOverlapHa(outline, townland));
+      if (!isNameAlike && mostHa < MIN_FIT * largerHa) return [];
+      const sharedHa = overlapHa(parts, decodeOutline(townland.geometry));
       const fit = sharedHa / (smallerHa + largerHa - sharedHa);
       const isMatch =
         isSame || fit >= MIN_FIT || (isNameAlike && sharedHa >= MIN_SHARE * smallerHa);

@@ -23,6 +23,17 @@ export function overlapHa(a: Outline, b: Outline): number {
   return sum;
 }
 
+/** The ground that two boxes share, which no overlap of their outlines can pass. */
+export function boxOverlapHa(a: Box, b: Box): number {
+  return boxHa(commonBox(a, b));
+}
+
+function boxHa({ minX, minY, maxX, maxY }: Box): number {
+  if (minX >= maxX || minY >= maxY) return 0;
+  const { xM, yM } = scaleAt(toLatLon([minX, (minY + maxY) / 2]).lat);
+  return ((maxX - minX) * xM * (maxY - minY) * yM) / 10_000;
+}
+
 function commonBox(a: Box, b: Box): Box {
   return {
     minX: Math.max(a.minX, b.minX),
@@ -32,13 +43,13 @@ function commonBox(a: Box, b: Box): Box {
   };
 }
 
-function partOverlapHa(a: Ring[], b: Ring[], { minX, minY, maxX, maxY }: Box): number {
+function partOverlapHa(a: Ring[], b: Ring[], box: Box): number {
+  const { minX, minY, maxX, maxY } = box;
   if (minX >= maxX || minY >= maxY) return 0;
   const step = (maxY - minY) / ROWS;
   const [rowsOfA, rowsOfB] = [a, b].map((rings) => crossingsOf(rings, minY + step / 2, step));
   const length = rowsOfA.reduce((sum, row, i) => sum + sharedLength(row, rowsOfB[i]), 0);
-  const { xM, yM } = scaleAt(toLatLon([minX, (minY + maxY) / 2]).lat);
-  return (length * xM * step * yM) / 10_000;
+  return (boxHa(box) * length) / (ROWS * (maxX - minX));
 }
 
 /** For each row, the x of every edge that crosses it, from west to east. */
