@@ -10,7 +10,8 @@ import { mapStrings } from '@/utils/strings/map';
 export function MapCredit(): ReactNode {
   const { sources, estimatedCount } = useApp().device.manifest;
   const { someEstimated } = useStrings(mapStrings);
-  const credits = new Set(sources.map(({ credit }) => credit));
+  // Settings has every credit in full. Here the official sources are named, to leave room for the map.
+  const credits = new Set(sources.map(({ name, credit }, i) => (i === 0 ? credit : name)));
   return (
     <Type tone="muted" maxFontSizeMultiplier={1.3} style={styles.credit}>
       {joinParts([estimatedCount > 0 && someEstimated, ...credits])}
