@@ -1,6 +1,7 @@
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
 import { sqliteReady } from '@/services/database/sqliteReady';
+import { withFirstErrors } from '@/services/database/withFirstErrors';
 import type { UserFile } from '@/services/userData/userData';
 
 // expo-sqlite cannot rename a database in a browser. So a damaged one keeps its name, and the app
@@ -12,7 +13,7 @@ const nameOf = (count: number): string => `user-${count}.db`;
 export const userFile: UserFile = {
   async open() {
     await sqliteReady();
-    return openDatabaseAsync(nameOf(damagedCount()));
+    return withFirstErrors(await openDatabaseAsync(nameOf(damagedCount())));
   },
 
   async setAside() {

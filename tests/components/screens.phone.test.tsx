@@ -1,13 +1,17 @@
 import { methods } from '@maplibre/maplibre-react-native';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { SectionList } from 'react-native';
 
 import * as readoutModule from '@/components/compass/Readout';
 import { openDataFolder, openNodeDatabase } from '@/services/cli/nodeDatabase';
+import { createUserData } from '@/services/userData/userData';
+import { createVisitLog, PAGE_SIZE } from '@/services/visits/visitLog';
 
 import { at } from '../support/district';
 import { FOLDERS } from '../support/folders';
 import { pass, press, renderApp } from '../support/renderApp';
 import { withFakeClock } from '../support/runningApp';
+import { SPAN, townlandNumber } from '../support/userDatabase';
 
 withFakeClock();
 afterEach(() => jest.restoreAllMocks());
@@ -167,6 +171,21 @@ describe('History', () => {
     await press('Delete the visit to Ballylar');
     await pass();
     expect(screen.getByText(/No townlands visited yet/)).toBeOnTheScreen();
+  });
+
+  test('reads a page at a time, and opens a visit whose townland the data has dropped', async () => {
+    const { device } = await renderApp();
+    const log = createVisitLog(createUserData(device.userFile), device.newId);
+    for (let i = 0; i < PAGE_SIZE + 5; i++) await log.record(townlandNumber(1000 + i), SPAN);
+    await openTab('History');
+    const listed = () => screen.UNSAFE_getByType(SectionList).props.sections[0].data.length;
+    expect(listed()).toBe(PAGE_SIZE);
+    fireEvent(screen.UNSAFE_getByType(SectionList), 'endReached');
+    await pass();
+    expect(listed()).toBe(PAGE_SIZE + 5);
+    fireEvent.press(screen.getAllByText(/^Secretfield/)[0]);
+    await pass();
+    expect(screen.getByText(/no longer in the app’s data/)).toBeOnTheScreen();
   });
 
   test('asks before it clears', async () => {
