@@ -12,6 +12,11 @@ export function formatDistance(distanceM: number): string {
   return roundedM < 1000 ? `${roundedM}\u00a0m` : `${(distanceM / 1000).toFixed(1)}\u00a0km`;
 }
 
+/** YYYY-MM-DD, in this machine's time zone. */
+export function localDateOf(instant: number | Date): string {
+  return dayjs(instant).format('YYYY-MM-DD');
+}
+
 export function formatDate(localDate: string, language: Language): string {
   return dayjs(localDate).locale(language).format('dddd D MMMM YYYY');
 }

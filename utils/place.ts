@@ -30,10 +30,14 @@ export interface Place {
 }
 
 export function bordersOf(current: Townland, neighbours: Townland[]): Border[] {
-  return neighbours.map((townland) => {
-    const [smaller, larger] = [current, townland].sort(bySize).map(ringsOf);
-    return { townland, shared: boundaryWith(larger)(smaller) };
-  });
+  const sharedWithCurrent = boundaryWith(ringsOf(current));
+  return neighbours.map((townland) => ({
+    townland,
+    shared:
+      bySize(townland, current) < 0
+        ? sharedWithCurrent(ringsOf(townland))
+        : boundaryWith(ringsOf(townland))(ringsOf(current)),
+  }));
 }
 
 export function describePlace(

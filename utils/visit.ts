@@ -1,6 +1,8 @@
 import dayjs from 'dayjs';
 
 import { type CompassState, livePlaceOf } from '@/utils/compassState';
+import { localDateOf } from '@/utils/format';
+import { groupBy } from '@/utils/groups';
 import { isApproximate } from '@/utils/position';
 import type { CountyNames, Names, Townland } from '@/utils/townland';
 
@@ -15,10 +17,6 @@ export interface VisitSpan {
 export interface Visit extends VisitSpan, Names, CountyNames {
   id: string;
   townlandId: string;
-}
-
-export function localDateOf(atMs: number): string {
-  return dayjs(atMs).format('YYYY-MM-DD');
 }
 
 /** The townland in which time counts toward a visit: a real, fresh, precise fix with the app open. */
@@ -45,11 +43,5 @@ export function spansOf(fromMs: number, toMs: number): VisitSpan[] {
 
 /** Visits that are already in order, in a section for each date. */
 export function groupByDate(visits: Visit[]): { key: string; data: Visit[] }[] {
-  const sections: { key: string; data: Visit[] }[] = [];
-  for (const visit of visits) {
-    const last = sections[sections.length - 1];
-    if (last?.key === visit.localDate) last.data.push(visit);
-    else sections.push({ key: visit.localDate, data: [visit] });
-  }
-  return sections;
+  return [...groupBy(visits, ({ localDate }) => localDate)].map(([key, data]) => ({ key, data }));
 }

@@ -1,6 +1,7 @@
 import { buildData } from '@/services/dataBuild/buildData';
 import { haveSameFiles, inputKeyOf } from '@/services/dataBuild/inputKey';
 import { readManifest } from '@/services/dataBuild/output';
+import type { Log } from '@/services/dataBuild/report';
 import { chooseSources, SAMPLE } from '@/services/dataBuild/sources/chooseSources';
 import { DownloadError } from '@/services/dataBuild/sources/download';
 
@@ -8,7 +9,7 @@ import { DownloadError } from '@/services/dataBuild/sources/download';
  * Builds the data when it is missing or out of date, from the base source alone. A failed download
  * does not stop the app.
  */
-export async function ensureData(out: string, log: (line: string) => void): Promise<void> {
+export async function ensureData(out: string, log: Log): Promise<void> {
   const existing = readManifest(out);
   let sources = SAMPLE;
   try {

@@ -5,7 +5,14 @@ import path from 'node:path';
 import { SAMPLE } from '@/services/dataBuild/sources/chooseSources';
 import { LEVEL_FILES } from '@/services/dataBuild/sources/osmLevels';
 
-const BUILD_CODE = ['services/dataBuild', 'utils/geometry', 'utils/map', 'utils/fold.ts'];
+const BUILD_CODE = [
+  'services/dataBuild',
+  'utils/geometry',
+  'utils/map',
+  'utils/fold.ts',
+  'utils/format.ts',
+  'utils/groups.ts',
+];
 
 /** Changes when the base source's files or the code that builds from them change. */
 export function inputKeyOf(sources: string): string {

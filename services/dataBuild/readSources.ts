@@ -5,13 +5,14 @@ import path from 'node:path';
 import type { ByLevel, PlacedArea } from '@/services/dataBuild/area';
 import { COUNTIES, type CountyFacts } from '@/services/dataBuild/counties';
 import { placeAreas } from '@/services/dataBuild/insidePoints';
+import type { Log } from '@/services/dataBuild/report';
 import { SAMPLE_COUNTIES, SAMPLE_CREDIT, sampleLevels } from '@/services/dataBuild/sample/hyBrasil';
 import { writeLevelZips } from '@/services/dataBuild/sample/writeShapefile';
 import { simplifyAreas } from '@/services/dataBuild/simplify';
 import { SAMPLE } from '@/services/dataBuild/sources/chooseSources';
-import { dayOf } from '@/services/dataBuild/sources/fields';
 import { LEVEL_FILES, readOsmLevel } from '@/services/dataBuild/sources/osmLevels';
 import type { SourceCredit } from '@/utils/dataVersion';
+import { localDateOf } from '@/utils/format';
 import { LEVELS } from '@/utils/townland';
 
 const OSM_CREDIT = {
@@ -25,7 +26,7 @@ interface Sources {
   countyTable: CountyFacts[];
 }
 
-export async function readSources(sources: string, log: (line: string) => void): Promise<Sources> {
+export async function readSources(sources: string, log: Log): Promise<Sources> {
   if (sources !== SAMPLE)
     return { ...(await readFolder(sources, OSM_CREDIT, log)), countyTable: COUNTIES };
 
@@ -41,7 +42,7 @@ export async function readSources(sources: string, log: (line: string) => void):
 async function readFolder(
   folder: string,
   credit: Omit<SourceCredit, 'date'>,
-  log: (line: string) => void,
+  log: Log,
 ): Promise<Omit<Sources, 'countyTable'>> {
   const levels = {} as ByLevel<PlacedArea>;
   let date = '';
@@ -50,7 +51,7 @@ async function readFolder(
     log(`Reading ${LEVEL_FILES[level]}`);
     const { areas, modified } = await readOsmLevel(folder, level);
     levels[level] = placeAreas(simplifyAreas(areas));
-    date = dayOf(modified);
+    date = localDateOf(modified);
   }
   return { levels, credits: [{ ...credit, date }] };
 }

@@ -2,9 +2,10 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import type { VisitLog } from '@/services/visits/visitLog';
 import type { CompassState } from '@/utils/compassState';
+import { localDateOf } from '@/utils/format';
 import type { Settings } from '@/utils/settings';
 import type { Townland } from '@/utils/townland';
-import { localDateOf, spansOf, type Visit, visitedTownlandOf } from '@/utils/visit';
+import { spansOf, type Visit, visitedTownlandOf } from '@/utils/visit';
 
 const DWELL_MS = 30_000;
 

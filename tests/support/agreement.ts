@@ -1,10 +1,10 @@
 import { readFileSync } from 'node:fs';
 
 import { openDataFolder } from '@/services/cli/nodeDatabase';
-import { groupBy } from '@/services/dataBuild/groups';
 import { createTownlands } from '@/services/townlands/townlands';
 import { courseToLines } from '@/utils/geometry/nearest';
 import { boxesMeet, boxOf, toLatLon, toVertex } from '@/utils/geometry/outline';
+import { groupBy } from '@/utils/groups';
 
 import { seededRandom } from './random';
 import { contains } from './slowGeometry';

@@ -1,11 +1,11 @@
 import type { Area } from '@/services/dataBuild/area';
-import { groupBy } from '@/services/dataBuild/groups';
 import { readLogainm } from '@/services/dataBuild/logainm/api';
 import { findPlaces } from '@/services/dataBuild/logainm/findPlaces';
 import { mainNameOf, type Place } from '@/services/dataBuild/logainm/place';
 import { labelOf, type Log, logCounts, logLists } from '@/services/dataBuild/report';
 import { textOf } from '@/services/dataBuild/sources/fields';
 import type { SourceCredit } from '@/utils/dataVersion';
+import { groupBy } from '@/utils/groups';
 
 const CREDIT = {
   name: 'Logainm, the Placenames Database of Ireland',

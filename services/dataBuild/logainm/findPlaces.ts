@@ -1,13 +1,13 @@
 import type { Area } from '@/services/dataBuild/area';
 import { indexAreas } from '@/services/dataBuild/areaIndex';
 import { BuildError } from '@/services/dataBuild/BuildError';
-import { groupBy } from '@/services/dataBuild/groups';
 import type { Logainm } from '@/services/dataBuild/logainm/api';
 import { mainNameOf, namesOf, type Place } from '@/services/dataBuild/logainm/place';
 import { spellingsOf } from '@/services/dataBuild/official/likeness';
 import type { Log } from '@/services/dataBuild/report';
 import { fold } from '@/utils/fold';
 import { toVertex } from '@/utils/geometry/outline';
+import { groupBy } from '@/utils/groups';
 import type { Level } from '@/utils/townland';
 
 const KINDS: [Level, string][] = [

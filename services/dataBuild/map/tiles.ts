@@ -7,6 +7,7 @@ import type { ByLevel, PlacedArea } from '@/services/dataBuild/area';
 import { toMapText } from '@/services/dataBuild/map/glyphs';
 import { writeTables } from '@/services/dataBuild/writeTables';
 import { type Box, toGeoJson, toLatLon } from '@/utils/geometry/outline';
+import { groupBy } from '@/utils/groups';
 import { toMercator } from '@/utils/map/camera';
 import { FIRST_ZOOM, labelLayerOf, LAST_TILE_ZOOM, levelAt, ZOOM_RANGE } from '@/utils/map/levels';
 import { type Level, LEVELS } from '@/utils/townland';
@@ -52,16 +53,12 @@ function* cutBlocks(
   blockZoom: number,
   lastZoom: number,
 ): Generator<object> {
-  const blocks = new Map<string, { tile: Tile; areas: PlacedArea[] }>();
-  for (const area of LEVELS.flatMap((level) =>
+  const placings = LEVELS.flatMap((level) =>
     FIRST_ZOOM[level] <= lastZoom ? levels[level] : [],
-  )) {
-    for (const tile of tilesOver(area, blockZoom)) {
-      if (!blocks.has(String(tile))) blocks.set(String(tile), { tile, areas: [] });
-      blocks.get(String(tile))?.areas.push(area);
-    }
-  }
-  for (const { tile, areas } of blocks.values()) {
+  ).flatMap((area) => [...tilesOver(area, blockZoom)].map((tile) => ({ tile, area })));
+  for (const block of groupBy(placings, ({ tile }) => String(tile)).values()) {
+    const [{ tile }] = block;
+    const areas = block.map(({ area }) => area);
     const cutters = LEVELS.map((level) =>
       cutterOf(
         level,

@@ -1,8 +1,7 @@
 import type { ByLevel, PlacedArea, ShapedArea } from '@/services/dataBuild/area';
 import { indexAreas } from '@/services/dataBuild/areaIndex';
-import { groupBy } from '@/services/dataBuild/groups';
 import { placeAreas } from '@/services/dataBuild/insidePoints';
-import { clipTo, joinParts } from '@/services/dataBuild/official/clip';
+import { clipTo, joinShapes } from '@/services/dataBuild/official/clip';
 import { matchAndFill } from '@/services/dataBuild/official/matchAndFill';
 import type { OfficialFiles } from '@/services/dataBuild/official/officialFiles';
 import { overlapHa } from '@/services/dataBuild/official/overlap';
@@ -10,6 +9,7 @@ import { creditOf, PUBLISHERS } from '@/services/dataBuild/official/publishers';
 import { labelOf, type Log, logCounts, logLists } from '@/services/dataBuild/report';
 import type { SourceCredit } from '@/utils/dataVersion';
 import { decodeOutline } from '@/utils/geometry/outline';
+import { groupBy } from '@/utils/groups';
 
 /** Two surveys of one boundary differ, so a townland may stray over this share of free ground. */
 const MAX_TAKEN = 0.1;
@@ -28,7 +28,7 @@ export function applyBoundaries(
   const byTownland = groupBy(matches, ({ townland }) => townland);
   const redrawn = [...byTownland].map(([townland, own]) => ({
     ...townland,
-    ...joinParts(own.map(({ outline }) => outline)),
+    ...joinShapes(own.map(({ outline }) => outline)),
     accuracyM: own[0].outline.accuracyM,
   }));
   const others = levels.townland.filter((townland) => !byTownland.has(townland));
@@ -36,7 +36,7 @@ export function applyBoundaries(
   const free = new Set(onFreeGround(unmatched, [...redrawn, ...others]));
   const added = [...groupBy([...free], ({ id }) => id).values()].map((parts) => ({
     ...parts[0],
-    ...joinParts(parts),
+    ...joinShapes(parts),
   }));
 
   const { townlands, clippedCount, covered, tangled } = clipTo([...redrawn, ...added], others);

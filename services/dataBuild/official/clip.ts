@@ -82,7 +82,7 @@ export function clipTo(winners: ShapedArea[], others: ShapedArea[]): Clipping {
 }
 
 /** One shape for the parts of a townland, with no line left between parts that touch. */
-export function joinParts(parts: ShapedArea[]): Shape & { areaHa: number } {
+export function joinShapes(parts: ShapedArea[]): Shape & { areaHa: number } {
   const outlines = parts.map(({ geometry }) => decodeOutline(geometry));
   const joined = parts.length > 1 && attempt(() => union(outlines[0], ...outlines.slice(1)));
   const outline = joined ? toGridOutline(joined) : outlines.flat();

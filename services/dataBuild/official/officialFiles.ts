@@ -6,9 +6,9 @@ import type { Publisher } from '@/services/dataBuild/official/publishers';
 import { type Outlines, readOutlines, type Row } from '@/services/dataBuild/official/readOutlines';
 import { type Log, logLists } from '@/services/dataBuild/report';
 import { simplifyAreas } from '@/services/dataBuild/simplify';
-import { dayOf } from '@/services/dataBuild/sources/fields';
 import { readGeoJson } from '@/services/dataBuild/sources/geoJson';
 import { openZippedShapefile } from '@/services/dataBuild/sources/zippedShapefile';
+import { localDateOf } from '@/utils/format';
 
 /** Degrees on the Irish Grid's datum look like WGS84's, and lie some 60 m from them. */
 const OLD_DEGREES = /^\s*GEOGCS.*TM[67]5|EPSG:+(4299|4300)\b/;
@@ -39,7 +39,7 @@ async function readFile(file: string): Promise<Outlines & { date: string }> {
   if (OLD_DEGREES.test(system)) {
     throw new BuildError(`${file}: its degrees are not WGS84's. Save the file in WGS84 or ITM.`);
   }
-  return { ...(await readOutlines(file, rows)), date: dayOf(modified) };
+  return { ...(await readOutlines(file, rows)), date: localDateOf(modified) };
 }
 
 function open(file: string): { rows: Row[] | AsyncIterable<Row>; system: string; modified: Date } {

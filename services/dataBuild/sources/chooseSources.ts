@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
+import type { Log } from '@/services/dataBuild/report';
 import { downloadOsmLevels } from '@/services/dataBuild/sources/download';
 
 export const SAMPLE = 'sample';
@@ -12,10 +13,7 @@ export function cacheFolder(): string {
 }
 
 /** A folder of the five zips, or SAMPLE. */
-export async function chooseSources(
-  asked: string | undefined,
-  log: (line: string) => void,
-): Promise<string> {
+export async function chooseSources(asked: string | undefined, log: Log): Promise<string> {
   const named = asked || process.env.TOWNLAND_SOURCES;
   if (named) return named;
   if (existsSync(LOCAL_FOLDER)) return LOCAL_FOLDER;

@@ -4,6 +4,7 @@ import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 
 import { BuildError } from '@/services/dataBuild/BuildError';
+import type { Log } from '@/services/dataBuild/report';
 import { LEVEL_FILES } from '@/services/dataBuild/sources/osmLevels';
 import { openZippedShapefile } from '@/services/dataBuild/sources/zippedShapefile';
 import { messageOf } from '@/utils/errors';
@@ -11,11 +12,7 @@ import { messageOf } from '@/utils/errors';
 export class DownloadError extends BuildError {}
 
 /** Fetches the zips that `folder` lacks. A file gets its name only once it has proved whole. */
-export async function downloadOsmLevels(
-  baseUrl: string,
-  folder: string,
-  log: (line: string) => void,
-): Promise<void> {
+export async function downloadOsmLevels(baseUrl: string, folder: string, log: Log): Promise<void> {
   await mkdir(folder, { recursive: true });
   for (const name of Object.values(LEVEL_FILES)) {
     const file = path.join(folder, name);

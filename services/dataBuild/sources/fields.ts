@@ -1,10 +1,3 @@
-import dayjs from 'dayjs';
-
-/** A source's date, as the data version records it. */
-export function dayOf(date: Date): string {
-  return dayjs(date).format('YYYY-MM-DD');
-}
-
 /** A field as tidy text, or null when it is blank. Some .dbf writers pad with NUL. */
 export function textOf(value: unknown): string | null {
   const text = String(value ?? '')

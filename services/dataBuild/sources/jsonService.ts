@@ -9,8 +9,8 @@ import type { z } from 'zod';
 
 import { BuildError } from '@/services/dataBuild/BuildError';
 import { cacheFolder } from '@/services/dataBuild/sources/chooseSources';
-import { dayOf } from '@/services/dataBuild/sources/fields';
 import { messageOf } from '@/utils/errors';
+import { localDateOf } from '@/utils/format';
 
 const RETRIES = 3;
 const CACHE_DAYS = 7;
@@ -75,7 +75,7 @@ export async function readService<T>(
   };
 
   try {
-    return { result: await read(get), date: dayOf(statSync(started).mtime) };
+    return { result: await read(get), date: localDateOf(statSync(started).mtime) };
   } catch (error) {
     if (!(error instanceof BuildError)) throw error;
     if (!(error instanceof RequestError)) await emptyCache();
