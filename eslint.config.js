@@ -1,5 +1,6 @@
 const { defineConfig } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
+const importSort = require('eslint-plugin-simple-import-sort');
 const globals = require('globals');
 
 const NODE_ONLY = ['services/dataBuild', 'services/cli', 'services/configPlugins'];
@@ -31,8 +32,10 @@ module.exports = defineConfig([
   { ignores: ['android', 'ios', 'dist', 'build', 'public', '.expo', 'assets'] },
   expo,
   {
+    plugins: { 'simple-import-sort': importSort },
     rules: {
       'no-empty': 'error',
+      'simple-import-sort/imports': 'error',
       // TypeScript resolves imports, and it also knows the generated files and platform twins.
       'import/no-unresolved': 'off',
       'import/no-named-as-default-member': 'off',

@@ -11,8 +11,8 @@ import {
   townlandAt,
 } from '@/services/townlands/areas';
 import { searchAreas, type SearchResult } from '@/services/townlands/search';
+import type { Level, Townland } from '@/utils/data/townland';
 import type { LatLon } from '@/utils/geometry/outline';
-import type { Level, Townland } from '@/utils/townland';
 
 /** An area by its id, or as the one of a level that lies at a point. */
 export type AreaChoice = { areaId: string } | { level: Level; point: LatLon };

@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useApp } from '@/hooks/useApp';
-import type { CompassState } from '@/utils/compassState';
+import type { CompassState } from '@/utils/compass/compassState';
 
 /** Renders again only when the selection, or one of its members, changes. */
 export function useCompass<T>(select: (state: CompassState) => T): T {

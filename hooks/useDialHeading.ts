@@ -3,7 +3,7 @@ import { Easing, type SharedValue, useSharedValue, withTiming } from 'react-nati
 
 import { useApp } from '@/hooks/useApp';
 import { TICK_MS } from '@/services/compass/headingClock';
-import { turnDeg } from '@/utils/heading';
+import { turnDeg } from '@/utils/compass/heading';
 
 /** Fills the frames between two ticks of the heading clock. */
 const BETWEEN_TICKS = { duration: TICK_MS * 2, easing: Easing.linear };

@@ -2,7 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 
 import type { StackRoutes } from '@/components/app/routes';
 import { useApp } from '@/hooks/useApp';
-import type { SetLocation } from '@/utils/position';
+import type { SetLocation } from '@/utils/location/position';
 
 interface GoTo {
   detail(areaId: string): void;

@@ -4,7 +4,7 @@ import { useWindowDimensions } from 'react-native';
 import { useApp } from '@/hooks/useApp';
 import { type AreaChoice, useArea } from '@/hooks/useAreas';
 import type { AreaDetail } from '@/services/townlands/areas';
-import { livePlaceOf } from '@/utils/compassState';
+import { livePlaceOf } from '@/utils/compass/compassState';
 import { type Camera, cameraToFit } from '@/utils/map/camera';
 import { FIRST_ZOOM } from '@/utils/map/levels';
 

@@ -1,9 +1,9 @@
 import { useStore } from 'zustand';
 
 import { useApp } from '@/hooks/useApp';
-import type { Settings } from '@/utils/settings';
+import type { Names } from '@/utils/data/townland';
 import type { Bilingual } from '@/utils/strings/bilingual';
-import type { Names } from '@/utils/townland';
+import type { Settings } from '@/utils/userData/settings';
 
 export function useSetting<K extends keyof Settings>(
   name: K,

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { useApp } from '@/hooks/useApp';
 import { type Query, useQuery } from '@/hooks/useQuery';
 import { PAGE_SIZE } from '@/services/visits/visitLog';
-import type { Visit } from '@/utils/visit';
+import type { Visit } from '@/utils/userData/visit';
 
 function orFail<T>(answer: T | null): T {
   if (answer === null) throw new Error('The history could not be read');

@@ -9,9 +9,9 @@ import { loadSettings, type SettingsService } from '@/services/userData/settings
 import { createUserData, type UserData, type UserFile } from '@/services/userData/userData';
 import { createVisitLog, type VisitLog } from '@/services/visits/visitLog';
 import { startVisitRecorder, type VisitRecorder } from '@/services/visits/visitRecorder';
-import type { DataManifest } from '@/utils/dataVersion';
+import type { DataManifest } from '@/utils/data/dataVersion';
+import type { SetLocation } from '@/utils/location/position';
 import type { MapFiles } from '@/utils/map/style';
-import type { SetLocation } from '@/utils/position';
 
 /** All that the app takes from the machine it runs on. */
 export interface Device {

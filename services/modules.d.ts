@@ -1,5 +1,5 @@
 declare module '@generated/townlands.json' {
-  import type { DataManifest } from '@/utils/dataVersion';
+  import type { DataManifest } from '@/utils/data/dataVersion';
 
   const manifest: DataManifest;
   export default manifest;

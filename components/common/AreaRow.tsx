@@ -4,7 +4,7 @@ import { BothNames } from '@/components/common/BothNames';
 import { Glyph } from '@/components/common/Glyph';
 import { Row } from '@/components/common/Row';
 import { Type } from '@/components/common/Type';
-import type { Names } from '@/utils/townland';
+import type { Names } from '@/utils/data/townland';
 
 interface Props {
   names: Names;

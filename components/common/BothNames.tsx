@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { type Tone, Type } from '@/components/common/Type';
 import { TYPE } from '@/components/theme/tokens';
-import type { Names } from '@/utils/townland';
+import type { Names } from '@/utils/data/townland';
 
 const KINDS = {
   large: ['nameIrish', 'name'],

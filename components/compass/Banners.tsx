@@ -5,7 +5,7 @@ import { useApp } from '@/hooks/useApp';
 import { useCompass } from '@/hooks/useCompass';
 import { useGoTo } from '@/hooks/useGoTo';
 import { useStrings } from '@/hooks/useSettings';
-import { type Banner, bannersOf } from '@/utils/compassState';
+import { type Banner, bannersOf } from '@/utils/compass/compassState';
 import { compassStrings } from '@/utils/strings/compass';
 
 export function Banners(): ReactNode {

@@ -3,9 +3,9 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { IconAction } from '@/components/common/Action';
+import { Header } from '@/components/common/Header';
 import { Notice } from '@/components/common/Notice';
 import { Page } from '@/components/common/Page';
-import { Header } from '@/components/common/Header';
 import { Banners } from '@/components/compass/Banners';
 import { CompassHelp } from '@/components/compass/CompassHelp';
 import { CurrentCard } from '@/components/compass/CurrentCard';
@@ -19,8 +19,8 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useCompass, useHeadingSensor } from '@/hooks/useCompass';
 import { useDialHeading } from '@/hooks/useDialHeading';
 import { useSetting, useStrings } from '@/hooks/useSettings';
-import { bannersOf, livePlaceOf } from '@/utils/compassState';
-import { joinParts } from '@/utils/format';
+import { bannersOf, livePlaceOf } from '@/utils/compass/compassState';
+import { joinParts } from '@/utils/general/format';
 import { commonStrings } from '@/utils/strings/common';
 import { compassStrings } from '@/utils/strings/compass';
 

@@ -10,11 +10,11 @@ import { useCompass } from '@/hooks/useCompass';
 import { useGoTo } from '@/hooks/useGoTo';
 import { usePulse } from '@/hooks/usePulse';
 import { useStrings } from '@/hooks/useSettings';
-import { joinParts } from '@/utils/format';
-import { isApproximate } from '@/utils/position';
+import { isEstimated } from '@/utils/data/townland';
+import { joinParts } from '@/utils/general/format';
+import { isApproximate } from '@/utils/location/position';
 import { commonStrings } from '@/utils/strings/common';
 import { compassStrings } from '@/utils/strings/compass';
-import { isEstimated } from '@/utils/townland';
 
 export function CurrentCard(): ReactNode {
   const strings = useStrings(compassStrings);

@@ -8,7 +8,7 @@ import { useColours } from '@/components/theme/tokens';
 import { useCompass } from '@/hooks/useCompass';
 import { useGoTo } from '@/hooks/useGoTo';
 import { useStrings } from '@/hooks/useSettings';
-import { formatDistance } from '@/utils/format';
+import { formatDistance } from '@/utils/general/format';
 import { compassStrings } from '@/utils/strings/compass';
 
 export function FacingCard(): ReactNode {

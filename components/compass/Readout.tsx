@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { Type } from '@/components/common/Type';
 import { useCompass } from '@/hooks/useCompass';
 import { useStrings } from '@/hooks/useSettings';
-import { livePlaceOf } from '@/utils/compassState';
-import { joinParts, wholeDeg } from '@/utils/format';
-import { compassPoint } from '@/utils/heading';
-import { formatGridReference } from '@/utils/irishGrid';
+import { livePlaceOf } from '@/utils/compass/compassState';
+import { compassPoint } from '@/utils/compass/heading';
+import { formatGridReference } from '@/utils/coordinates/irishGrid';
+import { joinParts, wholeDeg } from '@/utils/general/format';
 import { compassStrings } from '@/utils/strings/compass';
 
 /** The heading and the position, in figures. */

@@ -10,10 +10,10 @@ import { Type } from '@/components/common/Type';
 import { useCompass } from '@/hooks/useCompass';
 import { useGoTo } from '@/hooks/useGoTo';
 import { useStrings } from '@/hooks/useSettings';
-import { livePlaceOf } from '@/utils/compassState';
-import { formatDistance, wholeDeg } from '@/utils/format';
-import { compassPoint } from '@/utils/heading';
-import type { Sighting } from '@/utils/place';
+import { livePlaceOf } from '@/utils/compass/compassState';
+import { compassPoint } from '@/utils/compass/heading';
+import { formatDistance, wholeDeg } from '@/utils/general/format';
+import type { Sighting } from '@/utils/location/place';
 import { compassStrings } from '@/utils/strings/compass';
 
 interface Props {

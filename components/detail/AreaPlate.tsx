@@ -5,10 +5,10 @@ import { Plate } from '@/components/common/Plate';
 import { Type } from '@/components/common/Type';
 import { useStrings } from '@/hooks/useSettings';
 import type { AreaDetail } from '@/services/townlands/areas';
-import { formatHectares, joinParts } from '@/utils/format';
+import { isEstimated } from '@/utils/data/townland';
+import { formatHectares, joinParts } from '@/utils/general/format';
 import { commonStrings } from '@/utils/strings/common';
 import { detailStrings } from '@/utils/strings/detail';
-import { isEstimated } from '@/utils/townland';
 
 export function AreaPlate({ area }: { area: AreaDetail }): ReactNode {
   const { levels, boundaryEstimated } = useStrings(commonStrings);

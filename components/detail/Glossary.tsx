@@ -4,7 +4,7 @@ import { Row } from '@/components/common/Row';
 import { Section } from '@/components/common/Section';
 import { Type } from '@/components/common/Type';
 import { useLocalName, useStrings } from '@/hooks/useSettings';
-import type { GlossaryEntry } from '@/utils/glossary';
+import type { GlossaryEntry } from '@/utils/data/glossary';
 import { detailStrings } from '@/utils/strings/detail';
 
 export function Glossary({ entries }: { entries: GlossaryEntry[] }): ReactNode {

@@ -6,7 +6,7 @@ import { Section } from '@/components/common/Section';
 import { Type } from '@/components/common/Type';
 import { useSetting, useStrings } from '@/hooks/useSettings';
 import { useVisitDates } from '@/hooks/useVisits';
-import { formatDate } from '@/utils/format';
+import { formatDate } from '@/utils/general/format';
 import { detailStrings } from '@/utils/strings/detail';
 
 export function VisitDates({ townlandId }: { townlandId: string }): ReactNode {

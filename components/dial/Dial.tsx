@@ -11,8 +11,8 @@ import { DialRing, RING_WIDTH } from '@/components/dial/DialRing';
 import { Layer } from '@/components/dial/Layer';
 import { useColours } from '@/components/theme/tokens';
 import { useCompass } from '@/hooks/useCompass';
-import { livePlaceOf } from '@/utils/compassState';
-import { dialSceneOf } from '@/utils/dialScene';
+import { livePlaceOf } from '@/utils/compass/compassState';
+import { dialSceneOf } from '@/utils/dial/dialScene';
 
 interface Props {
   radius: number;

@@ -6,8 +6,8 @@ import { IconAction } from '@/components/common/Action';
 import { useApp } from '@/hooks/useApp';
 import { useCompass } from '@/hooks/useCompass';
 import { useStrings } from '@/hooks/useSettings';
-import { wholeDeg } from '@/utils/format';
-import { compassPoint, dragTurnDeg } from '@/utils/heading';
+import { compassPoint, dragTurnDeg } from '@/utils/compass/heading';
+import { wholeDeg } from '@/utils/general/format';
 import { compassStrings } from '@/utils/strings/compass';
 
 const STEP_DEG = 15;

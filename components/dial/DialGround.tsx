@@ -7,7 +7,7 @@ import { Layer } from '@/components/dial/Layer';
 import { useColours } from '@/components/theme/tokens';
 import { useCompass } from '@/hooks/useCompass';
 import { usePulse } from '@/hooks/usePulse';
-import type { DialScene } from '@/utils/dialScene';
+import type { DialScene } from '@/utils/dial/dialScene';
 
 interface Props {
   scene: DialScene;

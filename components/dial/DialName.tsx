@@ -4,7 +4,7 @@ import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reani
 
 import { Type } from '@/components/common/Type';
 import { useLocalName } from '@/hooks/useSettings';
-import { type DialLabel, LABEL_WIDTH } from '@/utils/dialLabels';
+import { type DialLabel, LABEL_WIDTH } from '@/utils/dial/dialLabels';
 
 const HEIGHT = 28;
 

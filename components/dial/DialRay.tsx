@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 
 import { useColours } from '@/components/theme/tokens';
 import { useApp } from '@/hooks/useApp';
-import type { CompassState } from '@/utils/compassState';
+import type { CompassState } from '@/utils/compass/compassState';
 
 const WIDTH = 3;
 const TIP = 11;

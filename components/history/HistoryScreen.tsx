@@ -12,9 +12,9 @@ import { COLUMN, GUTTER } from '@/components/theme/tokens';
 import { useApp } from '@/hooks/useApp';
 import { useSetting, useStrings } from '@/hooks/useSettings';
 import { useHistory } from '@/hooks/useVisits';
-import { formatDate } from '@/utils/format';
+import { formatDate } from '@/utils/general/format';
 import { historyStrings } from '@/utils/strings/history';
-import { groupByDate } from '@/utils/visit';
+import { groupByDate } from '@/utils/userData/visit';
 
 export function HistoryScreen(): ReactNode {
   const strings = useStrings(historyStrings);

@@ -10,10 +10,10 @@ import { useApp } from '@/hooks/useApp';
 import { useGoTo } from '@/hooks/useGoTo';
 import { useStrings } from '@/hooks/useSettings';
 import { useSwipeToDelete } from '@/hooks/useSwipeToDelete';
-import { formatTime, joinParts } from '@/utils/format';
+import { formatTime, joinParts } from '@/utils/general/format';
 import { commonStrings } from '@/utils/strings/common';
 import { historyStrings } from '@/utils/strings/history';
-import type { Visit } from '@/utils/visit';
+import type { Visit } from '@/utils/userData/visit';
 
 export const VisitRow = memo(function VisitRow(visit: Visit): ReactNode {
   const strings = useStrings(historyStrings);

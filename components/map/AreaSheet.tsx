@@ -9,10 +9,10 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useGoTo } from '@/hooks/useGoTo';
 import { useStrings } from '@/hooks/useSettings';
 import type { AreaDetail } from '@/services/townlands/areas';
-import { joinParts } from '@/utils/format';
+import { isEstimated } from '@/utils/data/townland';
+import { joinParts } from '@/utils/general/format';
 import { commonStrings } from '@/utils/strings/common';
 import { detailStrings } from '@/utils/strings/detail';
-import { isEstimated } from '@/utils/townland';
 
 /** Below the map and not over it, so that the map and its credit stay in view. */
 export function AreaSheet({ area, onClose }: { area: AreaDetail; onClose: () => void }): ReactNode {

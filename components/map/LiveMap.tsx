@@ -9,7 +9,7 @@ import { useCompass } from '@/hooks/useCompass';
 import { useMapPulse } from '@/hooks/usePulse';
 import { useQuery } from '@/hooks/useQuery';
 import { useStrings } from '@/hooks/useSettings';
-import { livePlaceOf } from '@/utils/compassState';
+import { livePlaceOf } from '@/utils/compass/compassState';
 import type { Shape } from '@/utils/geometry/outline';
 import { overlayData, overlayLayers } from '@/utils/map/overlays';
 import { mapStyleOf } from '@/utils/map/style';

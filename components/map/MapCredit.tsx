@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Type } from '@/components/common/Type';
 import { useApp } from '@/hooks/useApp';
 import { useStrings } from '@/hooks/useSettings';
-import { joinParts } from '@/utils/format';
+import { joinParts } from '@/utils/general/format';
 import { mapStrings } from '@/utils/strings/map';
 
 export function MapCredit(): ReactNode {

@@ -13,8 +13,8 @@ import { useSearch } from '@/hooks/useAreas';
 import { useGoTo } from '@/hooks/useGoTo';
 import { useLocalName, useStrings } from '@/hooks/useSettings';
 import type { Match } from '@/services/townlands/search';
-import { joinParts } from '@/utils/format';
-import { MAX_SEARCH_LENGTH } from '@/utils/searchTerms';
+import { joinParts } from '@/utils/general/format';
+import { MAX_SEARCH_LENGTH } from '@/utils/search/searchTerms';
 import { commonStrings } from '@/utils/strings/common';
 import { searchStrings } from '@/utils/strings/search';
 

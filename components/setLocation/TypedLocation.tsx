@@ -9,7 +9,7 @@ import { Type } from '@/components/common/Type';
 import { useTownlandAt } from '@/hooks/useAreas';
 import { useStrings } from '@/hooks/useSettings';
 import type { LatLon } from '@/utils/geometry/outline';
-import type { SetLocation } from '@/utils/position';
+import type { SetLocation } from '@/utils/location/position';
 import { commonStrings } from '@/utils/strings/common';
 import { refusalStrings } from '@/utils/strings/refusals';
 import { setLocationStrings } from '@/utils/strings/setLocation';

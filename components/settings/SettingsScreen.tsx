@@ -10,7 +10,7 @@ import { Type } from '@/components/common/Type';
 import { LanguageChoice } from '@/components/settings/LanguageChoice';
 import { useApp } from '@/hooks/useApp';
 import { useSetting, useStrings } from '@/hooks/useSettings';
-import { formatDate, joinParts } from '@/utils/format';
+import { formatDate, joinParts } from '@/utils/general/format';
 import { historyStrings } from '@/utils/strings/history';
 import { settingsStrings } from '@/utils/strings/settings';
 

@@ -2,7 +2,7 @@ import type { Database } from '@/services/database/Database';
 import { readArea } from '@/services/townlands/areas';
 import { searchAreas } from '@/services/townlands/search';
 import { createTownlands } from '@/services/townlands/townlands';
-import { MAX_SEARCH_LENGTH } from '@/utils/searchTerms';
+import { MAX_SEARCH_LENGTH } from '@/utils/search/searchTerms';
 import { refusalStrings } from '@/utils/strings/refusals';
 import { searchStrings } from '@/utils/strings/search';
 import { readTypedLocation } from '@/utils/typedLocation/readTypedLocation';

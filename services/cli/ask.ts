@@ -4,8 +4,8 @@ import { parseArgs } from 'node:util';
 import { answer } from '@/services/cli/answer';
 import { openDataFolder } from '@/services/cli/nodeDatabase';
 import { runCommand } from '@/services/cli/runCommand';
-import { APP_DATA_FOLDER, needManifest } from '@/services/dataBuild/output';
-import { messageOf } from '@/utils/errors';
+import { APP_DATA_FOLDER, needManifest } from '@/services/dataBuild/write/output';
+import { messageOf } from '@/utils/general/errors';
 
 runCommand(async () => {
   const { values } = parseArgs({ options: { data: { type: 'string', default: APP_DATA_FOLDER } } });

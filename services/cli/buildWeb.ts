@@ -1,6 +1,6 @@
 import { runCommand, runExpo } from '@/services/cli/runCommand';
 import { ensureData } from '@/services/dataBuild/ensureData';
-import { APP_DATA_FOLDER, readManifest } from '@/services/dataBuild/output';
+import { APP_DATA_FOLDER, readManifest } from '@/services/dataBuild/write/output';
 
 // Exports whatever data was last built, unless other sources are named.
 runCommand(async () => {

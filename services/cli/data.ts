@@ -3,8 +3,8 @@ import { parseArgs } from 'node:util';
 import { runCommand } from '@/services/cli/runCommand';
 import { buildData } from '@/services/dataBuild/buildData';
 import { BuildError } from '@/services/dataBuild/BuildError';
-import { APP_DATA_FOLDER } from '@/services/dataBuild/output';
-import { chooseSources } from '@/services/dataBuild/sources/chooseSources';
+import { chooseSources } from '@/services/dataBuild/read/chooseSources';
+import { APP_DATA_FOLDER } from '@/services/dataBuild/write/output';
 
 runCommand(async () => {
   const { values, positionals, tokens } = parseArgs({

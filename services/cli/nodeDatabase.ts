@@ -3,7 +3,7 @@ import path from 'node:path';
 import Sqlite from 'better-sqlite3';
 
 import type { Database, SqlValue } from '@/services/database/Database';
-import { DATA_FILES } from '@/utils/dataVersion';
+import { DATA_FILES } from '@/utils/data/dataVersion';
 
 /** The app's database interface in Node, for commands, tests and benchmarks. */
 export function openNodeDatabase(file: string, options?: Sqlite.Options): Database {

@@ -1,6 +1,6 @@
 import { runCommand, runExpo } from '@/services/cli/runCommand';
 import { BuildError } from '@/services/dataBuild/BuildError';
-import { APP_DATA_FOLDER, needManifest } from '@/services/dataBuild/output';
+import { APP_DATA_FOLDER, needManifest } from '@/services/dataBuild/write/output';
 
 // Refuses data that is not fit for walkers. Then runs the Expo command given, if any.
 runCommand(async () => {

@@ -6,15 +6,15 @@ import { createHeadingFeed } from '@/services/compass/headingFeed';
 import { createPlaceTracker } from '@/services/compass/placeTracker';
 import type { HeadingSensor, PositionSensor } from '@/services/sensors/sensors';
 import type { Townlands } from '@/services/townlands/townlands';
-import { type CompassState, INITIAL_COMPASS, livePlaceOf } from '@/utils/compassState';
-import { normaliseDeg } from '@/utils/heading';
+import { type CompassState, INITIAL_COMPASS, livePlaceOf } from '@/utils/compass/compassState';
+import { normaliseDeg } from '@/utils/compass/heading';
 import {
   isGranted,
   isStale,
   type LocationAccess,
   type SetLocation,
   STALE_MS,
-} from '@/utils/position';
+} from '@/utils/location/position';
 
 const MINUTE_MS = 60_000;
 

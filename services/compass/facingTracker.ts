@@ -1,8 +1,8 @@
 import { MOVE_M } from '@/services/compass/placeTracker';
+import { turnDeg } from '@/utils/compass/heading';
 import type { Facing } from '@/utils/geometry/facing';
 import { courseBetween } from '@/utils/geometry/nearest';
-import { turnDeg } from '@/utils/heading';
-import type { Place } from '@/utils/place';
+import type { Place } from '@/utils/location/place';
 
 const TURN_DEG = 3;
 

@@ -1,5 +1,5 @@
 import type { PositionSensor, Stop } from '@/services/sensors/sensors';
-import { type Fix, isGranted, type LocationAccess } from '@/utils/position';
+import { type Fix, isGranted, type LocationAccess } from '@/utils/location/position';
 
 /** Neither platform announces that location was switched off, so access is read this often. */
 const CHECK_MS = 5000;

@@ -1,4 +1,4 @@
-import { smoothToward } from '@/utils/heading';
+import { smoothToward } from '@/utils/compass/heading';
 
 export const TICK_MS = 33;
 

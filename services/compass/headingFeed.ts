@@ -1,8 +1,8 @@
 import { createHeadingClock } from '@/services/compass/headingClock';
 import type { HeadingReading, HeadingSensor, Stop } from '@/services/sensors/sensors';
-import { declinationDeg } from '@/utils/declination';
+import { declinationDeg } from '@/utils/compass/declination';
+import { normaliseDeg } from '@/utils/compass/heading';
 import type { LatLon } from '@/utils/geometry/outline';
-import { normaliseDeg } from '@/utils/heading';
 
 /** Stands in until there is a position. Declination varies by about 2° across the island. */
 const MIDLANDS: LatLon = { lat: 53.4, lon: -7.9 };

@@ -1,10 +1,10 @@
 import { cacheSurroundings } from '@/services/compass/surroundingsCache';
 import type { Townlands } from '@/services/townlands/townlands';
-import { firstStanding, nextStanding, type Standing } from '@/utils/currentTownland';
+import type { Townland } from '@/utils/data/townland';
 import { courseBetween } from '@/utils/geometry/nearest';
-import { type Border, bordersOf, describePlace, type Place } from '@/utils/place';
-import { isApproximate, isStale, type Position } from '@/utils/position';
-import type { Townland } from '@/utils/townland';
+import { firstStanding, nextStanding, type Standing } from '@/utils/location/currentTownland';
+import { type Border, bordersOf, describePlace, type Place } from '@/utils/location/place';
+import { isApproximate, isStale, type Position } from '@/utils/location/position';
 
 const UPDATE_MS = 5000;
 export const MOVE_M = 10;

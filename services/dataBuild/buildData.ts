@@ -2,20 +2,20 @@ import { createHash } from 'node:crypto';
 import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import type { Area, ByLevel } from '@/services/dataBuild/area';
+import { findNeighbours } from '@/services/dataBuild/enrich/neighbours';
+import { choosePresets } from '@/services/dataBuild/enrich/presets';
 import { gatherAreas, type OfficialSources } from '@/services/dataBuild/gatherAreas';
 import { digestOf, inputKeyOf } from '@/services/dataBuild/inputKey';
-import { writeGlyphs } from '@/services/dataBuild/map/glyphs';
-import { writeTiles } from '@/services/dataBuild/map/tiles';
-import { findNeighbours } from '@/services/dataBuild/neighbours';
-import { replaceFolder } from '@/services/dataBuild/output';
-import { choosePresets } from '@/services/dataBuild/presets';
+import { SAMPLE } from '@/services/dataBuild/read/chooseSources';
 import { type Log, logCounts } from '@/services/dataBuild/report';
-import { SAMPLE } from '@/services/dataBuild/sources/chooseSources';
-import { writeDatabase } from '@/services/dataBuild/writeDatabase';
-import { DATA_FILES, type DataManifest, type DataVersion } from '@/utils/dataVersion';
+import type { Area, ByLevel } from '@/services/dataBuild/shape/area';
+import { writeGlyphs } from '@/services/dataBuild/write/map/glyphs';
+import { writeTiles } from '@/services/dataBuild/write/map/tiles';
+import { replaceFolder } from '@/services/dataBuild/write/output';
+import { writeDatabase } from '@/services/dataBuild/write/writeDatabase';
+import { DATA_FILES, type DataManifest, type DataVersion } from '@/utils/data/dataVersion';
+import { isEstimated, LEVELS } from '@/utils/data/townland';
 import { boxOf, type Vertex } from '@/utils/geometry/outline';
-import { isEstimated, LEVELS } from '@/utils/townland';
 
 interface BuildOptions {
   /** A folder of the five townlands.ie zips, or SAMPLE. */

@@ -1,9 +1,9 @@
 import { buildData } from '@/services/dataBuild/buildData';
 import { haveSameFiles, inputKeyOf } from '@/services/dataBuild/inputKey';
-import { readManifest } from '@/services/dataBuild/output';
+import { chooseSources, SAMPLE } from '@/services/dataBuild/read/chooseSources';
+import { DownloadError } from '@/services/dataBuild/read/download';
 import type { Log } from '@/services/dataBuild/report';
-import { chooseSources, SAMPLE } from '@/services/dataBuild/sources/chooseSources';
-import { DownloadError } from '@/services/dataBuild/sources/download';
+import { readManifest } from '@/services/dataBuild/write/output';
 
 /**
  * Builds the data when it is missing or out of date, from the base source alone. A failed download

@@ -1,16 +1,16 @@
-import type { Area } from '@/services/dataBuild/area';
 import { BuildError } from '@/services/dataBuild/BuildError';
-import type { CountyFacts } from '@/services/dataBuild/counties';
-import { linkAreas, separateIds } from '@/services/dataBuild/hierarchy';
-import { applyLogainm } from '@/services/dataBuild/logainm/applyLogainm';
-import { applyBoundaries } from '@/services/dataBuild/official/boundaries';
-import { readOfficialFiles } from '@/services/dataBuild/official/officialFiles';
-import { applyTailteNames } from '@/services/dataBuild/official/tailteNames';
-import { readTailteService } from '@/services/dataBuild/official/tailteService';
-import { readSources } from '@/services/dataBuild/readSources';
+import { applyLogainm } from '@/services/dataBuild/enrich/logainm/applyLogainm';
+import { SAMPLE } from '@/services/dataBuild/read/chooseSources';
+import { readOfficialFiles } from '@/services/dataBuild/read/official/officialFiles';
+import { applyTailteNames } from '@/services/dataBuild/read/official/tailteNames';
+import { readTailteService } from '@/services/dataBuild/read/official/tailteService';
+import { readSources } from '@/services/dataBuild/read/readSources';
 import type { Log } from '@/services/dataBuild/report';
-import { SAMPLE } from '@/services/dataBuild/sources/chooseSources';
-import type { SourceCredit } from '@/utils/dataVersion';
+import type { Area } from '@/services/dataBuild/shape/area';
+import type { CountyFacts } from '@/services/dataBuild/shape/counties';
+import { linkAreas, separateIds } from '@/services/dataBuild/shape/hierarchy';
+import { applyBoundaries } from '@/services/dataBuild/shape/official/boundaries';
+import type { SourceCredit } from '@/utils/data/dataVersion';
 
 export interface OfficialSources {
   /** Tailte Éireann's and OSNI's boundary files. */

@@ -2,16 +2,16 @@ import { createHash } from 'node:crypto';
 import { readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
-import { SAMPLE } from '@/services/dataBuild/sources/chooseSources';
-import { LEVEL_FILES } from '@/services/dataBuild/sources/osmLevels';
+import { SAMPLE } from '@/services/dataBuild/read/chooseSources';
+import { LEVEL_FILES } from '@/services/dataBuild/read/osmLevels';
 
 const BUILD_CODE = [
   'services/dataBuild',
   'utils/geometry',
   'utils/map',
-  'utils/fold.ts',
-  'utils/format.ts',
-  'utils/groups.ts',
+  'utils/search/fold.ts',
+  'utils/general/format.ts',
+  'utils/general/groups.ts',
 ];
 
 /** Changes when the base source's files or the code that builds from them change. */

@@ -3,7 +3,7 @@ import * as Files from 'expo-file-system/legacy';
 
 import type { Database } from '@/services/database/Database';
 import { DATABASE_FOLDER, fileOf, md5Of, openPhoneDatabase } from '@/services/database/phoneFiles';
-import type { DataManifest } from '@/utils/dataVersion';
+import type { DataManifest } from '@/utils/data/dataVersion';
 
 const PREFIX = 'townlands-';
 

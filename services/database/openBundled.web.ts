@@ -4,7 +4,7 @@ import { deserializeDatabaseAsync } from 'expo-sqlite';
 
 import type { Database } from '@/services/database/Database';
 import { sqliteReady } from '@/services/database/sqliteReady';
-import type { DataManifest } from '@/utils/dataVersion';
+import type { DataManifest } from '@/utils/data/dataVersion';
 
 /** Opens the bundled database in memory. A bad download is fetched again once, past the cache. */
 export async function openBundled({ databaseSha256 }: DataManifest): Promise<Database> {

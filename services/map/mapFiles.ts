@@ -3,7 +3,7 @@ import * as Files from 'expo-file-system/legacy';
 
 import { fileOf, md5Of } from '@/services/database/phoneFiles';
 import { GLYPH_ASSETS, TILES_ASSET } from '@/services/map/mapAssets';
-import type { DataManifest } from '@/utils/dataVersion';
+import type { DataManifest } from '@/utils/data/dataVersion';
 import type { MapFiles } from '@/utils/map/style';
 
 /** Puts the tiles and glyphs where MapLibre can read them. Rejects if the tiles are missing or damaged. */

@@ -8,7 +8,7 @@ import {
   stoppable,
   type Subscription,
 } from '@/services/sensors/sensors';
-import { magneticHeadingDeg, normaliseDeg, type Vector } from '@/utils/heading';
+import { magneticHeadingDeg, normaliseDeg, type Vector } from '@/utils/compass/heading';
 
 /** Accuracy runs from 0 to 3. On iOS, 2 means within 35°. */
 const LEAST_GOOD_ACCURACY = 2;

@@ -1,5 +1,5 @@
 import type { HeadingSensor } from '@/services/sensors/sensors';
-import { normaliseDeg } from '@/utils/heading';
+import { normaliseDeg } from '@/utils/compass/heading';
 
 /** Tilted further than this, the top edge no longer points clearly anywhere. */
 const MAX_TILT_DEG = 60;

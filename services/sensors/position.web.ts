@@ -1,5 +1,5 @@
 import type { PositionSensor } from '@/services/sensors/sensors';
-import type { LocationAccess } from '@/utils/position';
+import type { LocationAccess } from '@/utils/location/position';
 
 const OPTIONS: PositionOptions = { enableHighAccuracy: true };
 

@@ -1,4 +1,4 @@
-import type { Fix, LocationAccess } from '@/utils/position';
+import type { Fix, LocationAccess } from '@/utils/location/position';
 
 export type Stop = () => void;
 

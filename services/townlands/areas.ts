@@ -1,9 +1,9 @@
 import type { Database } from '@/services/database/Database';
 import { createTownlands } from '@/services/townlands/townlands';
+import type { GlossaryEntry } from '@/utils/data/glossary';
+import type { Level, Names, Townland } from '@/utils/data/townland';
 import { type LatLon, type Shape, toLatLon, toVertex } from '@/utils/geometry/outline';
 import { type Ground, groundAt } from '@/utils/geometry/townlandGrid';
-import type { GlossaryEntry } from '@/utils/glossary';
-import type { Level, Names, Townland } from '@/utils/townland';
 
 export interface AreaLink extends Names {
   id: string;

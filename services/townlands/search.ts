@@ -1,8 +1,8 @@
 import type { Database } from '@/services/database/Database';
 import type { AreaLink } from '@/services/townlands/areas';
+import type { CountyNames } from '@/utils/data/townland';
 import { type LatLon, UNITS_PER_DEG } from '@/utils/geometry/outline';
-import { type CountyName, MAX_MATCHES, searchTermsOf } from '@/utils/searchTerms';
-import type { CountyNames } from '@/utils/townland';
+import { type CountyName, MAX_MATCHES, searchTermsOf } from '@/utils/search/searchTerms';
 
 /** Its point lies inside it. */
 export interface Match extends AreaLink, CountyNames, LatLon {

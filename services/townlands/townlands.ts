@@ -1,8 +1,8 @@
 import type { Database } from '@/services/database/Database';
+import type { Townland } from '@/utils/data/townland';
 import { cellsOf } from '@/utils/geometry/areaCells';
 import type { LatLon } from '@/utils/geometry/outline';
 import { createSurroundings, reachOf, type Surroundings } from '@/utils/geometry/surroundings';
-import type { Townland } from '@/utils/townland';
 
 /** What the compass needs from the bundled data. Tests can put fixed data behind it. */
 export interface Townlands {

@@ -1,5 +1,5 @@
 import { NEWER_FORMAT } from '@/services/userData/migrations';
-import { messageOf } from '@/utils/errors';
+import { messageOf } from '@/utils/general/errors';
 
 export type StorageProblem = 'corrupt' | 'locked' | 'newer' | 'full' | 'failed';
 

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { UserData } from '@/services/userData/userData';
-import { DEFAULT_SETTINGS, type Settings } from '@/utils/settings';
+import { DEFAULT_SETTINGS, type Settings } from '@/utils/userData/settings';
 
 export interface SettingsService {
   store: StoreApi<Settings>;

@@ -2,8 +2,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Database } from '@/services/database/Database';
 import type { UserData } from '@/services/userData/userData';
-import type { Townland } from '@/utils/townland';
-import type { Visit, VisitSpan } from '@/utils/visit';
+import type { Townland } from '@/utils/data/townland';
+import type { Visit, VisitSpan } from '@/utils/userData/visit';
 
 /** How many visits History reads at a time. */
 export const PAGE_SIZE = 60;

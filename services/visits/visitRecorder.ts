@@ -1,11 +1,11 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { VisitLog } from '@/services/visits/visitLog';
-import type { CompassState } from '@/utils/compassState';
-import { localDateOf } from '@/utils/format';
-import type { Settings } from '@/utils/settings';
-import type { Townland } from '@/utils/townland';
-import { spansOf, type Visit, visitedTownlandOf } from '@/utils/visit';
+import type { CompassState } from '@/utils/compass/compassState';
+import type { Townland } from '@/utils/data/townland';
+import { localDateOf } from '@/utils/general/format';
+import type { Settings } from '@/utils/userData/settings';
+import { spansOf, type Visit, visitedTownlandOf } from '@/utils/userData/visit';
 
 const DWELL_MS = 30_000;
 

@@ -2,9 +2,9 @@ import { readFileSync } from 'node:fs';
 
 import { openDataFolder } from '@/services/cli/nodeDatabase';
 import { createTownlands } from '@/services/townlands/townlands';
+import { groupBy } from '@/utils/general/groups';
 import { courseToLines } from '@/utils/geometry/nearest';
 import { boxesMeet, boxOf, toLatLon, toVertex } from '@/utils/geometry/outline';
-import { groupBy } from '@/utils/groups';
 
 import { seededRandom } from './random';
 import { contains } from './slowGeometry';

@@ -3,7 +3,7 @@ import { execFileSync } from 'node:child_process';
 import { chromium } from 'playwright-core';
 import sirv from 'sirv';
 
-import { declinationDeg } from '@/utils/declination';
+import { declinationDeg } from '@/utils/compass/declination';
 
 import { listen } from './server';
 

@@ -1,6 +1,6 @@
 import { runCommand } from '@/services/cli/runCommand';
+import { openZippedShapefile } from '@/services/dataBuild/read/zippedShapefile';
 import { writeLevelZips } from '@/services/dataBuild/sample/writeShapefile';
-import { openZippedShapefile } from '@/services/dataBuild/sources/zippedShapefile';
 import { boxesMeet, boxOf } from '@/utils/geometry/outline';
 
 import { districtLevels } from './district';

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { openDataFolder, openNodeDatabase } from '@/services/cli/nodeDatabase';
-import { readManifest } from '@/services/dataBuild/output';
+import { readManifest } from '@/services/dataBuild/write/output';
 
 import { FOLDERS } from './folders';
 

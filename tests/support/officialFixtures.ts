@@ -1,10 +1,10 @@
 import { writeFileSync } from 'node:fs';
 
 import { openDataFolder } from '@/services/cli/nodeDatabase';
-import { DEFAULT_ACCURACY_M } from '@/services/dataBuild/area';
 import { zipShapefile } from '@/services/dataBuild/sample/writeShapefile';
+import { DEFAULT_ACCURACY_M } from '@/services/dataBuild/shape/area';
+import { project } from '@/utils/coordinates/projections';
 import { areaHaOf, mapVertices, toShape } from '@/utils/geometry/outline';
-import { project } from '@/utils/projections';
 
 import { command } from './commands';
 import { FOLDERS } from './folders';

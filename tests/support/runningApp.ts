@@ -1,5 +1,5 @@
 import { startApp } from '@/services/app';
-import { bannersOf } from '@/utils/compassState';
+import { bannersOf } from '@/utils/compass/compassState';
 
 import { fakeDevice, wait } from './fakeDevice';
 

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 
+import { isInIreland } from '@/utils/coordinates/ireland';
+import { formatGridReference } from '@/utils/coordinates/irishGrid';
+import { project } from '@/utils/coordinates/projections';
 import { courseBetween } from '@/utils/geometry/nearest';
-import { isInIreland } from '@/utils/ireland';
-import { formatGridReference } from '@/utils/irishGrid';
-import { project } from '@/utils/projections';
 import { readTypedLocation } from '@/utils/typedLocation/readTypedLocation';
 
 const missM = (typed, point) => courseBetween(readTypedLocation(typed), point).distanceM;

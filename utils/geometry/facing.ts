@@ -1,5 +1,5 @@
+import type { Townland } from '@/utils/data/townland';
 import { GRID, type TownlandGrid } from '@/utils/geometry/townlandGrid';
-import type { Townland } from '@/utils/townland';
 
 const { CELL_WIDTH, CELL_HEIGHT, ON_EDGE } = GRID;
 

@@ -1,3 +1,4 @@
+import { normaliseDeg } from '@/utils/compass/heading';
 import {
   boxAround,
   boxesMeet,
@@ -8,7 +9,6 @@ import {
   toVertex,
   type Vertex,
 } from '@/utils/geometry/outline';
-import { normaliseDeg } from '@/utils/heading';
 
 /** The way from one point to another. */
 export interface Course {

@@ -1,7 +1,7 @@
+import type { Townland } from '@/utils/data/townland';
 import { castFacing, type Facing, FACING_REACH_M } from '@/utils/geometry/facing';
 import { type Box, boxAround, type LatLon, scaleAt, UNITS_PER_DEG } from '@/utils/geometry/outline';
 import { createTownlandGrid } from '@/utils/geometry/townlandGrid';
-import type { Townland } from '@/utils/townland';
 
 /** How far a walker can go from where the surroundings were loaded and still get exact answers. */
 export const ROAM_M = 400;

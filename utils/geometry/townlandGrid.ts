@@ -1,3 +1,4 @@
+import { bySize, type Sized, type Townland } from '@/utils/data/townland';
 import {
   type Box,
   boxesMeet,
@@ -6,7 +7,6 @@ import {
   type Shape,
   type Vertex,
 } from '@/utils/geometry/outline';
-import { bySize, type Sized, type Townland } from '@/utils/townland';
 
 /** About 85 m by 70 m: most cells lie in one townland, and the rest hold a few edges. */
 const CELL_WIDTH = 128;

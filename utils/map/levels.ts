@@ -1,4 +1,4 @@
-import { type Level, LEVELS } from '@/utils/townland';
+import { type Level, LEVELS } from '@/utils/data/townland';
 
 /** The zoom from which each level's boundaries show. */
 export const FIRST_ZOOM: Record<Level, number> = {

@@ -1,8 +1,8 @@
 import type { LayerSpecification, StyleSpecification } from '@maplibre/maplibre-react-native';
 
 import type { Colours } from '@/components/theme/tokens';
+import { type Level, LEVELS } from '@/utils/data/townland';
 import { FIRST_ZOOM, labelLayerOf, LAST_TILE_ZOOM, ZOOM_RANGE } from '@/utils/map/levels';
-import { type Level, LEVELS } from '@/utils/townland';
 
 export type MapFont = 'bold' | 'irish';
 

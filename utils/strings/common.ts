@@ -1,5 +1,5 @@
+import type { CountyNames } from '@/utils/data/townland';
 import { bilingual } from '@/utils/strings/bilingual';
-import type { CountyNames } from '@/utils/townland';
 
 export const commonStrings = bilingual(
   {

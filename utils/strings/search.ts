@@ -1,4 +1,4 @@
-import { MAX_MATCHES, MAX_SEARCH_LENGTH } from '@/utils/searchTerms';
+import { MAX_MATCHES, MAX_SEARCH_LENGTH } from '@/utils/search/searchTerms';
 import { bilingual } from '@/utils/strings/bilingual';
 
 export const searchStrings = bilingual(

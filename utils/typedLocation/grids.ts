@@ -1,5 +1,5 @@
-import { gridSquareCentre } from '@/utils/irishGrid';
-import { type Metres, projectionOf, unproject } from '@/utils/projections';
+import { gridSquareCentre } from '@/utils/coordinates/irishGrid';
+import { type Metres, projectionOf, unproject } from '@/utils/coordinates/projections';
 import type { Reading } from '@/utils/typedLocation/reading';
 
 const GRID_NAME = /\b(ITM|IG|IRISH GRID|GRID( REF(ERENCE)?)?)(?![A-Z])|["']$/g;

@@ -1,5 +1,5 @@
+import { isInIreland } from '@/utils/coordinates/ireland';
 import type { LatLon } from '@/utils/geometry/outline';
-import { isInIreland } from '@/utils/ireland';
 import { readDegrees } from '@/utils/typedLocation/degrees';
 import { readGridReference, readMetres } from '@/utils/typedLocation/grids';
 import { MAX_TYPED_LENGTH, type Reading } from '@/utils/typedLocation/reading';

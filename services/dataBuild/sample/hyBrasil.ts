@@ -1,9 +1,9 @@
 import { union } from 'polyclip-ts';
 
-import type { ByLevel } from '@/services/dataBuild/area';
-import type { CountyFacts } from '@/services/dataBuild/counties';
 import { sampleName } from '@/services/dataBuild/sample/names';
 import type { ShapefileRow } from '@/services/dataBuild/sample/writeShapefile';
+import type { ByLevel } from '@/services/dataBuild/shape/area';
+import type { CountyFacts } from '@/services/dataBuild/shape/counties';
 import type { LatLon, Outline, Ring, Vertex } from '@/utils/geometry/outline';
 
 /**

@@ -3,10 +3,10 @@ import path from 'node:path';
 
 import AdmZip from 'adm-zip';
 
-import type { ByLevel } from '@/services/dataBuild/area';
-import { LEVEL_FILES } from '@/services/dataBuild/sources/osmLevels';
+import { LEVEL_FILES } from '@/services/dataBuild/read/osmLevels';
+import type { ByLevel } from '@/services/dataBuild/shape/area';
+import { LEVELS } from '@/utils/data/townland';
 import { boxOf, type Outline, signedArea, type Vertex } from '@/utils/geometry/outline';
-import { LEVELS } from '@/utils/townland';
 
 export interface ShapefileRow {
   fields: Record<string, string | number | null>;

@@ -1,4 +1,4 @@
-import { turnDeg } from '@/utils/heading';
+import { turnDeg } from '@/utils/compass/heading';
 
 import { at } from '../../support/district';
 import { wait } from '../../support/fakeDevice';

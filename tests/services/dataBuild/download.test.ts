@@ -1,7 +1,7 @@
 import { cpSync, mkdirSync, readdirSync, readFileSync, symlinkSync } from 'node:fs';
 import path from 'node:path';
 
-import { readManifest } from '@/services/dataBuild/output';
+import { readManifest } from '@/services/dataBuild/write/output';
 
 import { command } from '../../support/commands';
 import { FOLDERS, scratchFolder } from '../../support/folders';

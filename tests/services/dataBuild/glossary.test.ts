@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-import { glossOf } from '@/services/dataBuild/glossary/glossOf';
-import { SPELLINGS } from '@/services/dataBuild/glossary/lexicon';
+import { glossOf } from '@/services/dataBuild/enrich/glossary/glossOf';
+import { SPELLINGS } from '@/services/dataBuild/enrich/glossary/lexicon';
 
 const elementsOf = (name) =>
   glossOf(name)

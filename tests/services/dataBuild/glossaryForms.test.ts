@@ -1,6 +1,6 @@
 import { existsSync, readFileSync } from 'node:fs';
 
-import { SPELLINGS } from '@/services/dataBuild/glossary/lexicon';
+import { SPELLINGS } from '@/services/dataBuild/enrich/glossary/lexicon';
 
 const WORD_FORMS = '../shared/data/reference/irish-word-forms.tsv';
 const hasWordForms = existsSync(WORD_FORMS);

@@ -1,8 +1,8 @@
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { mainNameOf, PLACE } from '@/services/dataBuild/logainm/place';
-import { readManifest } from '@/services/dataBuild/output';
+import { mainNameOf, PLACE } from '@/services/dataBuild/read/logainm/place';
+import { readManifest } from '@/services/dataBuild/write/output';
 
 import { ask } from '../../support/commands';
 import { at } from '../../support/district';

@@ -1,7 +1,7 @@
 import { readFileSync, utimesSync, writeFileSync } from 'node:fs';
 
-import { readManifest } from '@/services/dataBuild/output';
 import { writeLevelZips } from '@/services/dataBuild/sample/writeShapefile';
+import { readManifest } from '@/services/dataBuild/write/output';
 import { decodeOutline } from '@/utils/geometry/outline';
 
 import { ask, command } from '../../support/commands';

@@ -1,9 +1,9 @@
 import { execFileSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
 
-import { likenessOf } from '@/services/dataBuild/official/likeness';
-import { fold } from '@/utils/fold';
-import { groupBy } from '@/utils/groups';
+import { likenessOf } from '@/services/dataBuild/shape/official/likeness';
+import { groupBy } from '@/utils/general/groups';
+import { fold } from '@/utils/search/fold';
 
 import { locatedNames, officialOutlines } from '../../support/agreement';
 import { command } from '../../support/commands';

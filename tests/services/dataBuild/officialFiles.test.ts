@@ -4,9 +4,9 @@ import AdmZip from 'adm-zip';
 import fc from 'fast-check';
 
 import { BuildError } from '@/services/dataBuild/BuildError';
-import { readOfficialFiles } from '@/services/dataBuild/official/officialFiles';
-import { readOutlines } from '@/services/dataBuild/official/readOutlines';
-import { tidyName } from '@/services/dataBuild/official/tidyName';
+import { readOfficialFiles } from '@/services/dataBuild/read/official/officialFiles';
+import { readOutlines } from '@/services/dataBuild/read/official/readOutlines';
+import { tidyName } from '@/services/dataBuild/read/official/tidyName';
 import { zipShapefile } from '@/services/dataBuild/sample/writeShapefile';
 import { mapVertices } from '@/utils/geometry/outline';
 

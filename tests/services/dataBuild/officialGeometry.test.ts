@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { intersection, union } from 'polyclip-ts';
 
-import { clipTo } from '@/services/dataBuild/official/clip';
-import { matchOutlines } from '@/services/dataBuild/official/match';
-import { overlapHa } from '@/services/dataBuild/official/overlap';
+import { clipTo } from '@/services/dataBuild/shape/official/clip';
+import { matchOutlines } from '@/services/dataBuild/shape/official/match';
+import { overlapHa } from '@/services/dataBuild/shape/official/overlap';
 import { areaHaOf, decodeOutline } from '@/utils/geometry/outline';
 
 import { shapedArea } from '../../support/officialFixtures';

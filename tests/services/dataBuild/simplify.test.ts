@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-import { toPreciseOutline } from '@/services/dataBuild/area';
-import { simplifyAreas } from '@/services/dataBuild/simplify';
+import { toPreciseOutline } from '@/services/dataBuild/shape/area';
+import { simplifyAreas } from '@/services/dataBuild/shape/simplify';
 import { courseToLines } from '@/utils/geometry/nearest';
 import { ringsOf, toLatLon } from '@/utils/geometry/outline';
 

@@ -1,6 +1,6 @@
 import { existsSync, utimesSync } from 'node:fs';
 
-import { readManifest } from '@/services/dataBuild/output';
+import { readManifest } from '@/services/dataBuild/write/output';
 
 import { box } from '../../support/district';
 import { FOLDERS, scratchFolder } from '../../support/folders';

@@ -5,7 +5,7 @@ import { fileURLToPath, pathToFileURL } from 'node:url';
 import { Asset } from 'expo-asset';
 
 import { openBundled } from '@/services/database/openBundled';
-import { readManifest } from '@/services/dataBuild/output';
+import { readManifest } from '@/services/dataBuild/write/output';
 
 import { FOLDERS } from '../../support/folders';
 import { fileSystem, SQLITE_FOLDER, withEmptyPhone } from '../../support/phoneFiles';

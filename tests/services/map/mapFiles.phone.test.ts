@@ -5,7 +5,7 @@ import { fileURLToPath, pathToFileURL } from 'node:url';
 import { TransformRequestManager } from '@maplibre/maplibre-react-native';
 import { Asset } from 'expo-asset';
 
-import { readManifest } from '@/services/dataBuild/output';
+import { readManifest } from '@/services/dataBuild/write/output';
 import { openMapFiles } from '@/services/map/mapFiles';
 
 import { FOLDERS } from '../../support/folders';

@@ -4,7 +4,7 @@ import { VectorTile } from '@mapbox/vector-tile';
 import * as Pbf from 'pbf';
 
 import { openNodeDatabase } from '@/services/cli/nodeDatabase';
-import { toMapText } from '@/services/dataBuild/map/glyphs';
+import { toMapText } from '@/services/dataBuild/write/map/glyphs';
 import { toMercator } from '@/utils/map/camera';
 
 import { at } from '../../support/district';

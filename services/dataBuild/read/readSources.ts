@@ -1,0 +1,57 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { SAMPLE } from '@/services/dataBuild/read/chooseSources';
+import { LEVEL_FILES, readOsmLevel } from '@/services/dataBuild/read/osmLevels';
+import type { Log } from '@/services/dataBuild/report';
+import { SAMPLE_COUNTIES, SAMPLE_CREDIT, sampleLevels } from '@/services/dataBuild/sample/hyBrasil';
+import { writeLevelZips } from '@/services/dataBuild/sample/writeShapefile';
+import type { ByLevel, PlacedArea } from '@/services/dataBuild/shape/area';
+import { COUNTIES, type CountyFacts } from '@/services/dataBuild/shape/counties';
+import { placeAreas } from '@/services/dataBuild/shape/insidePoints';
+import { simplifyAreas } from '@/services/dataBuild/shape/simplify';
+import type { SourceCredit } from '@/utils/data/dataVersion';
+import { LEVELS } from '@/utils/data/townland';
+import { localDateOf } from '@/utils/general/format';
+
+const OSM_CREDIT = {
+  name: 'OpenStreetMap, through townlands.ie',
+  credit: '© OpenStreetMap contributors. Open Database Licence.',
+};
+
+interface Sources {
+  levels: ByLevel<PlacedArea>;
+  credits: SourceCredit[];
+  countyTable: CountyFacts[];
+}
+
+export async function readSources(sources: string, log: Log): Promise<Sources> {
+  if (sources !== SAMPLE)
+    return { ...(await readFolder(sources, OSM_CREDIT, log)), countyTable: COUNTIES };
+
+  const folder = await mkdtemp(path.join(tmpdir(), 'hy-brasil-'));
+  try {
+    writeLevelZips(folder, sampleLevels());
+    return { ...(await readFolder(folder, SAMPLE_CREDIT, log)), countyTable: SAMPLE_COUNTIES };
+  } finally {
+    await rm(folder, { recursive: true });
+  }
+}
+
+async function readFolder(
+  folder: string,
+  credit: Omit<SourceCredit, 'date'>,
+  log: Log,
+): Promise<Omit<Sources, 'countyTable'>> {
+  const levels = {} as ByLevel<PlacedArea>;
+  let date = '';
+  // The small files first, so that a fault in one of them shows at once.
+  for (const level of [...LEVELS].reverse()) {
+    log(`Reading ${LEVEL_FILES[level]}`);
+    const { areas, modified } = await readOsmLevel(folder, level);
+    levels[level] = placeAreas(simplifyAreas(areas));
+    date = localDateOf(modified);
+  }
+  return { levels, credits: [{ ...credit, date }] };
+}

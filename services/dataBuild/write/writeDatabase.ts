@@ -1,0 +1,89 @@
+import { glossaryTablesOf } from '@/services/dataBuild/enrich/glossary/glossaryTables';
+import { glossOf } from '@/services/dataBuild/enrich/glossary/glossOf';
+import type { NeighbourPair } from '@/services/dataBuild/enrich/neighbours';
+import type { PresetRow } from '@/services/dataBuild/enrich/presets';
+import { searchNamesOf } from '@/services/dataBuild/enrich/searchNames';
+import type { Area } from '@/services/dataBuild/shape/area';
+import { SCHEMA } from '@/services/dataBuild/write/schema';
+import { writeTables } from '@/services/dataBuild/write/writeTables';
+import type { DataVersion } from '@/utils/data/dataVersion';
+import { LEVELS } from '@/utils/data/townland';
+import { cellsOf } from '@/utils/geometry/areaCells';
+import { boxOf } from '@/utils/geometry/outline';
+
+interface Contents {
+  areas: Area[];
+  neighbours: NeighbourPair[];
+  presets: PresetRow[];
+  meanings: Map<string, string>;
+  dataVersion: DataVersion;
+}
+
+export function writeDatabase(file: string, contents: Contents): void {
+  const areas = inKeyOrder(contents.areas);
+  const keys = new Map<string | null, number>(areas.map(({ id }, i) => [id, i + 1]));
+  const keyOf = (id: string | null): number | null => keys.get(id) ?? null;
+  const { dataVersion } = contents;
+
+  const tables = {
+    Area: areas.map((area) => ({
+      ...area,
+      key: keyOf(area.id),
+      parishKey: keyOf(area.parishId),
+      baronyKey: keyOf(area.baronyId),
+      countyKey: keyOf(area.countyId),
+      provinceKey: keyOf(area.provinceId),
+      insideX: area.inside[0],
+      insideY: area.inside[1],
+    })),
+    AreaCell: areas
+      .filter(({ level }) => level === 'townland')
+      .flatMap((area) => cellsOf(area).map((cell) => ({ cell, areaKey: keyOf(area.id) }))),
+    Neighbour: contents.neighbours.flatMap(({ ids: [a, b], sharedBoundaryM }) =>
+      [
+        [a, b],
+        [b, a],
+      ].map(([from, to]) => ({
+        areaKey: keyOf(from),
+        neighbourKey: keyOf(to),
+        sharedBoundaryM: Math.round(sharedBoundaryM),
+      })),
+    ),
+    ...glossaryTablesOf(
+      areas.map(({ nameGa }) => (nameGa ? glossOf(nameGa) : [])),
+      contents.meanings,
+    ),
+    SearchIndex: areas.flatMap((area) =>
+      searchNamesOf(area).flatMap((foldedName) =>
+        // A parish that spans counties is found under each, and a county or province under itself.
+        (area.countyIds.length ? area.countyIds : [area.id]).map((countyId) => ({
+          foldedName,
+          areaKey: keyOf(area.id),
+          countyKey: keyOf(countyId),
+        })),
+      ),
+    ),
+    CountyName: areas
+      .filter(({ level }) => level === 'county')
+      .flatMap((area) =>
+        searchNamesOf(area).map((foldedName) => ({ foldedName, countyKey: keyOf(area.id) })),
+      ),
+    Preset: contents.presets.map((preset) => ({ ...preset, countyKey: keyOf(preset.countyId) })),
+    DataVersion: [
+      {
+        ...dataVersion,
+        isSample: Number(dataVersion.isSample),
+        sources: JSON.stringify(dataVersion.sources),
+      },
+    ],
+  };
+  writeTables(file, SCHEMA, tables);
+}
+
+/** The highest level first, then by place, so that nearby townlands share database pages. */
+function inKeyOrder(areas: Area[]): Area[] {
+  return areas
+    .map((area) => ({ area, cell: cellsOf(boxOf([area.inside]))[0] }))
+    .sort((a, b) => LEVELS.indexOf(b.area.level) - LEVELS.indexOf(a.area.level) || a.cell - b.cell)
+    .map(({ area }) => area);
+}

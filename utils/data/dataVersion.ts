@@ -1,0 +1,40 @@
+import type { Box } from '@/utils/geometry/outline';
+import type { SetLocation } from '@/utils/location/position';
+
+export interface SourceCredit {
+  name: string;
+  /** The day the source was published or fetched, as YYYY-MM-DD. */
+  date: string;
+  credit: string;
+}
+
+export interface DataVersion {
+  version: string;
+  builtAt: string;
+  isSample: boolean;
+  sources: SourceCredit[];
+}
+
+export const DATA_FILES = {
+  database: 'townlands.db',
+  manifest: 'townlands.json',
+  tiles: 'tiles.mbtiles',
+  boldGlyphs: 'bold.pbf',
+  irishGlyphs: 'irish.pbf',
+} as const;
+
+/** What the data build says of its output. It is bundled as JSON beside the database. */
+export interface DataManifest extends DataVersion {
+  /** In hex, for phones. */
+  databaseMd5: string;
+  /** In base 64, for browsers. */
+  databaseSha256: string;
+  tilesMd5: string;
+  /** The box round all the land. */
+  extent: Box;
+  /** Where the app opens on the sample. Null for real data. */
+  start: SetLocation | null;
+  /** Changes when the source files or the build's code change. */
+  inputKey: string;
+  estimatedCount: number;
+}

@@ -1,0 +1,41 @@
+import 'dayjs/locale/ga';
+
+import dayjs from 'dayjs';
+
+import { normaliseDeg } from '@/utils/compass/heading';
+import type { Language } from '@/utils/strings/bilingual';
+
+/** No finer than a boundary is known, so that the figure does not flutter. */
+export function formatDistance(distanceM: number): string {
+  const roundedM = Math.round(distanceM / 5) * 5;
+  if (roundedM === 0) return '<5\u00a0m';
+  return roundedM < 1000 ? `${roundedM}\u00a0m` : `${(distanceM / 1000).toFixed(1)}\u00a0km`;
+}
+
+/** YYYY-MM-DD, in this machine's time zone. */
+export function localDateOf(instant: number | Date): string {
+  return dayjs(instant).format('YYYY-MM-DD');
+}
+
+export function formatDate(localDate: string, language: Language): string {
+  return dayjs(localDate).locale(language).format('dddd D MMMM YYYY');
+}
+
+export function formatTime(instant: string): string {
+  return dayjs(instant).format('HH:mm');
+}
+
+export function formatHectares(areaHa: number): string {
+  return areaHa.toLocaleString('en-IE', {
+    maximumFractionDigits: areaHa < 1 ? 3 : areaHa < 1000 ? 1 : 0,
+  });
+}
+
+export function wholeDeg(degrees: number): number {
+  return normaliseDeg(Math.round(degrees));
+}
+
+/** Joins the parts that there are. */
+export function joinParts(parts: (string | null | undefined | false)[], separator = ' • '): string {
+  return parts.filter(Boolean).join(separator);
+}
