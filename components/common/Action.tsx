@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { IconButton, TouchableRipple } from 'react-native-paper';
+import { Pressable, StyleSheet } from 'react-native';
 
 import { Glyph } from '@/components/common/Glyph';
 import { type Tone, Type } from '@/components/common/Type';
@@ -17,7 +16,7 @@ interface ActionProps extends Props {
   tone?: Tone;
 }
 
-/** A button. Unlike Paper's, its label wraps, as Irish and large text need. */
+/** A button whose label wraps, as Irish and large text need. */
 export function Action({
   label,
   onPress,
@@ -29,21 +28,21 @@ export function Action({
   const colour = isDisabled ? 'muted' : tone;
   const isFilled = isMain && !isDisabled;
   return (
-    <TouchableRipple
+    <Pressable
       role="button"
-      borderless
       disabled={isDisabled}
       onPress={onPress}
-      style={[
+      style={({ pressed }) => [
         styles.action,
         { borderColor: colours[isDisabled ? 'rule' : tone] },
         isFilled && { backgroundColor: colours[tone] },
+        pressed && styles.pressed,
       ]}
     >
       <Type kind="strong" tone={isFilled ? 'onAccent' : colour} style={styles.label}>
         {label}
       </Type>
-    </TouchableRipple>
+    </Pressable>
   );
 }
 
@@ -54,12 +53,14 @@ interface IconActionProps extends Props {
 
 export function IconAction({ icon, label, onPress, tone = 'ink' }: IconActionProps): ReactNode {
   return (
-    <IconButton
-      icon={() => <Glyph name={icon} tone={tone} />}
-      accessibilityLabel={label}
+    <Pressable
+      role="button"
+      aria-label={label}
       onPress={onPress}
-      style={styles.icon}
-    />
+      style={({ pressed }) => [styles.icon, pressed && styles.pressed]}
+    >
+      <Glyph name={icon} tone={tone} />
+    </Pressable>
   );
 }
 
@@ -74,5 +75,12 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
   },
   label: { textAlign: 'center' },
-  icon: { width: TARGET, height: TARGET, margin: 0, borderRadius: RADIUS.control },
+  icon: {
+    width: TARGET,
+    height: TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.control,
+  },
+  pressed: { opacity: 0.55 },
 });

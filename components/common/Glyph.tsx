@@ -1,23 +1,24 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Icon } from 'react-native-paper';
+import Svg, { Path } from 'react-native-svg';
 
 import type { Tone } from '@/components/common/Type';
+import { type IconName, ICONS } from '@/components/theme/icons';
 import { useColours } from '@/components/theme/tokens';
 
-/** An icon that only decorates its label. */
-export function Glyph({
-  name,
-  tone = 'ink',
-  size = 24,
-}: {
+interface Props {
   name: string;
   tone?: Tone;
   size?: number;
-}): ReactNode {
+}
+
+/** An icon that only decorates its label. */
+export function Glyph({ name, tone = 'ink', size = 24 }: Props): ReactNode {
   return (
     <View aria-hidden>
-      <Icon source={name} size={size} color={useColours()[tone]} allowFontScaling={false} />
+      <Svg width={size} height={size} viewBox="0 0 24 24">
+        <Path d={ICONS[name as IconName]} fill={useColours()[tone]} />
+      </Svg>
     </View>
   );
 }

@@ -4,20 +4,11 @@ import { Overpass_700Bold } from '@expo-google-fonts/overpass/700Bold';
 import { DefaultTheme, type Theme } from '@react-navigation/native';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactNode, useMemo } from 'react';
-import {
-  configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
-  type MD3Theme,
-  PaperProvider,
-} from 'react-native-paper';
+import type { ReactNode } from 'react';
 
-import { type Colours, FONTS, RADIUS, TYPE, useColours } from '@/components/theme/tokens';
+import { type Colours, FONTS } from '@/components/theme/tokens';
 
 export function ThemeProvider({ children }: { children: ReactNode }): ReactNode {
-  const colours = useColours();
-  const theme = useMemo(() => paperTheme(colours), [colours]);
   const [hasFonts, fontError] = useFonts({
     Overpass_400Regular,
     Overpass_500Medium_Italic,
@@ -26,10 +17,10 @@ export function ThemeProvider({ children }: { children: ReactNode }): ReactNode 
   // If the fonts fail, the system's will do.
   if (!hasFonts && !fontError) return null;
   return (
-    <PaperProvider theme={theme}>
+    <>
       <StatusBar style="auto" />
       {children}
-    </PaperProvider>
+    </>
   );
 }
 
@@ -46,31 +37,5 @@ export function navigationTheme(colours: Colours): Theme {
       border: colours.rule,
     },
     fonts: { regular: { ...bold, fontFamily: FONTS.regular }, medium: bold, bold, heavy: bold },
-  };
-}
-
-function paperTheme(colours: Colours): MD3Theme {
-  const base = colours.isDark ? MD3DarkTheme : MD3LightTheme;
-  const fonts = configureFonts({
-    config: { fontFamily: FONTS.regular, fontWeight: 'normal', letterSpacing: 0 },
-  });
-  return {
-    ...base,
-    // Paper's buttons have corners of five times this.
-    roundness: RADIUS.control / 5,
-    fonts: { ...fonts, labelLarge: { ...fonts.labelLarge, ...TYPE.strong } },
-    colors: {
-      ...base.colors,
-      primary: colours.accent,
-      onPrimary: colours.onAccent,
-      background: colours.plate,
-      surface: colours.plate,
-      surfaceVariant: colours.note,
-      onSurface: colours.ink,
-      onSurfaceVariant: colours.muted,
-      outline: colours.boundary,
-      outlineVariant: colours.rule,
-      error: colours.error,
-    },
   };
 }

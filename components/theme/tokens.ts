@@ -59,16 +59,27 @@ export const FONTS = {
   irish: 'Overpass_500Medium_Italic',
 };
 
+/** Overpass's Á is taller than its ascent, so a tighter line shaves the fada off on a phone. */
+const LEADING = 1.35;
+
+/** Text of any size, with room for a capital's fada. */
+export function typeOf(
+  fontFamily: string,
+  fontSize: number,
+): { fontFamily: string; fontSize: number; lineHeight: number } {
+  return { fontFamily, fontSize, lineHeight: Math.ceil(fontSize * LEADING) };
+}
+
 export const TYPE = {
-  name: { fontFamily: FONTS.bold, fontSize: 28, lineHeight: 34 },
-  nameIrish: { fontFamily: FONTS.irish, fontSize: 22, lineHeight: 28 },
-  title: { fontFamily: FONTS.bold, fontSize: 22, lineHeight: 28 },
-  titleIrish: { fontFamily: FONTS.irish, fontSize: 18, lineHeight: 24 },
-  strong: { fontFamily: FONTS.bold, fontSize: 16, lineHeight: 22 },
-  irish: { fontFamily: FONTS.irish, fontSize: 16, lineHeight: 22 },
-  body: { fontFamily: FONTS.regular, fontSize: 16, lineHeight: 22 },
-  label: { fontFamily: FONTS.bold, fontSize: 14, lineHeight: 19 },
-  small: { fontFamily: FONTS.regular, fontSize: 14, lineHeight: 19 },
+  name: typeOf(FONTS.bold, 28),
+  nameIrish: typeOf(FONTS.irish, 22),
+  title: typeOf(FONTS.bold, 22),
+  titleIrish: typeOf(FONTS.irish, 18),
+  strong: typeOf(FONTS.bold, 16),
+  irish: typeOf(FONTS.irish, 16),
+  body: typeOf(FONTS.regular, 16),
+  label: typeOf(FONTS.bold, 14),
+  small: typeOf(FONTS.regular, 14),
 };
 
 export const GUTTER = 16;
