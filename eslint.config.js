@@ -7,14 +7,20 @@ const NODE_ONLY = ['services/dataBuild', 'services/cli', 'services/configPlugins
 const folders = (...names) => names.flatMap((name) => [`@/${name}`, `@/${name}/**`]);
 const UI = ['react', 'react-*', '@react-navigation/*'];
 const DEVICE = ['expo', 'expo-*', '@generated/*'];
+const WHOLE_APP = {
+  name: '@/hooks/useApp',
+  importNames: ['useApp'],
+  message: 'Use a hook that is named for its purpose.',
+};
 
 /** Types may come from anywhere. Other folders are reached by alias, so that this rule sees them. */
-const forbid = (files, group) => ({
+const forbid = (files, group, paths = []) => ({
   files,
   rules: {
     '@typescript-eslint/no-restricted-imports': [
       'error',
       {
+        paths,
         patterns: [
           {
             group,
@@ -59,7 +65,7 @@ module.exports = defineConfig([
     folders('hooks', 'components'),
   ),
   forbid(['hooks/**/*.{ts,tsx}'], [...folders('components', ...NODE_ONLY), 'node:*']),
-  forbid(['components/**/*.{ts,tsx}'], [...folders('services'), 'node:*']),
+  forbid(['components/**/*.{ts,tsx}'], [...folders('services'), 'node:*'], [WHOLE_APP]),
   {
     files: ['tests/**', '*.js'],
     languageOptions: { globals: { ...globals.jest, ...globals.node } },

@@ -4,6 +4,7 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { useApp } from '@/hooks/useApp';
 import type { CompassState } from '@/utils/compass/compassState';
+import type { Facing } from '@/utils/geometry/facing';
 
 /** Renders again only when the selection, or one of its members, changes. */
 export function useCompass<T>(select: (state: CompassState) => T): T {
@@ -16,4 +17,20 @@ export function useHeadingSensor(isWanted: boolean): void {
     compass.setDialShown(isWanted);
     return () => compass.setDialShown(false);
   }, [compass, isWanted]);
+}
+
+/** Calls `follow`, which must be stable, with Facing now and on each change, with no render. */
+export function useFacingEffect(follow: (facing: Facing | null) => void): void {
+  const { store } = useApp().compass;
+  useEffect(() => {
+    follow(store.getState().facing);
+    return store.subscribe((state, previous) => {
+      if (state.facing !== previous.facing) follow(state.facing);
+    });
+  }, [store, follow]);
+}
+
+/** Turns the dial clockwise by hand, which needs a set location. */
+export function useTurnBy(): (turnDeg: number) => void {
+  return useApp().compass.turnBy;
 }

@@ -1,5 +1,7 @@
 import { useEffect, useState } from 'react';
 
+import { logError } from '@/services/diagnostics/errorLog';
+
 export interface Query<T> {
   /** The latest answer. While `isLoading`, it is the one to the question before. */
   data: T | undefined;
@@ -18,7 +20,10 @@ export function useQuery<T>(load: () => Promise<T>, revision = 0): Query<T> {
     let isLatest = true;
     load().then(
       (data) => isLatest && setAnswer({ load, data }),
-      () => isLatest && setAnswer({ load, hasFailed: true }),
+      (error) => {
+        logError('Reading for a screen', error);
+        if (isLatest) setAnswer({ load, hasFailed: true });
+      },
     );
     return () => {
       isLatest = false;

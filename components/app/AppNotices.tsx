@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Notice } from '@/components/common/Notice';
 import { COLUMN, GUTTER } from '@/components/theme/tokens';
-import { useApp } from '@/hooks/useApp';
+import { useManifest } from '@/hooks/useDevice';
 import { useStorageProblem } from '@/hooks/useFailures';
 import { useStrings } from '@/hooks/useSettings';
 import { commonStrings } from '@/utils/strings/common';
@@ -11,7 +11,7 @@ import { failureStrings } from '@/utils/strings/failures';
 
 /** What must show on every screen: that the data is the sample, and any failure to save. */
 export function AppNotices(): ReactNode {
-  const { isSample } = useApp().device.manifest;
+  const { isSample } = useManifest();
   const common = useStrings(commonStrings);
   const { storage } = useStrings(failureStrings);
   const [problem, dismiss] = useStorageProblem();

@@ -10,7 +10,8 @@ import { ErrorBoundary } from '@/components/common/ErrorBoundary';
 import { ThemeProvider } from '@/components/theme/ThemeProvider';
 import { useColours } from '@/components/theme/tokens';
 import { Tour } from '@/components/tour/Tour';
-import { AppContext, useApp, useStartedApp } from '@/hooks/useApp';
+import { AppContext, useStartedApp } from '@/hooks/useApp';
+import { useRelaunch } from '@/hooks/useDevice';
 import { useDataFailure } from '@/hooks/useFailures';
 import { useSetting } from '@/hooks/useSettings';
 import type { Device } from '@/services/app';
@@ -49,10 +50,10 @@ function Launch({ device }: { device: Device }): ReactNode {
 }
 
 function Screens(): ReactNode {
-  const { device } = useApp();
+  const relaunch = useRelaunch();
   const failure = useDataFailure();
   const [isTourSeen] = useSetting('tourSeen');
-  if (failure) return <FailureScreen kind={failure} onRetry={device.relaunch} />;
+  if (failure) return <FailureScreen kind={failure} onRetry={relaunch} />;
   return (
     <>
       <AppNotices />

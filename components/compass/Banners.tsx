@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
 
 import { Notice, type NoticeProps } from '@/components/common/Notice';
-import { useApp } from '@/hooks/useApp';
 import { useCompass } from '@/hooks/useCompass';
 import { useGoTo } from '@/hooks/useGoTo';
+import { useChooseLocation, useOpenLocationSettings } from '@/hooks/useLocation';
 import { useStrings } from '@/hooks/useSettings';
 import { type Banner, bannersOf } from '@/utils/compass/compassState';
 import { compassStrings } from '@/utils/strings/compass';
 
 export function Banners(): ReactNode {
   const goTo = useGoTo();
-  const { device, chooseLocation } = useApp();
+  const chooseLocation = useChooseLocation();
   const strings = useStrings(compassStrings);
   const banners = useCompass(bannersOf);
   const { access, label } = useCompass((state) => ({
@@ -18,7 +18,7 @@ export function Banners(): ReactNode {
     label: state.setLocation?.label,
   }));
 
-  const { openSettings } = device.positionSensor;
+  const openSettings = useOpenLocationSettings();
   const setLocation = {
     label: strings.setLocation,
     onPress: goTo.setLocation,

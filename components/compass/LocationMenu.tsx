@@ -5,14 +5,14 @@ import { Row } from '@/components/common/Row';
 import { Sheet } from '@/components/common/Sheet';
 import { SwitchRow } from '@/components/common/SwitchRow';
 import { Type } from '@/components/common/Type';
-import { useApp } from '@/hooks/useApp';
 import { useGoTo } from '@/hooks/useGoTo';
+import { useChooseLocation } from '@/hooks/useLocation';
 import { useStrings } from '@/hooks/useSettings';
 import { compassStrings } from '@/utils/strings/compass';
 
 export function LocationMenu({ onClose }: { onClose: () => void }): ReactNode {
   const goTo = useGoTo();
-  const { chooseLocation } = useApp();
+  const chooseLocation = useChooseLocation();
   const strings = useStrings(compassStrings);
   const items = [
     { icon: 'crosshairs-gps', label: strings.useMyLocation, choose: () => chooseLocation(null) },

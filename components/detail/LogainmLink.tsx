@@ -3,14 +3,14 @@ import { type ReactNode, useState } from 'react';
 import { Action } from '@/components/common/Action';
 import { Type } from '@/components/common/Type';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useApp } from '@/hooks/useApp';
+import { useOpenUrl } from '@/hooks/useDevice';
 import { useOnline } from '@/hooks/useOnline';
 import { useSetting, useStrings } from '@/hooks/useSettings';
 import { detailStrings } from '@/utils/strings/detail';
 
 /** The app's only use of the network, and only when pressed. */
 export function LogainmLink({ logainmId }: { logainmId: string | null }): ReactNode {
-  const { device } = useApp();
+  const openUrl = useOpenUrl();
   const strings = useStrings(detailStrings);
   const [language] = useSetting('uiLanguage');
   const isOnline = useOnline();
@@ -20,9 +20,9 @@ export function LogainmLink({ logainmId }: { logainmId: string | null }): ReactN
 
   function open(): void {
     setFailed(false);
-    device
-      .openUrl(`https://www.logainm.ie/${language}/${encodeURIComponent(logainmId ?? '')}`)
-      .catch(() => setFailed(true));
+    openUrl(`https://www.logainm.ie/${language}/${encodeURIComponent(logainmId ?? '')}`).catch(() =>
+      setFailed(true),
+    );
   }
 
   return (

@@ -3,8 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { IconAction } from '@/components/common/Action';
-import { useApp } from '@/hooks/useApp';
-import { useCompass } from '@/hooks/useCompass';
+import { useCompass, useTurnBy } from '@/hooks/useCompass';
 import { useStrings } from '@/hooks/useSettings';
 import { compassPoint, dragTurnDeg } from '@/utils/compass/heading';
 import { wholeDeg } from '@/utils/general/format';
@@ -24,7 +23,7 @@ const TURNS: Record<string, number | undefined> = {
 
 /** Turns the dial by dragging, buttons, keys or a screen reader, when a location is set. */
 export function DialGrip({ radius }: { radius: number }): ReactNode {
-  const { compass } = useApp();
+  const turnBy = useTurnBy();
   const strings = useStrings(compassStrings);
   // Coarse, so that a screen reader does not read out every tremor of the sensor.
   const headingDeg = useCompass((state) => wholeDeg(Math.round((state.headingDeg ?? 0) / 5) * 5));
@@ -34,9 +33,9 @@ export function DialGrip({ radius }: { radius: number }): ReactNode {
         .runOnJS(true)
         .minDistance(4)
         .onChange(({ x, y, changeX, changeY }) =>
-          compass.turnBy(dragTurnDeg(x - radius, y - radius, changeX, changeY)),
+          turnBy(dragTurnDeg(x - radius, y - radius, changeX, changeY)),
         ),
-    [compass, radius],
+    [turnBy, radius],
   );
   // Only browsers send key events.
   const keys = {
@@ -44,7 +43,7 @@ export function DialGrip({ radius }: { radius: number }): ReactNode {
       const turnDeg = TURNS[event.key];
       if (!turnDeg) return;
       event.preventDefault();
-      compass.turnBy(turnDeg);
+      turnBy(turnDeg);
     },
   };
 
@@ -63,9 +62,7 @@ export function DialGrip({ radius }: { radius: number }): ReactNode {
           aria-valuenow={headingDeg}
           aria-valuetext={`${headingDeg}°, ${strings.pointNames[compassPoint(headingDeg)]}`}
           accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-          onAccessibilityAction={({ nativeEvent }) =>
-            compass.turnBy(TURNS[nativeEvent.actionName] ?? 0)
-          }
+          onAccessibilityAction={({ nativeEvent }) => turnBy(TURNS[nativeEvent.actionName] ?? 0)}
           style={{
             position: 'absolute',
             width: radius * 2,
@@ -75,17 +72,13 @@ export function DialGrip({ radius }: { radius: number }): ReactNode {
         />
       </GestureDetector>
       <View style={[styles.corner, styles.left]}>
-        <IconAction
-          icon="rotate-left"
-          label={strings.turnLeft}
-          onPress={() => compass.turnBy(-STEP_DEG)}
-        />
+        <IconAction icon="rotate-left" label={strings.turnLeft} onPress={() => turnBy(-STEP_DEG)} />
       </View>
       <View style={[styles.corner, styles.right]}>
         <IconAction
           icon="rotate-right"
           label={strings.turnRight}
-          onPress={() => compass.turnBy(STEP_DEG)}
+          onPress={() => turnBy(STEP_DEG)}
         />
       </View>
     </>

@@ -1,10 +1,9 @@
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useCallback } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { useColours } from '@/components/theme/tokens';
-import { useApp } from '@/hooks/useApp';
-import type { CompassState } from '@/utils/compass/compassState';
+import { useFacingEffect } from '@/hooks/useCompass';
 
 const WIDTH = 3;
 const TIP = 11;
@@ -19,21 +18,17 @@ interface Props {
 /** The line from the walker to the boundary ahead. Its length changes with no render. */
 export function DialRay({ radius, reach, pointsPerM }: Props): ReactNode {
   const { ink, ahead } = useColours();
-  const { store } = useApp().compass;
   const length = useSharedValue(0);
-  useEffect(() => {
-    // With no boundary in view, the tip hides under the ring.
-    const follow = ({ facing }: CompassState): void =>
-      length.set(
-        withTiming(Math.min(reach + TIP, (facing?.distanceM ?? Infinity) * pointsPerM), {
-          duration: 90,
-        }),
-      );
-    follow(store.getState());
-    return store.subscribe((state, previous) => {
-      if (state.facing !== previous.facing) follow(state);
-    });
-  }, [store, length, reach, pointsPerM]);
+  useFacingEffect(
+    useCallback(
+      (facing) => {
+        // With no boundary in view, the tip hides under the ring.
+        const points = Math.min(reach + TIP, (facing?.distanceM ?? Infinity) * pointsPerM);
+        length.set(withTiming(points, { duration: 90 }));
+      },
+      [length, reach, pointsPerM],
+    ),
+  );
 
   const line = useAnimatedStyle(() => ({
     transform: [{ translateY: -length.get() / 2 }, { scaleY: length.get() / radius }],

@@ -9,9 +9,8 @@ import { SwitchRow } from '@/components/common/SwitchRow';
 import { Type } from '@/components/common/Type';
 import { VisitRow } from '@/components/history/VisitRow';
 import { COLUMN, GUTTER } from '@/components/theme/tokens';
-import { useApp } from '@/hooks/useApp';
 import { useSetting, useStrings } from '@/hooks/useSettings';
-import { useHistory } from '@/hooks/useVisits';
+import { useHistory, useVisitRemoval } from '@/hooks/useVisits';
 import { formatDate } from '@/utils/general/format';
 import { historyStrings } from '@/utils/strings/history';
 import { groupByDate } from '@/utils/userData/visit';
@@ -56,7 +55,7 @@ export function HistoryScreen(): ReactNode {
 
 function ConfirmClear({ onClose }: { onClose: () => void }): ReactNode {
   const strings = useStrings(historyStrings);
-  const { visitRecorder } = useApp();
+  const visitRecorder = useVisitRemoval();
   return (
     <Sheet title={strings.confirmTitle} onClose={onClose}>
       <View style={styles.padded}>

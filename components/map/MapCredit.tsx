@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Type } from '@/components/common/Type';
-import { useApp } from '@/hooks/useApp';
+import { useManifest } from '@/hooks/useDevice';
 import { useStrings } from '@/hooks/useSettings';
 import { joinParts } from '@/utils/general/format';
 import { mapStrings } from '@/utils/strings/map';
 
 export function MapCredit(): ReactNode {
-  const { sources, estimatedCount } = useApp().device.manifest;
+  const { sources, estimatedCount } = useManifest();
   const { someEstimated } = useStrings(mapStrings);
   // Settings has every credit in full. Here the official sources are named, to leave room for the map.
   const credits = new Set(sources.map(({ name, credit }, i) => (i === 0 ? credit : name)));

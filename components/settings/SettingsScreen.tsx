@@ -8,7 +8,7 @@ import { Section } from '@/components/common/Section';
 import { SwitchRow } from '@/components/common/SwitchRow';
 import { Type } from '@/components/common/Type';
 import { LanguageChoice } from '@/components/settings/LanguageChoice';
-import { useApp } from '@/hooks/useApp';
+import { useAppVersion, useManifest } from '@/hooks/useDevice';
 import { useSetting, useStrings } from '@/hooks/useSettings';
 import { formatDate, joinParts } from '@/utils/general/format';
 import { historyStrings } from '@/utils/strings/history';
@@ -17,7 +17,8 @@ import { settingsStrings } from '@/utils/strings/settings';
 export function SettingsScreen(): ReactNode {
   const strings = useStrings(settingsStrings);
   const history = useStrings(historyStrings);
-  const { appVersion, manifest } = useApp().device;
+  const appVersion = useAppVersion();
+  const manifest = useManifest();
   const [language] = useSetting('uiLanguage');
   const [, setTourSeen] = useSetting('tourSeen');
   return (

@@ -7,7 +7,7 @@ import { Page } from '@/components/common/Page';
 import { Plate } from '@/components/common/Plate';
 import { Type } from '@/components/common/Type';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useApp } from '@/hooks/useApp';
+import { useFinishTour } from '@/hooks/useLocation';
 import { useStrings } from '@/hooks/useSettings';
 import { tourStrings } from '@/utils/strings/tour';
 
@@ -15,7 +15,7 @@ const ICONS = ['sign-direction', 'compass', 'shield-lock'];
 
 export function Tour(): ReactNode {
   const strings = useStrings(tourStrings);
-  const { finishTour } = useApp();
+  const finishTour = useFinishTour();
   const [step, setStep] = useState(0);
   const { title, body } = strings.slides[step];
   const isLast = step === strings.slides.length - 1;

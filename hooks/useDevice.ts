@@ -1,0 +1,25 @@
+import { useApp } from '@/hooks/useApp';
+import { type Query, useQuery } from '@/hooks/useQuery';
+import type { DataManifest } from '@/utils/data/dataVersion';
+import type { MapFiles } from '@/utils/map/style';
+
+/** What the bundled data holds, and where it came from. */
+export function useManifest(): DataManifest {
+  return useApp().device.manifest;
+}
+
+export function useAppVersion(): string {
+  return useApp().device.appVersion;
+}
+
+export function useRelaunch(): () => void {
+  return useApp().device.relaunch;
+}
+
+export function useOpenUrl(): (url: string) => Promise<void> {
+  return useApp().device.openUrl;
+}
+
+export function useMapFiles(): Query<MapFiles> {
+  return useQuery(useApp().mapFiles);
+}
