@@ -10,9 +10,16 @@ import { withOfflineRelease } from './services/configPlugins/withOfflineRelease'
 const APP_ID = 'ie.townlandcompass.app';
 const SIGN_GREEN = '#07573A';
 const LOCATION_PROMPT = {
-  en: 'Your location is used to name the townland you are in. It never leaves this phone.',
-  ga: 'Úsáidtear do shuíomh chun an baile fearainn ina bhfuil tú a ainmniú. Ní fhágann sé an fón seo riamh.',
+  en: 'Your location is used to name the townland you are in and to record your visits, also with the phone locked during a walk that you start. The app never sends it anywhere.',
+  ga: 'Úsáidtear do shuíomh chun an baile fearainn ina bhfuil tú a ainmniú agus chun do chuairteanna a thaifeadadh, fiú agus an fón faoi ghlas le linn siúlóide a thosaíonn tú féin. Ní sheolann an aip chuig áit ar bith é.',
 };
+
+// The app never asks for "Always", but MapLibre links that call, and an upload without its string
+// draws warning ITMS-90683.
+const purposeStrings = (prompt: string): Record<string, string> => ({
+  NSLocationWhenInUseUsageDescription: prompt,
+  NSLocationAlwaysAndWhenInUseUsageDescription: prompt,
+});
 
 // Never shown. The App Store rejects a build without it, because expo-location links Core Motion:
 // https://github.com/expo/expo/issues/49319
@@ -27,8 +34,8 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   locales: {
-    en: { ios: { NSLocationWhenInUseUsageDescription: LOCATION_PROMPT.en } },
-    ga: { ios: { NSLocationWhenInUseUsageDescription: LOCATION_PROMPT.ga } },
+    en: { ios: purposeStrings(LOCATION_PROMPT.en) },
+    ga: { ios: purposeStrings(LOCATION_PROMPT.ga) },
   },
   ios: {
     bundleIdentifier: APP_ID,
@@ -48,7 +55,12 @@ const config: ExpoConfig = {
     ].map((name) => `android.permission.${name}`),
   },
   web: { output: 'single', favicon: './assets/icon.png' },
+  // The web build sets this. On a phone it would move the bundled files.
+  experiments: { baseUrl: process.env.TOWNLAND_BASE_URL },
   plugins: [
+    // Built with Xcode 27, an app with no scene life cycle crashes at launch:
+    // https://github.com/expo/expo/issues/46664
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     'expo-sqlite',
     'expo-asset',
     'expo-font',
@@ -63,7 +75,7 @@ const config: ExpoConfig = {
       {
         locationWhenInUsePermission: LOCATION_PROMPT.en,
         locationAlwaysPermission: false,
-        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysAndWhenInUsePermission: LOCATION_PROMPT.en,
         motionUsagePermission: MOTION_STATEMENT,
       },
     ],

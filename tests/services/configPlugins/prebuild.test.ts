@@ -57,18 +57,29 @@ test('Android asks for foreground location only, and a release has no INTERNET',
 
 test('iOS leaves the databases out of backups before the app starts', () => {
   expect(read('ios/TownlandCompass/AppDelegate.swift')).toMatch(
-    /didFinishLaunchingWithOptions[^]*"SQLite"[^]*isExcludedFromBackup = true[^]*setResourceValues[^]*startReactNative/,
+    /didFinishLaunchingWithOptions[^]*"SQLite"[^]*isExcludedFromBackup = true[^]*setResourceValues[^]*reactNativeFactory = factory/,
   );
 });
 
-test('iOS asks for location in use only, in both languages', () => {
-  expect(read('ios/TownlandCompass/Info.plist').match(/NSLocation\w+|UIBackgroundModes/g)).toEqual([
-    'NSLocationWhenInUseUsageDescription',
-  ]);
-  expect(read('ios/TownlandCompass/Supporting/en.lproj/InfoPlist.strings')).toMatch(
-    /WhenInUse.*Your location/,
+test('iOS starts through the scene life cycle, and in no other way', () => {
+  expect(read('ios/TownlandCompass/Info.plist')).toMatch(
+    /UIApplicationSceneManifest[^]*UISceneDelegateClassName<\/key>\s*<string>\w*ExpoAppSceneDelegate/,
   );
-  expect(read('ios/TownlandCompass/Supporting/ga.lproj/InfoPlist.strings')).toMatch(
-    /WhenInUse.*do shuíomh/,
+  const delegate = read('ios/TownlandCompass/AppDelegate.swift');
+  expect(delegate).toContain('ExpoReactNativeFactoryProvider');
+  expect(delegate).not.toContain('startReactNative');
+});
+
+test.each([
+  ['Info.plist', 'phone locked during a walk'],
+  ['Supporting/en.lproj/InfoPlist.strings', 'phone locked during a walk'],
+  ['Supporting/ga.lproj/InfoPlist.strings', 'faoi ghlas le linn siúlóide'],
+])('iOS’s %s gives both of the purposes that the App Store wants', (file, words) => {
+  const purposes = read(`ios/TownlandCompass/${file}`).matchAll(
+    /NSLocation(\w+)UsageDescription(?:<\/key>\s*)?(.*)/g,
   );
+  expect(Object.fromEntries([...purposes].map(([, kind, text]) => [kind, text]))).toEqual({
+    WhenInUse: expect.stringContaining(words),
+    AlwaysAndWhenInUse: expect.stringContaining(words),
+  });
 });
