@@ -7,6 +7,8 @@ import { refusalStrings } from '@/utils/strings/refusals';
 import { searchStrings } from '@/utils/strings/search';
 import { readTypedLocation } from '@/utils/typedLocation/readTypedLocation';
 
+const toDecimetre = (distanceM: number): number => Math.round(distanceM * 10) / 10;
+
 /** Answers one question of the `ask` command through the app's own services. */
 export async function answer(db: Database, question: Record<string, unknown>): Promise<object> {
   const { lat, lon, heading, area, typed, search } = question;
@@ -42,7 +44,11 @@ export async function answer(db: Database, question: Record<string, unknown>): P
     return {
       townland: around.locate(lat, lon)?.id ?? null,
       facing: facing?.townland.id ?? null,
-      distanceM: facing && Math.round(facing.distanceM * 10) / 10,
+      distanceM: facing && toDecimetre(facing.distanceM),
+      beyond: (facing ? around.beyond(lat, lon, Number(heading), facing) : []).map((each) => ({
+        townland: each.townland.id,
+        distanceM: toDecimetre(each.distanceM),
+      })),
     };
   }
 

@@ -47,6 +47,16 @@ async function wrongAnswers(set, file, isRight) {
     expect(await wrongAnswers(set, `compass-${set}`, isRight)).toEqual([]);
   });
 
+  test('every beyond case is right', async () => {
+    const isRight = (expected, { beyond }) =>
+      beyond.length === expected.beyond.length &&
+      expected.beyond.every(
+        ({ townland, distanceM }, i) =>
+          beyond[i].townland === townland && Math.abs(beyond[i].distanceM - distanceM) <= 10,
+      );
+    expect(await wrongAnswers('wicklow', 'beyond-wicklow', isRight)).toEqual([]);
+  });
+
   test.each(['island', 'wicklow'])('every neighbour case is right: %s', async (set) => {
     const isRight = ({ must, may }, { neighbours }) =>
       must.every((id) => neighbours.includes(id)) && neighbours.every((id) => may.includes(id));

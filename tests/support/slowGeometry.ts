@@ -46,8 +46,7 @@ export function slowGeometry(townlands) {
     return ids.sort()[0] ?? null;
   }
 
-  function facing(point, headingDeg, currentId = idAt(toVertex(point))) {
-    if (!currentId) return null;
+  function lineFrom(point, headingDeg) {
     const [x, y] = toVertex(point);
     const { xM, yM } = scaleAt(point.lat);
     const [dx, dy] = [
@@ -55,33 +54,55 @@ export function slowGeometry(townlands) {
       Math.cos((headingDeg * Math.PI) / 180) / yM,
     ];
     const idAlong = (distanceM) => idAt([x + dx * distanceM, y + dy * distanceM]);
+    // The ground can change only where the ray meets an edge's line or draws level with a vertex.
+    const cuts = shapes
+      .flatMap(({ edges }) => edges)
+      .flatMap(([a, b]) => {
+        const [ex, ey] = [b[0] - a[0], b[1] - a[1]];
+        const [ax, ay] = [a[0] - x, a[1] - y];
+        return [
+          (ax * ey - ay * ex) / (dx * ey - dy * ex),
+          (ax * dx + ay * dy) / (dx * dx + dy * dy),
+        ];
+      });
+    /** Where the line last enters the ground of a step, from the step before. */
+    function entryBefore(stepM) {
+      const id = idAlong(stepM);
+      const fromM = stepM - 25;
+      const between = cuts.filter((cutM) => cutM > fromM && cutM < stepM).sort((p, q) => q - p);
+      const stops = [stepM, ...between, fromM];
+      const entryM = stops.find(
+        (stopM, i) => stopM - stops[i + 1] > 1e-4 && idAlong((stopM + stops[i + 1]) / 2) !== id,
+      );
+      return entryM ?? fromM;
+    }
+    return { idAlong, entryBefore };
+  }
 
+  /** The faced townland, and then those beyond it. */
+  function ahead(point, headingDeg, currentId = idAt(toVertex(point))) {
+    if (!currentId) return [];
+    const { idAlong, entryBefore } = lineFrom(point, headingDeg);
+    const listed = [];
     let gapSteps = 0;
     for (let stepM = 25; stepM <= 3000; stepM += 25) {
       const id = idAlong(stepM);
       if (!id) gapSteps++;
-      if (!id || id === currentId) continue;
-      // The ground can change only where the ray meets an edge's line or draws level with a vertex.
-      const cuts = shapes
-        .flatMap(({ edges }) => edges)
-        .flatMap(([a, b]) => {
-          const [ex, ey] = [b[0] - a[0], b[1] - a[1]];
-          const [ax, ay] = [a[0] - x, a[1] - y];
-          return [
-            (ax * ey - ay * ex) / (dx * ey - dy * ex),
-            (ax * dx + ay * dy) / (dx * dx + dy * dy),
-          ];
-        })
-        .filter((cutM) => cutM > 0 && cutM < stepM)
-        .sort((p, q) => q - p);
-      const stops = [stepM, ...cuts, 0];
-      const entryM = stops.find(
-        (stopM, i) => stopM - stops[i + 1] > 1e-4 && idAlong((stopM + stops[i + 1]) / 2) !== id,
-      );
-      return { id, distanceM: entryM ?? 0, isAcrossGap: gapSteps >= 2 };
+      if (!id || id === (listed.at(-1)?.id ?? currentId)) continue;
+      listed.push({ id, distanceM: entryBefore(stepM), isAcrossGap: gapSteps >= 2 });
+      gapSteps = 0;
     }
-    return null;
+    return listed;
   }
 
-  return { locate: (point) => idAt(toVertex(point)), facing };
+  function gap(point, headingDeg) {
+    const { idAlong, entryBefore } = lineFrom(point, headingDeg);
+    const steps = Array.from({ length: 120 }, (_, i) => (idAlong((i + 1) * 25) ? 'T' : '.'));
+    const run = /\.{2,}|\.$/.exec(steps.join(''));
+    return (
+      run && { fromM: entryBefore((run.index + 1) * 25), toM: (run.index + run[0].length) * 25 }
+    );
+  }
+
+  return { locate: (point) => idAt(toVertex(point)), ahead, gap };
 }

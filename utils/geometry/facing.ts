@@ -5,6 +5,8 @@ const { CELL_WIDTH, CELL_HEIGHT, ON_EDGE } = GRID;
 
 export const FACING_REACH_M = 3000;
 const STEP_M = 25;
+/** One step can land in a stream, or in a sliver between two outlines. */
+const GAP_STEPS = 2;
 /** Crossings closer together than this are one crossing. */
 const SAME_M = 1e-4;
 
@@ -14,10 +16,20 @@ export interface Facing {
   distanceM: number;
   /** Two or more steps on the way lie in no townland. */
   isAcrossGap: boolean;
+  /** The step that lands in it. */
+  stepM: number;
+}
+
+/** A stretch of the line that lies in no townland. */
+export interface Gap {
+  /** Where the line leaves the last townland. */
+  fromM: number;
+  /** The last step that lies in none. */
+  toM: number;
 }
 
 /** A start in units, and the units covered by each metre along it. */
-interface Ray {
+export interface Ray {
   x: number;
   y: number;
   dx: number;
@@ -27,14 +39,16 @@ interface Ray {
 /**
  * The first 25 m step, up to 3 km, that lands in a townland other than `current`. The ground can
  * change only where the ray meets an edge, so only the step after each crossing is looked up.
+ * `start` is the ground at `fromM`.
  */
 export function castFacing(
   grid: TownlandGrid,
   ray: Ray,
   start: Townland | null,
   currentId: string,
+  fromM = 0,
 ): Facing | null {
-  let atM = 0;
+  let atM = fromM;
   let ground = start;
   let gapSteps = 0;
   while (atM < FACING_REACH_M) {
@@ -47,17 +61,39 @@ export function castFacing(
     ground = grid.townlandAt(ray.x + ray.dx * atM, ray.y + ray.dy * atM);
     if (ground && ground.id !== currentId) {
       const distanceM = lastEntry(grid, ray, ground, Math.max(crossingM, 0), atM);
-      return { townland: ground, distanceM, isAcrossGap: gapSteps >= 2 };
+      return { townland: ground, distanceM, isAcrossGap: gapSteps >= GAP_STEPS, stepM };
     }
   }
   return null;
 }
 
-/** The end of the last stretch between `fromM` and `toM` that lies outside the townland. */
+/** The same rule carried on from the faced townland: each later step in another one adds it. */
+export function castBeyond(grid: TownlandGrid, ray: Ray, faced: Facing): Facing[] {
+  const { townland, stepM } = faced;
+  const next = castFacing(grid, ray, townland, townland.id, stepM);
+  return next ? [next, ...castBeyond(grid, ray, next)] : [];
+}
+
+/** The first run of steps, up to 3 km, that lies in no townland. */
+export function castGap(grid: TownlandGrid, ray: Ray): Gap | null {
+  const isGapAt = (atM: number): boolean =>
+    !grid.townlandAt(ray.x + ray.dx * atM, ray.y + ray.dy * atM);
+  for (let firstM = STEP_M; firstM <= FACING_REACH_M; firstM += STEP_M) {
+    if (!isGapAt(firstM)) continue;
+    let toM = firstM;
+    while (toM < FACING_REACH_M && isGapAt(toM + STEP_M)) toM += STEP_M;
+    if (toM === FACING_REACH_M || toM - firstM >= (GAP_STEPS - 1) * STEP_M) {
+      return { fromM: lastEntry(grid, ray, null, firstM - STEP_M, firstM), toM };
+    }
+  }
+  return null;
+}
+
+/** The end of the last stretch between `fromM` and `toM` that is not the given ground. */
 function lastEntry(
   grid: TownlandGrid,
   ray: Ray,
-  townland: Townland,
+  townland: Townland | null,
   fromM: number,
   toM: number,
 ): number {

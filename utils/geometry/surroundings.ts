@@ -1,5 +1,13 @@
 import type { Townland } from '@/utils/data/townland';
-import { castFacing, type Facing, FACING_REACH_M } from '@/utils/geometry/facing';
+import {
+  castBeyond,
+  castFacing,
+  castGap,
+  type Facing,
+  FACING_REACH_M,
+  type Gap,
+  type Ray,
+} from '@/utils/geometry/facing';
 import { type Box, boxAround, type LatLon, scaleAt, UNITS_PER_DEG } from '@/utils/geometry/outline';
 import { createTownlandGrid } from '@/utils/geometry/townlandGrid';
 
@@ -16,6 +24,10 @@ export interface Surroundings {
   locate(lat: number, lon: number): Townland | null;
   /** Never names `currentId`, which by default is the townland at the point. */
   facing(lat: number, lon: number, headingDeg: number, currentId?: string): Facing | null;
+  /** The townlands that follow `faced`, which is the answer of `facing` for the same line. */
+  beyond(lat: number, lon: number, headingDeg: number, faced: Facing): Facing[];
+  /** Where the line first runs over ground in no townland. */
+  gap(lat: number, lon: number, headingDeg: number): Gap | null;
 }
 
 /** The ground whose townlands `createSurroundings` needs. */
@@ -33,22 +45,30 @@ export function createSurroundings(centre: LatLon, townlands: readonly Townland[
     return townlandAt(lon * UNITS_PER_DEG, lat * UNITS_PER_DEG);
   }
 
-  function facing(lat: number, lon: number, headingDeg: number, currentId?: string): Facing | null {
+  function rayFrom(lat: number, lon: number, headingDeg: number): Ray {
     if (lat !== last.lat || lon !== last.lon) {
       const { xM, yM } = scaleAt(lat);
       last = { lat, lon, xM, yM, townland: locate(lat, lon) };
     }
-    const fromId = currentId ?? last.townland?.id;
-    if (fromId === undefined) return null;
     const headingRad = (headingDeg * Math.PI) / 180;
-    const ray = {
+    return {
       x: lon * UNITS_PER_DEG,
       y: lat * UNITS_PER_DEG,
       dx: Math.sin(headingRad) / last.xM,
       dy: Math.cos(headingRad) / last.yM,
     };
-    return castFacing(grid, ray, last.townland, fromId);
   }
 
-  return { centre, townlands, locate, facing };
+  return {
+    centre,
+    townlands,
+    locate,
+    facing(lat, lon, headingDeg, currentId) {
+      const ray = rayFrom(lat, lon, headingDeg);
+      const fromId = currentId ?? last.townland?.id;
+      return fromId === undefined ? null : castFacing(grid, ray, last.townland, fromId);
+    },
+    beyond: (lat, lon, headingDeg, faced) => castBeyond(grid, rayFrom(lat, lon, headingDeg), faced),
+    gap: (lat, lon, headingDeg) => castGap(grid, rayFrom(lat, lon, headingDeg)),
+  };
 }

@@ -64,35 +64,47 @@ test('locate agrees with the obvious version, on edges, vertices, holes, gaps an
   );
 });
 
-test('facing agrees with the obvious version, through vertices and along edges', () => {
-  let facedCount = 0;
+test('facing and beyond agree with the obvious version, through vertices and along edges', () => {
+  const counts = { faced: 0, beyond: 0 };
   fc.assert(
     fc.property(
       scene,
       fc.constantFrom(undefined, undefined, 'r0'),
       ({ townlands, from, aim }, currentId) => {
         const point = toLatLon(from);
-        const headingDeg = headingOf(from, aim);
-        const fast = createSurroundings(point, townlands).facing(
-          point.lat,
-          point.lon,
-          headingDeg,
-          currentId,
+        const line = [point.lat, point.lon, headingOf(from, aim)];
+        const around = createSurroundings(point, townlands);
+        const faced = around.facing(...line, currentId);
+        const fast = faced ? [faced, ...around.beyond(...line, faced)] : [];
+        const slow = slowGeometry(townlands).ahead(point, line[2], currentId);
+        expect(fast.map((each) => ({ ...each, id: each.townland.id }))).toMatchObject(
+          slow.map((each) => ({ ...each, distanceM: expect.closeTo(each.distanceM, 2) })),
         );
-        const slow = slowGeometry(townlands).facing(point, headingDeg, currentId);
-        expect(
-          fast && {
-            id: fast.townland.id,
-            distanceM: fast.distanceM,
-            isAcrossGap: fast.isAcrossGap,
-          },
-        ).toEqual(slow && { ...slow, distanceM: expect.closeTo(slow.distanceM, 2) });
-        if (fast) facedCount++;
+        if (faced) counts.faced++;
+        if (fast.length > 1) counts.beyond++;
       },
     ),
     { seed: 2, numRuns: 4000 },
   );
-  expect(facedCount).toBeGreaterThan(1000);
+  expect(counts.faced).toBeGreaterThan(1000);
+  expect(counts.beyond).toBeGreaterThan(300);
+});
+
+test('the first gap agrees with the obvious version', () => {
+  let farCount = 0;
+  fc.assert(
+    fc.property(scene, ({ townlands, from, aim }) => {
+      const point = toLatLon(from);
+      const headingDeg = headingOf(from, aim);
+      const slow = slowGeometry(townlands).gap(point, headingDeg);
+      expect(createSurroundings(point, townlands).gap(point.lat, point.lon, headingDeg)).toEqual(
+        slow && { ...slow, fromM: expect.closeTo(slow.fromM, 2) },
+      );
+      if (slow?.fromM > 25) farCount++;
+    }),
+    { seed: 3, numRuns: 600 },
+  );
+  expect(farCount).toBeGreaterThan(100);
 });
 
 test('on a shared edge the lowest id wins, compared as text', () => {
