@@ -2,13 +2,15 @@ import { createHash } from 'node:crypto';
 import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
+import { applyLogainm } from '@/services/dataBuild/enrich/logainm/applyLogainm';
 import { findNeighbours } from '@/services/dataBuild/enrich/neighbours';
 import { choosePresets } from '@/services/dataBuild/enrich/presets';
-import { gatherAreas, type OfficialSources } from '@/services/dataBuild/gatherAreas';
 import { digestOf, inputKeyOf } from '@/services/dataBuild/inputKey';
 import { SAMPLE } from '@/services/dataBuild/read/chooseSources';
+import { type OfficialSources, readAreas } from '@/services/dataBuild/read/readAreas';
 import { type Log, logCounts } from '@/services/dataBuild/report';
 import type { Area, ByLevel } from '@/services/dataBuild/shape/area';
+import { shapeAreas } from '@/services/dataBuild/shape/shapeAreas';
 import { writeGlyphs } from '@/services/dataBuild/write/map/glyphs';
 import { writeTiles } from '@/services/dataBuild/write/map/tiles';
 import { replaceFolder } from '@/services/dataBuild/write/output';
@@ -33,16 +35,21 @@ export function buildData({
 }: BuildOptions): Promise<DataManifest> {
   return replaceFolder(out, async (folder) => {
     const inputKey = inputKeyOf(sources);
-    const { areas, credits, countyTable, meanings } = await gatherAreas(sources, official, log);
+    const isSample = sources === SAMPLE;
+    const read = await readAreas(sources, official, log);
+    const { areas, credits } = shapeAreas(read, log);
+    const logainm =
+      official.logainmKey && !isSample ? await applyLogainm(areas, official.logainmKey, log) : null;
+    if (logainm) credits.push(logainm.credit);
+    const meanings = logainm?.meanings ?? new Map<string, string>();
     const levels = Object.fromEntries(
       LEVELS.map((level) => [level, areas.filter((area) => area.level === level)]),
     ) as ByLevel<Area>;
     log('Finding neighbours');
     const neighbours = findNeighbours(levels.townland);
-    const presets = choosePresets(areas, countyTable);
+    const presets = choosePresets(areas, read.countyTable);
 
     log('Writing the database');
-    const isSample = sources === SAMPLE;
     // The input key knows nothing of the official sources, so they count by what they produced.
     const produced = credits.length > 1 ? [credits, [...meanings], ...areas] : [];
     const digest = digestOf([inputKey, ...produced.map((each) => JSON.stringify(each))]);

@@ -1,23 +1,35 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-import { downloadOsmLevels } from '@/services/dataBuild/read/download';
+import { cacheFolder } from '@/services/dataBuild/read/cache';
+import { downloadFile } from '@/services/dataBuild/read/download';
+import { LEVEL_FILES } from '@/services/dataBuild/read/osmLevels';
+import { openZippedShapefile } from '@/services/dataBuild/read/zippedShapefile';
 import type { Log } from '@/services/dataBuild/report';
 
 export const SAMPLE = 'sample';
 const LOCAL_FOLDER = '../shared/data/island';
 const PUBLISHER_URL = 'https://www.townlands.ie/static/downloads';
 
-export function cacheFolder(): string {
-  return process.env.TOWNLAND_CACHE || '.cache';
-}
-
-/** A folder of the five zips, or SAMPLE. */
+/** A source folder, or SAMPLE. */
 export async function chooseSources(asked: string | undefined, log: Log): Promise<string> {
   const named = asked || process.env.TOWNLAND_SOURCES;
   if (named) return named;
   if (existsSync(LOCAL_FOLDER)) return LOCAL_FOLDER;
-  const folder = path.join(cacheFolder(), 'townlands.ie');
-  await downloadOsmLevels(process.env.TOWNLAND_DOWNLOAD_URL || PUBLISHER_URL, folder, log);
-  return folder;
+  await downloadBoundaries(downloadFolder(), log);
+  return downloadFolder();
+}
+
+/** The source folder that downloads fill. */
+export function downloadFolder(): string {
+  return path.join(cacheFolder(), 'townlands.ie');
+}
+
+async function downloadBoundaries(folder: string, log: Log): Promise<void> {
+  const baseUrl = (process.env.TOWNLAND_DOWNLOAD_URL || PUBLISHER_URL).replace(/\/$/, '');
+  for (const name of Object.values(LEVEL_FILES)) {
+    const url = `${baseUrl}/${name}`;
+    const check = (downloaded: string): unknown => openZippedShapefile(downloaded, url);
+    await downloadFile({ url, file: path.join(folder, name), check, log });
+  }
 }

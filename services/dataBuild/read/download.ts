@@ -1,42 +1,55 @@
 import { createWriteStream, existsSync } from 'node:fs';
-import { mkdir, rename, rm } from 'node:fs/promises';
-import path from 'node:path';
+import { rename } from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
 
 import { BuildError } from '@/services/dataBuild/BuildError';
-import { LEVEL_FILES } from '@/services/dataBuild/read/osmLevels';
-import { openZippedShapefile } from '@/services/dataBuild/read/zippedShapefile';
 import type { Log } from '@/services/dataBuild/report';
+import { withTemporaryPath } from '@/services/dataBuild/temporary';
 import { messageOf } from '@/utils/general/errors';
 
-export class DownloadError extends BuildError {}
+/** `status` is there when the server answered with an error. */
+export class DownloadError extends BuildError {
+  readonly status: number | undefined;
 
-/** Fetches the zips that `folder` lacks. A file gets its name only once it has proved whole. */
-export async function downloadOsmLevels(baseUrl: string, folder: string, log: Log): Promise<void> {
-  await mkdir(folder, { recursive: true });
-  for (const name of Object.values(LEVEL_FILES)) {
-    const file = path.join(folder, name);
-    if (existsSync(file)) continue;
-    const url = `${baseUrl.replace(/\/$/, '')}/${name}`;
-    const partial = `${file}.part`;
-    log(`Downloading ${url}`);
+  constructor(message: string, { status, cause }: { status?: number; cause?: unknown } = {}) {
+    super(message, { cause });
+    this.status = status;
+  }
+}
+
+interface Download {
+  url: string;
+  file: string;
+  /** Throws when what came is not what was wanted. A BuildError's message is shown as it is. */
+  check?(downloaded: string): unknown;
+  log: Log;
+}
+
+/** Fetches the file unless it is there. It gets its name only once it has proved whole. */
+export async function downloadFile({ url, file, check, log }: Download): Promise<void> {
+  if (existsSync(file)) return;
+  log(`Downloading ${url}`);
+  await withTemporaryPath(file, async (partial) => {
     try {
       // Node's fetch gives up by itself after five minutes with no data.
-      const response = await fetch(url);
-      if (!response.ok || !response.body) {
-        throw new BuildError(
-          `${url}: the server answered ${response.status} ${response.statusText}`,
-        );
+      const { ok, body, status, statusText } = await fetch(url);
+      if (!ok || !body) {
+        await body?.cancel();
+        throw new DownloadError(`${url}: the server answered ${status} ${statusText}`, { status });
       }
-      await pipeline(response.body, createWriteStream(partial));
-      openZippedShapefile(partial, url);
-      await rename(partial, file);
+      await pipeline(body, createWriteStream(partial));
+      await check?.(partial);
     } catch (error) {
-      await rm(partial, { force: true });
-      const cause = messageOf((error as Error).cause ?? error);
-      throw new DownloadError(
-        error instanceof BuildError ? error.message : `${url}: the download failed (${cause})`,
-      );
+      throw asDownloadError(url, error as NodeJS.ErrnoException);
     }
-  }
+    await rename(partial, file);
+  });
+}
+
+/** A fault of the disk's is left as it is, since a better connection would not cure it. */
+function asDownloadError(url: string, error: NodeJS.ErrnoException): Error {
+  if (error instanceof DownloadError || error.syscall) return error;
+  if (error instanceof BuildError) return new DownloadError(error.message, { cause: error });
+  const message = `${url}: the download failed (${messageOf(error.cause ?? error)})`;
+  return new DownloadError(message, { cause: error });
 }

@@ -8,7 +8,8 @@ import pRetry from 'p-retry';
 import type { z } from 'zod';
 
 import { BuildError } from '@/services/dataBuild/BuildError';
-import { cacheFolder } from '@/services/dataBuild/read/chooseSources';
+import { cacheFolder } from '@/services/dataBuild/read/cache';
+import { withTemporaryPath } from '@/services/dataBuild/temporary';
 import { messageOf } from '@/utils/general/errors';
 import { localDateOf } from '@/utils/general/format';
 
@@ -68,8 +69,10 @@ export async function readService<T>(
       throw new BuildError(`${url}: the field "${field.join('.')}" has changed (${message}).`);
     }
     if (!isCached) {
-      await writeFile(`${file}.part`, JSON.stringify(parsed.data));
-      await rename(`${file}.part`, file);
+      await withTemporaryPath(file, async (partial) => {
+        await writeFile(partial, JSON.stringify(parsed.data));
+        await rename(partial, file);
+      });
     }
     return parsed.data;
   };

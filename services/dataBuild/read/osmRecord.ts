@@ -5,6 +5,8 @@ import type { Level } from '@/utils/data/townland';
 
 /** A fada or an Irish article, which no anglicised name has. */
 const PLAINLY_IRISH = /[áéíóúÁÉÍÓÚ]|^(An|Na) | (an|na) [a-z]*[A-Z]/;
+/** Dublin's divisions are mapped with their kind and a census year, as in "Swords ED 1901". */
+const DIVISION_SUFFIX = / ED( \(?\d{4}\)?)?$/;
 
 /** One row of a townlands.ie shapefile, or null when it lacks an id or a name. */
 export function readOsmRecord(fields: Fields, level: Level): AreaFacts | null {
@@ -30,6 +32,7 @@ export function readOsmRecord(fields: Fields, level: Level): AreaFacts | null {
     accuracyM: Number(fields.ACCURACY_M) || DEFAULT_ACCURACY_M,
     parishId: osmIdOf(fields.CP_OSM_ID),
     baronyId: osmIdOf(fields.BAR_OSM_ID),
+    electoralDivision: textOf(fields.ED_NAME)?.replace(DIVISION_SUFFIX, '') ?? null,
     countyIds: listOf(fields.CO_OSM_ID ?? fields.CO_OSM_IDS, ',').flatMap((v) => osmIdOf(v) ?? []),
   };
 }

@@ -1,7 +1,3 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
-
 import { SAMPLE } from '@/services/dataBuild/read/chooseSources';
 import { LEVEL_FILES, readOsmLevel } from '@/services/dataBuild/read/osmLevels';
 import type { Log } from '@/services/dataBuild/report';
@@ -11,6 +7,7 @@ import type { ByLevel, PlacedArea } from '@/services/dataBuild/shape/area';
 import { COUNTIES, type CountyFacts } from '@/services/dataBuild/shape/counties';
 import { placeAreas } from '@/services/dataBuild/shape/insidePoints';
 import { simplifyAreas } from '@/services/dataBuild/shape/simplify';
+import { withTemporaryFolder } from '@/services/dataBuild/temporary';
 import type { SourceCredit } from '@/utils/data/dataVersion';
 import { LEVELS } from '@/utils/data/townland';
 import { localDateOf } from '@/utils/general/format';
@@ -20,30 +17,27 @@ const OSM_CREDIT = {
   credit: '© OpenStreetMap contributors. Open Database Licence.',
 };
 
-interface Sources {
+export interface BaseSource {
   levels: ByLevel<PlacedArea>;
   credits: SourceCredit[];
   countyTable: CountyFacts[];
 }
 
-export async function readSources(sources: string, log: Log): Promise<Sources> {
+export async function readSources(sources: string, log: Log): Promise<BaseSource> {
   if (sources !== SAMPLE)
     return { ...(await readFolder(sources, OSM_CREDIT, log)), countyTable: COUNTIES };
 
-  const folder = await mkdtemp(path.join(tmpdir(), 'hy-brasil-'));
-  try {
+  return withTemporaryFolder(async (folder) => {
     writeLevelZips(folder, sampleLevels());
     return { ...(await readFolder(folder, SAMPLE_CREDIT, log)), countyTable: SAMPLE_COUNTIES };
-  } finally {
-    await rm(folder, { recursive: true });
-  }
+  });
 }
 
 async function readFolder(
   folder: string,
   credit: Omit<SourceCredit, 'date'>,
   log: Log,
-): Promise<Omit<Sources, 'countyTable'>> {
+): Promise<Omit<BaseSource, 'countyTable'>> {
   const levels = {} as ByLevel<PlacedArea>;
   let date = '';
   // The small files first, so that a fault in one of them shows at once.

@@ -20,7 +20,9 @@ export interface AreaFacts extends Names {
   accuracyM: number;
   parishId: string | null;
   baronyId: string | null;
-  /** More than one only for a civil parish that spans counties. */
+  /** A name, which only townlands have. */
+  electoralDivision: string | null;
+  /** More than one only for a civil parish or barony that spans counties. */
   countyIds: string[];
 }
 

@@ -1,12 +1,13 @@
 import type { Area, ByLevel, PlacedArea } from '@/services/dataBuild/shape/area';
 import { indexAreas } from '@/services/dataBuild/shape/areaIndex';
-import { type CountyFacts, factsOf } from '@/services/dataBuild/shape/counties';
+import { type CountyFacts, factsOf, namesOfCounty } from '@/services/dataBuild/shape/counties';
 import { type Level, LEVELS } from '@/utils/data/townland';
 
 const ACROSS_IRELAND_M = 600_000;
 
-/** Fills in each area's county, province and jurisdiction, and drops links to missing areas. */
+/** Fills in each area's counties, province and jurisdiction, and drops links to missing areas. */
 export function linkAreas(levels: ByLevel<PlacedArea>, countyTable: CountyFacts[]): Area[] {
+  separateIds(levels);
   const idsOf = (level: Level): Set<string | null> => new Set(levels[level].map(({ id }) => id));
   const [parishIds, baronyIds, countyIds] = [
     idsOf('civil_parish'),
@@ -34,14 +35,13 @@ export function linkAreas(levels: ByLevel<PlacedArea>, countyTable: CountyFacts[
     return index.atOrNearest(area.inside, ACROSS_IRELAND_M)?.id ?? null;
   }
 
-  return LEVELS.flatMap((level) => levels[level]).map((area) => {
+  const areas = LEVELS.flatMap((level) => levels[level]).map((area): Area => {
     const listed = [...new Set(area.countyIds)].filter((id) => countyIds.has(id));
     const countyId = countyIdOf(area, listed);
     const county = counties.get(countyId ?? area.id);
-    const otherCountyNames = area.level === 'county' ? (county?.facts?.names ?? []) : [];
     return {
       ...area,
-      otherNames: [...area.otherNames, ...otherCountyNames],
+      ...(area.level === 'county' && namesOfCounty(area, county?.facts)),
       parishId: parishIds.has(area.parishId) ? area.parishId : null,
       baronyId: baronyIds.has(area.baronyId) ? area.baronyId : null,
       countyIds: listed.length || !countyId ? listed : [countyId],
@@ -50,13 +50,26 @@ export function linkAreas(levels: ByLevel<PlacedArea>, countyTable: CountyFacts[
       jurisdiction: county?.facts?.jurisdiction ?? 'IE',
     };
   });
+  addCountiesOfTownlands(areas);
+  return areas;
+}
+
+/** The source names one county for a barony, though some lie in two. */
+function addCountiesOfTownlands(areas: Area[]): void {
+  const byId = new Map<string | null, Area>(areas.map((area) => [area.id, area]));
+  for (const { parishId, baronyId, countyId } of areas) {
+    for (const parent of [byId.get(parishId), byId.get(baronyId)]) {
+      if (countyId && parent?.countyIds.includes(countyId) === false)
+        parent.countyIds.push(countyId);
+    }
+  }
 }
 
 /**
  * One OpenStreetMap relation can be, say, both a townland and a civil parish. The lowest level keeps
  * the plain id and the others add their level to it.
  */
-export function separateIds(levels: ByLevel<PlacedArea>): void {
+function separateIds(levels: ByLevel<PlacedArea>): void {
   const taken = new Set<string>();
   const renamed = new Map<string, string>();
   for (const area of LEVELS.flatMap((level) => levels[level])) {

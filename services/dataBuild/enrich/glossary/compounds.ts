@@ -24,6 +24,8 @@ const PREFIXES: [prefix: string, entry: GlossaryEntry | undefined][] = [
   ['leamh', LEAMH],
 ];
 
+export const PREFIX_ENTRIES = PREFIXES.flatMap(([, entry]) => entry ?? []);
+
 /** Only these end a compound, since a free split finds words inside personal names. */
 const BASES = new Set(
   (

@@ -1,7 +1,7 @@
 import { findPlaces } from '@/services/dataBuild/enrich/logainm/findPlaces';
 import { textOf } from '@/services/dataBuild/read/fields';
 import { readLogainm } from '@/services/dataBuild/read/logainm/api';
-import { mainNameOf, type Place } from '@/services/dataBuild/read/logainm/place';
+import { type LogainmPlace, mainNameOf } from '@/services/dataBuild/read/logainm/place';
 import { labelOf, type Log, logCounts, logLists } from '@/services/dataBuild/report';
 import type { Area } from '@/services/dataBuild/shape/area';
 import type { SourceCredit } from '@/utils/data/dataVersion';
@@ -49,14 +49,17 @@ export async function applyLogainm(
   return { meanings, credit: { ...CREDIT, date } };
 }
 
-/** By headword alone: a form of one word, such as cúil of cúl, can be another word too. */
-function meaningsOf(places: Place[]): Map<string, string> {
+/**
+ * By headword alone: a form of one word, such as cúil of cúl, can be another word too. A headword
+ * with several senses is left out, since nothing says which a name has.
+ */
+function meaningsOf(places: LogainmPlace[]): Map<string, string> {
   const entries = places.flatMap(({ glossary }) => glossary).filter((e) => textOf(e.translation));
   const byWord = groupBy(entries, ({ headword }) => textOf(headword)?.toLowerCase() ?? '');
   return new Map(
-    [...byWord].map(([word, senses]) => [
-      word,
-      [...new Set(senses.map(({ translation }) => textOf(translation)))].join('; '),
-    ]),
+    [...byWord].flatMap(([word, own]) => {
+      const [meaning, ...others] = new Set(own.map(({ translation }) => textOf(translation)));
+      return meaning && others.length === 0 ? [[word, meaning] as const] : [];
+    }),
   );
 }

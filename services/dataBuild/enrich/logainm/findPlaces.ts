@@ -1,6 +1,6 @@
 import { BuildError } from '@/services/dataBuild/BuildError';
 import type { Logainm } from '@/services/dataBuild/read/logainm/api';
-import { mainNameOf, namesOf, type Place } from '@/services/dataBuild/read/logainm/place';
+import { type LogainmPlace, mainNameOf, namesOf } from '@/services/dataBuild/read/logainm/place';
 import type { Log } from '@/services/dataBuild/report';
 import type { Area } from '@/services/dataBuild/shape/area';
 import { indexAreas } from '@/services/dataBuild/shape/areaIndex';
@@ -20,9 +20,9 @@ const ASTRAY_M = 300;
 
 interface Found {
   /** Logainm's record of each area that has one. */
-  places: Map<Area, Place>;
+  places: Map<Area, LogainmPlace>;
   /** Every place that was read. */
-  all: Place[];
+  all: LogainmPlace[];
 }
 
 /** Finds areas in Logainm by their ids, and then by name, county and position. */
@@ -30,7 +30,7 @@ export async function findPlaces(logainm: Logainm, areas: Area[], log: Log): Pro
   const ofLevel = (level: Level): Area[] => areas.filter((area) => area.level === level);
   const places = await findCounties(logainm, ofLevel('county'));
   const counties = [...places];
-  const lists: { areas: Area[]; listed: Place[] }[] = [];
+  const lists: { areas: Area[]; listed: LogainmPlace[] }[] = [];
   for (const [county, { id }] of counties) {
     log(`Reading Logainm: ${county.nameEn}`);
     const inCounty = areas.filter(({ countyIds }) => countyIds.includes(county.id));
@@ -67,7 +67,7 @@ export async function findPlaces(logainm: Logainm, areas: Area[], log: Log): Pro
   return { places, all: [...listed, ...places.values()] };
 }
 
-async function findCounties(logainm: Logainm, counties: Area[]): Promise<Map<Area, Place>> {
+async function findCounties(logainm: Logainm, counties: Area[]): Promise<Map<Area, LogainmPlace>> {
   const listed = (await logainm.list({ CategoryID: 'CON' })).filter((each) => !each.replacementID);
   return new Map(
     counties.map((county) => {
@@ -80,7 +80,7 @@ async function findCounties(logainm: Logainm, counties: Area[]): Promise<Map<Are
 }
 
 /** Any one place may lack these, so only their absence from all shows that a field has changed. */
-function checkOptionalFields(places: Place[]): void {
+function checkOptionalFields(places: LogainmPlace[]): void {
   if (places.length === 0) throw new BuildError('it lists no places in any county.');
   if (!places.some((place) => mainNameOf(place, 'ga'))) {
     throw new BuildError('no place has an Irish name, so the field "language" may have changed.');
@@ -91,12 +91,12 @@ function checkOptionalFields(places: Place[]): void {
 }
 
 /** Each place goes to the nearest area of its name. An area that several places go to gets none. */
-function pairByNameAndPosition(areas: Area[], places: Place[]): [Area, Place][] {
+function pairByNameAndPosition(areas: Area[], places: LogainmPlace[]): [Area, LogainmPlace][] {
   const bySpelling = groupBy(
     areas.flatMap((area) => spellingsOf(area).map((spelling) => ({ spelling, area }))),
     ({ spelling }) => spelling,
   );
-  const pairs = places.flatMap((place): [Area, Place][] => {
+  const pairs = places.flatMap((place): [Area, LogainmPlace][] => {
     const namesakes = spellingsOf(namesOf(place)).flatMap((name) => bySpelling.get(name) ?? []);
     const index = indexAreas([...new Set(namesakes.map(({ area }) => area))]);
     const area = place.geography?.coordinates

@@ -1,15 +1,15 @@
 import { BuildError } from '@/services/dataBuild/BuildError';
 import { type Get, readService, RequestError } from '@/services/dataBuild/read/jsonService';
-import { PAGE, PLACE, type Place } from '@/services/dataBuild/read/logainm/place';
+import { type LogainmPlace, PAGE, PLACE } from '@/services/dataBuild/read/logainm/place';
 
 const API_URL = 'https://www.logainm.ie/api/v1.1';
 const PER_PAGE = 1000;
 const MAX_MERGES = 10;
 
 export interface Logainm {
-  list(filter: { CategoryID: string; PlaceID?: string }): Promise<Place[]>;
+  list(filter: { CategoryID: string; PlaceID?: string }): Promise<LogainmPlace[]>;
   /** The place that now stands for the id, after any merges. Null when there is none. */
-  find(id: string): Promise<Place | null>;
+  find(id: string): Promise<LogainmPlace | null>;
 }
 
 export function readLogainm<T>(
@@ -31,9 +31,9 @@ export function readLogainm<T>(
 }
 
 function createLogainm(get: Get): Logainm {
-  const known = new Map<string, Place>();
+  const known = new Map<string, LogainmPlace>();
 
-  async function list(filter: Record<string, string>): Promise<Place[]> {
+  async function list(filter: Record<string, string>): Promise<LogainmPlace[]> {
     const query = new URLSearchParams(filter);
     const pageAt = (page: number): string => `/?${query}&Page=${page}&PerPage=${PER_PAGE}`;
     const { totalCount, totalPages, results } = await get(pageAt(1), PAGE);
@@ -50,7 +50,7 @@ function createLogainm(get: Get): Logainm {
     return results;
   }
 
-  async function find(id: string, merges = 0): Promise<Place | null> {
+  async function find(id: string, merges = 0): Promise<LogainmPlace | null> {
     if (merges > MAX_MERGES) throw new BuildError(`the merges of place ${id} never end.`);
     const place = known.get(id) ?? (await get(`/${id}`, PLACE).catch(nullIfMissing));
     return place?.replacementID ? find(String(place.replacementID), merges + 1) : place;

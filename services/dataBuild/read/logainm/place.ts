@@ -42,15 +42,15 @@ export const PLACE = record({
 
 export const PAGE = record({ totalCount: z.int(), totalPages: z.int(), results: some(PLACE) });
 
-export type Place = z.infer<typeof PLACE>;
+export type LogainmPlace = z.infer<typeof PLACE>;
 
 /** `main` matters only where a place has several names in one language. */
-export function mainNameOf({ placenames }: Place, language: 'en' | 'ga'): string | null {
+export function mainNameOf({ placenames }: LogainmPlace, language: 'en' | 'ga'): string | null {
   const names = placenames.filter((name) => name.language === language);
   return textOf((names.length === 1 ? names[0] : names.find(({ main }) => main))?.wording);
 }
 
-export function namesOf(place: Place): AllNames {
+export function namesOf(place: LogainmPlace): AllNames {
   return {
     nameEn: mainNameOf(place, 'en') ?? '',
     nameGa: mainNameOf(place, 'ga'),

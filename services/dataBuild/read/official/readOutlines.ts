@@ -62,6 +62,7 @@ export async function readOutlines(
       accuracyM: DEFAULT_ACCURACY_M,
       parishId: null,
       baronyId: null,
+      electoralDivision: null,
       countyIds: [],
       outline: toPreciseOutline({ type: 'MultiPolygon', coordinates }),
     });

@@ -12,13 +12,13 @@ const MIN_SHARE = 0.4;
 /** Of the ground that either of two outlines covers, when their names differ. */
 const MIN_FIT = 0.6;
 
-export interface Match<T> {
+export interface OutlineMatch<T> {
   outline: ShapedArea;
   townland: T;
   isNameAlike: boolean;
 }
 
-interface Candidate<T> extends Match<T> {
+interface Candidate<T> extends OutlineMatch<T> {
   score: number;
   /** Most of the outline lies in the townland, and it has the townland's name. */
   isPart: boolean;
@@ -31,9 +31,9 @@ interface Candidate<T> extends Match<T> {
 export function matchOutlines<T extends ShapedArea>(
   outlines: ShapedArea[],
   townlands: T[],
-): Match<T>[] {
+): OutlineMatch<T>[] {
   const candidates = findCandidates(outlines, townlands).sort((a, b) => b.score - a.score);
-  const matches = new Map<ShapedArea, Match<T>>();
+  const matches = new Map<ShapedArea, OutlineMatch<T>>();
   const taken = new Set<T>();
   for (const candidate of candidates) {
     if (matches.has(candidate.outline) || taken.has(candidate.townland)) continue;

@@ -1,18 +1,18 @@
 import { labelOf, type Log, logCounts, logLists } from '@/services/dataBuild/report';
 import type { ShapedArea } from '@/services/dataBuild/shape/area';
-import { type Match, matchOutlines } from '@/services/dataBuild/shape/official/match';
+import { matchOutlines, type OutlineMatch } from '@/services/dataBuild/shape/official/match';
 
 /** Matches a publisher's outlines, and gives each townland the Irish name and id that it lacks. */
 export function matchAndFill<T extends ShapedArea>(
   outlines: ShapedArea[],
   townlands: T[],
   log: Log,
-): { matches: Match<T>[]; unmatched: ShapedArea[] } {
+): { matches: OutlineMatch<T>[]; unmatched: ShapedArea[] } {
   const matches = matchOutlines(outlines, townlands);
 
   function fill(field: 'nameGa' | 'logainmId'): number {
     let count = 0;
-    for (const { outline, townland } of matches as Match<ShapedArea>[]) {
+    for (const { outline, townland } of matches as OutlineMatch<ShapedArea>[]) {
       if (townland[field] || !outline[field]) continue;
       townland[field] = outline[field];
       count++;

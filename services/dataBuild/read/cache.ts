@@ -1,0 +1,3 @@
+export function cacheFolder(): string {
+  return process.env.TOWNLAND_CACHE || '.cache';
+}
