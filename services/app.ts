@@ -7,6 +7,7 @@ import { createTownlands } from '@/services/townlands/townlands';
 import { problemOf } from '@/services/userData/problems';
 import { loadSettings, type SettingsService } from '@/services/userData/settings';
 import { createUserData, type UserData, type UserFile } from '@/services/userData/userData';
+import { followScreen } from '@/services/visits/followScreen';
 import { createVisitLog, type VisitLog } from '@/services/visits/visitLog';
 import { startVisitRecorder, type VisitRecorder } from '@/services/visits/visitRecorder';
 import type { DataManifest } from '@/utils/data/dataVersion';
@@ -72,8 +73,9 @@ export async function startApp(device: Device): Promise<App> {
     onCrossing: device.tick,
   });
   compass.setLocation(settings.store.getState().simulatedLocation ?? device.manifest.start);
-  const visitLog = createVisitLog(userData, device.newId);
-  const visitRecorder = startVisitRecorder(compass.store, settings.store, visitLog, device.now);
+  const visitLog = createVisitLog(userData);
+  const visitRecorder = await startVisitRecorder(userData, settings.store, visitLog, device.newId);
+  followScreen(compass.store, visitRecorder, device.now);
   let mapFiles: MapFiles | undefined;
   const stopWatching = device.watchForeground(compass.setForeground);
 

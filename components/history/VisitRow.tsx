@@ -10,10 +10,10 @@ import { useGoTo } from '@/hooks/useGoTo';
 import { useStrings } from '@/hooks/useSettings';
 import { useSwipeToDelete } from '@/hooks/useSwipeToDelete';
 import { useVisitRemoval } from '@/hooks/useVisits';
-import { formatTime, joinParts } from '@/utils/general/format';
+import { joinParts } from '@/utils/general/format';
 import { commonStrings } from '@/utils/strings/common';
 import { historyStrings } from '@/utils/strings/history';
-import type { Visit } from '@/utils/userData/visit';
+import { type Visit, walkersClock } from '@/utils/userData/visit';
 
 export const VisitRow = memo(function VisitRow(visit: Visit): ReactNode {
   const strings = useStrings(historyStrings);
@@ -38,7 +38,7 @@ export const VisitRow = memo(function VisitRow(visit: Visit): ReactNode {
         <View style={styles.names}>
           <AreaRow
             names={visit}
-            caption={joinParts([formatTime(visit.firstSeenAt), county(visit)])}
+            caption={joinParts([walkersClock(visit).time, county(visit)])}
             onPress={unlessSwiping(() => goTo.detail(visit.townlandId))}
           />
         </View>

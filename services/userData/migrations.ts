@@ -17,6 +17,9 @@ export const MIGRATIONS = [
     UNIQUE (townlandId, localDate)
   );
   CREATE INDEX VisitByTime ON Visit (localDate, firstSeenAt);`,
+  // The offset stays null in older visits. Recorder has one row: the visit rule's state.
+  `ALTER TABLE Visit ADD utcOffsetMin INTEGER;
+  CREATE TABLE Recorder (id INTEGER PRIMARY KEY, json TEXT NOT NULL);`,
 ];
 
 export const NEWER_FORMAT = 'The user database is from a newer version of the app';

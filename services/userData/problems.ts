@@ -3,9 +3,10 @@ import { messageOf } from '@/utils/general/errors';
 
 export type StorageProblem = 'corrupt' | 'locked' | 'newer' | 'full' | 'failed';
 
-/** expo-sqlite passes on SQLite's wording on every platform, but not its error codes. */
+/** expo-sqlite passes on SQLite's wording on every platform, but not always its error codes. */
 const WORDING: [StorageProblem, RegExp][] = [
-  ['corrupt', /malformed|not a database/i],
+  // The texts of SQLITE_CORRUPT and SQLITE_NOTADB, and of no other code.
+  ['corrupt', /database disk image is malformed|malformed database schema|file is not a database/],
   // The second is a browser's, when another tab holds the file.
   ['locked', /database is locked|NoModificationAllowed/i],
   ['newer', new RegExp(NEWER_FORMAT)],

@@ -1,44 +1,34 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { Database } from '@/services/database/Database';
+import { readSettings, writeSettings } from '@/services/userData/settingsTable';
 import type { UserData } from '@/services/userData/userData';
-import { DEFAULT_SETTINGS, type Settings } from '@/utils/userData/settings';
+import { DEFAULT_SETTINGS, type Settings, UNKNOWN_SETTINGS } from '@/utils/userData/settings';
 
 export interface SettingsService {
   store: StoreApi<Settings>;
-  /** Takes effect at once, even if it cannot be saved. */
+  /** Takes effect at once. If it cannot be saved now, it is saved when it can be. */
   change(change: Partial<Settings>): Promise<void>;
 }
 
 export async function loadSettings(userData: UserData): Promise<SettingsService> {
-  const stored = await userData.run(async (db) => {
-    const rows = await db.getAllAsync<{ name: string; json: string }>(
-      'SELECT name, json FROM Setting WHERE json_valid(json)',
-      [],
-    );
-    return Object.fromEntries(rows.map(({ name, json }) => [name, JSON.parse(json)]));
-  });
-  // The stored choice may have been not to record, so nothing is recorded while it is unknown.
-  const store = createStore<Settings>(() => ({
-    ...DEFAULT_SETTINGS,
-    ...(stored ? stored.result : { recordVisits: false, tourSeen: true }),
-  }));
+  const stored = (await userData.run(readSettings))?.result ?? UNKNOWN_SETTINGS;
+  const store = createStore<Settings>(() => ({ ...DEFAULT_SETTINGS, ...stored }));
+  let unsaved: Partial<Settings> = {};
 
-  async function save(settings: Partial<Settings>): Promise<void> {
-    const entries = Object.entries(settings);
-    await userData.run((db) =>
-      db.runAsync(
-        `INSERT OR REPLACE INTO Setting (name, json) VALUES ${entries.map(() => '(?, ?)')}`,
-        entries.flatMap(([name, value]) => [name, JSON.stringify(value)]),
-      ),
-    );
+  async function save(db: Database): Promise<void> {
+    const saving = unsaved;
+    await writeSettings(db, saving);
+    if (unsaved === saving) unsaved = {};
   }
-  userData.onReplaced(() => void save(store.getState()));
 
-  return {
-    store,
-    change(change) {
-      store.setState(change);
-      return save(change);
-    },
-  };
+  async function change(settings: Partial<Settings>): Promise<void> {
+    unsaved = { ...unsaved, ...settings };
+    const saving = userData.keep(save);
+    store.setState(settings);
+    await saving;
+  }
+  userData.onReplaced(() => void change(store.getState()));
+
+  return { store, change };
 }

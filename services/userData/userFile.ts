@@ -23,6 +23,14 @@ export const userFile: UserFile = {
     }
   },
 
+  async openSetAside() {
+    const latest = (await filesNamed(SET_ASIDE))
+      .filter((name) => name.endsWith(NAME))
+      .sort()
+      .pop();
+    return latest ? openPhoneDatabase(latest) : null;
+  },
+
   async deleteSetAside() {
     for (const name of await filesNamed(SET_ASIDE)) await Files.deleteAsync(DATABASE_FOLDER + name);
   },

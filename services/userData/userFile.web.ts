@@ -1,5 +1,6 @@
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
+import type { Database } from '@/services/database/Database';
 import { sqliteReady } from '@/services/database/sqliteReady';
 import { withFirstErrors } from '@/services/database/withFirstErrors';
 import type { UserFile } from '@/services/userData/userData';
@@ -10,15 +11,19 @@ const DAMAGED_COUNT = 'damagedUserDatabases';
 const damagedCount = (): number => Number(localStorage.getItem(DAMAGED_COUNT));
 const nameOf = (count: number): string => `user-${count}.db`;
 
+async function openNumber(count: number): Promise<Database> {
+  await sqliteReady();
+  return withFirstErrors(await openDatabaseAsync(nameOf(count)));
+}
+
 export const userFile: UserFile = {
-  async open() {
-    await sqliteReady();
-    return withFirstErrors(await openDatabaseAsync(nameOf(damagedCount())));
-  },
+  open: () => openNumber(damagedCount()),
 
   async setAside() {
     localStorage.setItem(DAMAGED_COUNT, String(damagedCount() + 1));
   },
+
+  openSetAside: async () => (damagedCount() > 0 ? openNumber(damagedCount() - 1) : null),
 
   async deleteSetAside() {
     for (let count = 0; count < damagedCount(); count++) await deleteDatabaseAsync(nameOf(count));

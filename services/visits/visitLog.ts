@@ -2,61 +2,60 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Database } from '@/services/database/Database';
 import type { UserData } from '@/services/userData/userData';
-import type { Townland } from '@/utils/data/townland';
-import type { Visit, VisitSpan } from '@/utils/userData/visit';
+import { mergeVisits, selectVisits } from '@/services/userData/visitTable';
+import type { Visit } from '@/utils/userData/visit';
 
 /** How many visits History reads at a time. */
 export const PAGE_SIZE = 60;
 
+/** The stored visits. Reads give null, and writes false, when they fail. */
 export interface VisitLog {
   /** Goes up after each change. */
   revision: StoreApi<number>;
-  /** True once the visit is on disk. A second span on one day extends the first. */
-  record(townland: Townland, span: VisitSpan): Promise<boolean>;
-  /** The newest first. Null when they cannot be read. */
+  /** For whatever else writes visits. */
+  noteChange(): void;
+  /** The newest first. */
   latest(count: number): Promise<Visit[] | null>;
+  /** In the order in which they began. */
+  on(localDate: string): Promise<Visit[] | null>;
   datesIn(townlandId: string): Promise<string[] | null>;
+  add(visit: Visit): Promise<boolean>;
   remove(id: string): Promise<boolean>;
-  /** Leaves no visit in any of the app's files. */
+  /** Leaves no visit and no stay in any of the database's files. */
   clear(): Promise<boolean>;
 }
 
-export function createVisitLog(userData: UserData, newId: () => string): VisitLog {
+export function createVisitLog(userData: UserData): VisitLog {
   const revision = createStore(() => 0);
+  const noteChange = (): void => revision.setState((count) => count + 1, true);
+  userData.onReplaced(noteChange);
 
   async function write(job: (db: Database) => Promise<unknown>): Promise<boolean> {
     const outcome = await userData.run(job);
-    revision.setState((count) => count + 1, true);
+    noteChange();
     return outcome !== null;
   }
 
-  async function read<Row>(sql: string, param: string | number): Promise<Row[] | null> {
-    return (await userData.run((db) => db.getAllAsync<Row>(sql, [param])))?.result ?? null;
+  async function read(clauses: string, param: string | number): Promise<Visit[] | null> {
+    return (await userData.run((db) => selectVisits(db, clauses, [param])))?.result ?? null;
   }
 
   return {
     revision,
-    record: ({ id, nameEn, nameGa, countyEn, countyGa }, { localDate, firstSeenAt, lastSeenAt }) =>
-      write((db) =>
-        db.runAsync(
-          `INSERT INTO Visit (id, townlandId, localDate, firstSeenAt, lastSeenAt, source, nameEn, nameGa, countyEn, countyGa)
-          VALUES (?, ?, ?, ?, ?, 'gps', ?, ?, ?, ?)
-          ON CONFLICT (townlandId, localDate) DO UPDATE SET lastSeenAt = max(lastSeenAt, excluded.lastSeenAt)`,
-          [newId(), id, localDate, firstSeenAt, lastSeenAt, nameEn, nameGa, countyEn, countyGa],
-        ),
-      ),
-    latest: (count) =>
-      read<Visit>('SELECT * FROM Visit ORDER BY localDate DESC, firstSeenAt DESC LIMIT ?', count),
+    noteChange,
+    latest: (count) => read('ORDER BY localDate DESC, firstSeenAt DESC LIMIT ?', count),
+    on: (localDate) => read('WHERE localDate = ? ORDER BY firstSeenAt', localDate),
     async datesIn(townlandId) {
-      const sql = 'SELECT localDate FROM Visit WHERE townlandId = ? ORDER BY localDate DESC';
-      return (await read<VisitSpan>(sql, townlandId))?.map(({ localDate }) => localDate) ?? null;
+      const visits = await read('WHERE townlandId = ? ORDER BY localDate DESC', townlandId);
+      return visits && visits.map(({ localDate }) => localDate);
     },
+    add: (visit) => write((db) => mergeVisits(db, [visit])),
     remove: (id) => write((db) => db.runAsync('DELETE FROM Visit WHERE id = ?', [id])),
     clear: () =>
       write(async (db) => {
         await userData.deleteSetAside();
         // Rebuilding the file also drops the stale copies that SQLite leaves when it splits a page.
-        await db.execAsync('DELETE FROM Visit; VACUUM');
+        await db.execAsync('DELETE FROM Recorder; DELETE FROM Visit; VACUUM');
       }),
   };
 }

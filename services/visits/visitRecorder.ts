@@ -1,76 +1,124 @@
-import type { StoreApi } from 'zustand/vanilla';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { Database } from '@/services/database/Database';
+import { inTransaction } from '@/services/userData/transaction';
+import type { UserData } from '@/services/userData/userData';
+import { mergeVisits } from '@/services/userData/visitTable';
 import type { VisitLog } from '@/services/visits/visitLog';
-import type { CompassState } from '@/utils/compass/compassState';
-import type { Townland } from '@/utils/data/townland';
-import { localDateOf } from '@/utils/general/format';
+import type { TimedFix } from '@/utils/location/timedFix';
 import type { Settings } from '@/utils/userData/settings';
-import { spansOf, type Visit, visitedTownlandOf } from '@/utils/userData/visit';
+import { type Visit, visitAt } from '@/utils/userData/visit';
+import {
+  holdAll,
+  holdVisit,
+  isHolding,
+  nextStays,
+  savable,
+  type Stay,
+} from '@/utils/userData/visitRule';
 
-const DWELL_MS = 30_000;
+/** A stay that only grows longer is saved this often, by the fixes' times. */
+const SAVE_MS = 30_000;
 
-/** Deletes visits in such a way that they do not come straight back. */
 export interface VisitRecorder {
+  /** True while the walker is still in a townland whose visit they deleted. */
+  isHolding: StoreApi<boolean>;
+  /** Resolves once a new stay or visit is on disk. */
+  take(fix: TimedFix): Promise<void>;
+  /** Saves all that has been seen. Call it before the app may be suspended. */
+  flush(): Promise<void>;
+  /** This and `clear` delete in such a way that the visit does not come straight back. */
   remove(visit: Visit): Promise<boolean>;
+  undoRemove(visit: Visit): Promise<boolean>;
   clear(): Promise<boolean>;
 }
 
-interface Stay {
-  townland: Townland;
-  sinceMs: number;
-  /** What came before this is on disk. */
-  savedToMs: number;
-  timer: ReturnType<typeof setInterval>;
-}
-
-/** Records a visit after 30 s in one townland. It has its own timer, as a phone at rest may send no fix. */
-export function startVisitRecorder(
-  compass: StoreApi<CompassState>,
+/** Runs the visit rule and saves its state and its visits. It needs no screen, timer or clock. */
+export async function startVisitRecorder(
+  userData: UserData,
   settings: StoreApi<Settings>,
   log: VisitLog,
-  now: () => number,
-): VisitRecorder {
-  let stay: Stay | null = null;
-  /** Where the walker last really was, and the day up to which its visit was deleted. */
-  let here: { id: string | undefined; deletedUpTo: string } = { id: undefined, deletedUpTo: '' };
+  newId: () => string,
+): Promise<VisitRecorder> {
+  let stays = (await userData.run(readStays))?.result ?? [];
+  let savedStays = stays;
+  let savedAtMs = 0;
+  /** The earliest and latest sighting of each visit that is not yet on disk. */
+  let unsaved: Visit[] = [];
+  const holding = createStore(() => isHolding(stays));
 
-  async function save(own: Stay): Promise<void> {
-    const toMs = now();
-    const spans = spansOf(own.savedToMs, toMs).filter(
-      ({ localDate }) => localDate > here.deletedUpTo,
-    );
-    const saved = await Promise.all(spans.map((span) => log.record(own.townland, span)));
-    if (saved.every(Boolean)) own.savedToMs = toMs;
+  function setStays(next: Stay[]): void {
+    stays = next;
+    holding.setState(isHolding(stays), true);
   }
 
-  function follow(): void {
-    const state = compass.getState();
-    const townland = settings.getState().recordVisits ? visitedTownlandOf(state) : null;
-    if (stay && stay.townland.id !== townland?.id) {
-      clearInterval(stay.timer);
-      if (now() - stay.sinceMs >= DWELL_MS) void save(stay);
-      stay = null;
-    }
-    if (!townland || stay) return;
-    if (townland.id !== here.id) here = { id: townland.id, deletedUpTo: '' };
-    const own: Stay = (stay = {
-      townland,
-      sinceMs: now(),
-      savedToMs: now(),
-      timer: setInterval(() => void save(own), DWELL_MS),
+  async function save(db: Database): Promise<void> {
+    const [saving, visits] = [stays, unsaved];
+    if (saving === savedStays && visits.length === 0) return;
+    await inTransaction(db, async () => {
+      await mergeVisits(db, visits);
+      await db.runAsync('REPLACE INTO Recorder VALUES (1, ?)', [JSON.stringify(savable(saving))]);
     });
+    savedStays = saving;
+    unsaved = unsaved.filter((visit) => !visits.includes(visit));
+    if (visits.length > 0) log.noteChange();
   }
-  compass.subscribe(follow);
-  settings.subscribe(follow);
+  const flush = (): Promise<void> => userData.keep(save);
+
+  function note(visit: Visit): void {
+    const same = unsaved.filter((other) => isSameVisit(other, visit));
+    const between = [...same, visit]
+      .sort((a, b) => Date.parse(a.firstSeenAt) - Date.parse(b.firstSeenAt))
+      .slice(1, -1);
+    unsaved = [...unsaved, visit].filter((other) => !between.includes(other));
+  }
+
+  async function afterFlush(writing: Promise<boolean>): Promise<boolean> {
+    return (await Promise.all([writing, flush()]))[0];
+  }
+
+  settings.subscribe(({ recordVisits }, before) => {
+    if (recordVisits || !before.recordVisits) return;
+    setStays([]);
+    void flush();
+  });
 
   return {
-    remove({ id, townlandId, localDate }) {
-      if (townlandId === here.id && localDate > here.deletedUpTo) here.deletedUpTo = localDate;
-      return log.remove(id);
+    isHolding: holding,
+    async take({ townland, atMs, isGood }) {
+      if (!isGood || !settings.getState().recordVisits) return;
+      const step = nextStays(stays, townland?.id ?? null, atMs);
+      setStays(step.stays);
+      if (townland) step.visitedAtMs.forEach((ms) => note(visitAt(townland, ms, newId())));
+      if (!step.isNews && Math.abs(atMs - savedAtMs) < SAVE_MS) return;
+      savedAtMs = atMs;
+      await flush();
+    },
+    flush,
+    remove(visit) {
+      unsaved = unsaved.filter((other) => !isSameVisit(other, visit));
+      setStays(holdVisit(stays, visit.townlandId, visit.localDate));
+      return afterFlush(log.remove(visit.id));
+    },
+    undoRemove(visit) {
+      setStays(holdVisit(stays, visit.townlandId, null));
+      return afterFlush(log.add(visit));
     },
     clear() {
-      here.deletedUpTo = localDateOf(now());
-      return log.clear();
+      const clearing = log.clear();
+      unsaved = [];
+      setStays(holdAll(stays));
+      return afterFlush(clearing);
     },
   };
+}
+
+async function readStays(db: Database): Promise<Stay[]> {
+  const sql = 'SELECT json FROM Recorder WHERE json_valid(json)';
+  const [row] = await db.getAllAsync<{ json: string }>(sql, []);
+  return row ? JSON.parse(row.json) : [];
+}
+
+function isSameVisit(a: Visit, b: Visit): boolean {
+  return a.townlandId === b.townlandId && a.localDate === b.localDate;
 }

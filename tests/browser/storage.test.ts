@@ -45,7 +45,6 @@ test('a corrupt history is set aside, the compass goes on, and “Clear all” e
   await sees('It has been set aside');
   expect(await holdsVisit()).toBe(true);
 
-  await press('Skip');
   await sees('Ballylar');
   await press('History', 'tab');
   await press('Clear all');

@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { SectionList } from 'react-native';
 
 import * as readoutModule from '@/components/compass/Readout';
-import { openDataFolder, openNodeDatabase } from '@/services/cli/nodeDatabase';
+import { openDataFolder } from '@/services/cli/nodeDatabase';
 import { createUserData } from '@/services/userData/userData';
 import { createVisitLog, PAGE_SIZE } from '@/services/visits/visitLog';
 
@@ -11,7 +11,7 @@ import { at } from '../support/district';
 import { FOLDERS } from '../support/folders';
 import { pass, press, renderApp } from '../support/renderApp';
 import { withFakeClock } from '../support/runningApp';
-import { SPAN, townlandNumber } from '../support/userDatabase';
+import { visitNumber } from '../support/userDatabase';
 
 withFakeClock();
 afterEach(() => jest.restoreAllMocks());
@@ -175,8 +175,8 @@ describe('History', () => {
 
   test('reads a page at a time, and opens a visit whose townland the data has dropped', async () => {
     const { device } = await renderApp();
-    const log = createVisitLog(createUserData(device.userFile), device.newId);
-    for (let i = 0; i < PAGE_SIZE + 5; i++) await log.record(townlandNumber(1000 + i), SPAN);
+    const log = createVisitLog(createUserData(device.userFile));
+    for (let i = 0; i < PAGE_SIZE + 5; i++) await log.add(visitNumber(1000 + i));
     await openTab('History');
     const listed = () => screen.UNSAFE_getByType(SectionList).props.sections[0].data.length;
     expect(listed()).toBe(PAGE_SIZE);
@@ -200,14 +200,10 @@ describe('History', () => {
   });
 
   test('shows a failed write', async () => {
-    const db = openNodeDatabase(':memory:');
-    const runAsync = (sql, params) =>
-      sql.includes('Visit')
-        ? Promise.reject(new Error('database or disk is full'))
-        : db.runAsync(sql, params);
-    await withOneVisit({
-      userFile: { open: async () => ({ ...db, runAsync, closeAsync: async () => {} }) },
-    });
+    const { device, fix } = await renderApp();
+    device.userFile.isFull = true;
+    await fix(at(0, 0));
+    await pass();
     expect(screen.getByText(/The storage is full/)).toBeOnTheScreen();
   });
 });

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import { openDataFolder, openNodeDatabase } from '@/services/cli/nodeDatabase';
+import { openDataFolder } from '@/services/cli/nodeDatabase';
 import { readManifest } from '@/services/dataBuild/write/output';
 
 import { FOLDERS } from './folders';
+import { memoryUserFile } from './userDatabase';
 
 function fakeSensor() {
   const watches = new Set();
@@ -21,11 +22,10 @@ function fakeSensor() {
 
 /** A device with real SQLite and real built data, whose sensors the test drives. Needs fake timers. */
 export function fakeDevice({ folder = FOLDERS.district, access = 'precise', ...overrides } = {}) {
-  const userDb = openNodeDatabase(':memory:');
   const device = {
     manifest: readManifest(folder),
     openBundled: async () => openDataFolder(folder),
-    userFile: { open: async () => userDb, deleteSetAside: async () => {} },
+    userFile: memoryUserFile(),
     positionSensor: {
       ...fakeSensor(),
       readAccess: async () => device.access,

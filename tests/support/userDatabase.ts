@@ -1,3 +1,8 @@
+import { randomUUID } from 'node:crypto';
+
+import { openNodeDatabase } from '@/services/cli/nodeDatabase';
+import { visitAt } from '@/utils/userData/visit';
+
 export const townlandNumber = (number) => ({
   id: `r${number}`,
   nameEn: `Secretfield ${number}`,
@@ -6,8 +11,27 @@ export const townlandNumber = (number) => ({
   countyGa: 'Laois',
 });
 
-export const SPAN = {
-  localDate: '2027-06-20',
-  firstSeenAt: '2027-06-20T10:00:00.000Z',
-  lastSeenAt: '2027-06-20T10:00:30.000Z',
-};
+export const visitNumber = (number, atMs = Date.parse('2027-06-20T10:00:00Z')) =>
+  visitAt(townlandNumber(number), atMs, randomUUID());
+
+/** A user database that is never damaged, opened by `open`. */
+export const userFileOf = (open) => ({
+  open: async () => open(),
+  setAside: () => Promise.reject(new Error('This database is not meant to be damaged')),
+  openSetAside: async () => null,
+  deleteSetAside: async () => {},
+});
+
+export const userFileAt = (file) => userFileOf(() => openNodeDatabase(file));
+
+/** It outlives being closed, so that a test can start the app on it again. Writes fail while `isFull`. */
+export function memoryUserFile() {
+  const db = openNodeDatabase(':memory:');
+  const runAsync = (sql, params) =>
+    file.isFull ? Promise.reject(new Error('database or disk is full')) : db.runAsync(sql, params);
+  const file = {
+    ...userFileOf(() => ({ ...db, runAsync, closeAsync: async () => {} })),
+    isFull: false,
+  };
+  return file;
+}

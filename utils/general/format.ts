@@ -21,10 +21,6 @@ export function formatDate(localDate: string, language: Language): string {
   return dayjs(localDate).locale(language).format('dddd D MMMM YYYY');
 }
 
-export function formatTime(instant: string): string {
-  return dayjs(instant).format('HH:mm');
-}
-
 export function formatHectares(areaHa: number): string {
   return areaHa.toLocaleString('en-IE', {
     maximumFractionDigits: areaHa < 1 ? 3 : areaHa < 1000 ? 1 : 0,

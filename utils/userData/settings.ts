@@ -16,3 +16,6 @@ export const DEFAULT_SETTINGS: Settings = {
   tourSeen: false,
   simulatedLocation: null,
 };
+
+/** For when the stored ones cannot be read. The user may have chosen not to record. */
+export const UNKNOWN_SETTINGS: Partial<Settings> = { recordVisits: false, tourSeen: true };

@@ -7,13 +7,14 @@ import { migrate, MIGRATIONS } from '@/services/userData/migrations';
 import { loadSettings } from '@/services/userData/settings';
 import { createUserData } from '@/services/userData/userData';
 import { createVisitLog } from '@/services/visits/visitLog';
+import { DEFAULT_SETTINGS } from '@/utils/userData/settings';
 
 import { scratchFolder } from '../../support/folders';
 import { seededRandom } from '../../support/random';
+import { userFileAt } from '../../support/userDatabase';
 
 const scratch = scratchFolder();
-const openUserData = () =>
-  createUserData({ open: async () => openNodeDatabase(scratch('user.db')) });
+const openUserData = () => createUserData(userFileAt(scratch('user.db')));
 
 test('killed again and again while recording, the database opens with every acknowledged visit', async () => {
   const random = seededRandom(9);
@@ -44,7 +45,7 @@ test('killed again and again while recording, the database opens with every ackn
     expect(await userData.run((db) => db.getAllAsync('PRAGMA integrity_check', []))).toEqual({
       result: [{ integrity_check: 'ok' }],
     });
-    await userData.run((db) => db.closeAsync());
+    await userData.close();
   }
 });
 
@@ -52,6 +53,7 @@ test('a user database of format 1 opens whole', async () => {
   copyFileSync('tests/fixtures/user-format-1.db', scratch('user.db'));
   const userData = openUserData();
   expect((await loadSettings(userData)).store.getState()).toEqual({
+    ...DEFAULT_SETTINGS,
     uiLanguage: 'ga',
     compassMode: false,
     recordVisits: false,
@@ -66,6 +68,7 @@ test('a user database of format 1 opens whole', async () => {
       firstSeenAt: '2027-01-06T00:00:00.000Z',
       lastSeenAt: '2027-01-06T00:01:00.000Z',
       source: 'gps',
+      utcOffsetMin: 0,
       nameEn: 'Derryatober',
       nameGa: 'Doire an Tobair',
       countyEn: 'Hy-Brasil',
@@ -78,6 +81,7 @@ test('a user database of format 1 opens whole', async () => {
       firstSeenAt: '2027-01-05T23:59:00.000Z',
       lastSeenAt: '2027-01-05T23:59:59.999Z',
       source: 'gps',
+      utcOffsetMin: 0,
       nameEn: 'Derryatober',
       nameGa: 'Doire an Tobair',
       countyEn: 'Hy-Brasil',
@@ -90,6 +94,7 @@ test('a user database of format 1 opens whole', async () => {
       firstSeenAt: '2027-01-05T23:58:00.000Z',
       lastSeenAt: '2027-01-05T23:59:00.000Z',
       source: 'gps',
+      utcOffsetMin: 0,
       nameEn: 'Gortnashee',
       nameGa: 'Gort na Sí',
       countyEn: 'Hy-Brasil',

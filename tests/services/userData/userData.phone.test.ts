@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
@@ -8,7 +7,7 @@ import { userFile } from '@/services/userData/userFile';
 import { createVisitLog } from '@/services/visits/visitLog';
 
 import { sqlite, SQLITE_FOLDER, withEmptyPhone } from '../../support/phoneFiles';
-import { SPAN, townlandNumber } from '../../support/userDatabase';
+import { visitNumber } from '../../support/userDatabase';
 
 jest.mock(
   'expo-file-system/legacy',
@@ -22,9 +21,9 @@ const FILE = path.join(SQLITE_FOLDER, 'user.db');
 async function launch(visitCount = 0) {
   const userData = createUserData(userFile);
   const settings = await loadSettings(userData);
-  const log = createVisitLog(userData, randomUUID);
-  for (let i = 0; i < visitCount; i++) await log.record(townlandNumber(i), SPAN);
-  const close = () => userData.run((db) => db.closeAsync());
+  const log = createVisitLog(userData);
+  for (let i = 0; i < visitCount; i++) await log.add(visitNumber(i));
+  const close = userData.close;
   return { userData, settings, log, close, problem: userData.problem.getState };
 }
 
@@ -41,10 +40,10 @@ test('a full disk is reported, loses nothing stored, and passes', async () => {
   const { userData, log, problem } = await launch();
   await userData.run((db) => db.execAsync('PRAGMA max_page_count = 1'));
   let stored = 0;
-  while (stored < 1000 && (await log.record(townlandNumber(stored), SPAN))) stored++;
+  while (stored < 1000 && (await log.add(visitNumber(stored)))) stored++;
   expect(problem()).toBe('full');
   expect(await log.latest(1000)).toHaveLength(stored);
-  expect(await log.record(townlandNumber(stored), SPAN)).toBe(true);
+  expect(await log.add(visitNumber(stored))).toBe(true);
 });
 
 test('a corrupt database is set aside with a message, and only “Clear all” deletes it', async () => {
@@ -84,7 +83,7 @@ test.each([
   await other.execAsync(sql);
   const before = readFileSync(FILE);
 
-  const { settings, log, problem } = await launch();
+  const { settings, log, problem, close } = await launch();
   await settings.change({ compassMode: false });
   expect([problem(), await log.clear()]).toEqual([kind, false]);
   expect(settings.store.getState()).toMatchObject({ compassMode: false, recordVisits: false });
@@ -92,7 +91,7 @@ test.each([
     ['user.db'],
     true,
   ]);
-  await other.closeAsync();
+  await Promise.all([close(), other.closeAsync()]);
 });
 
 test('“Clear all” leaves no visit in any file', async () => {

@@ -35,6 +35,7 @@ test('coming back that day extends the visit, and a brief crossing makes none', 
   await stay(device, at(400, 0), 20);
   await stay(device, at(0, 0), 45);
   device.setForeground(false);
+  await wait(0);
   expect(await visits()).toMatchObject([
     { firstSeenAt: '2027-06-20T10:00:00.000Z', lastSeenAt: '2027-06-20T10:01:45.000Z' },
   ]);
@@ -87,7 +88,7 @@ test('a stay across midnight gives a row on each day', async () => {
   await stay(device, at(0, 0), 90);
   expect(await visits()).toMatchObject([
     { localDate: '2027-06-21', firstSeenAt: '2027-06-20T23:00:00.000Z' },
-    { localDate: '2027-06-20', lastSeenAt: '2027-06-20T22:59:59.999Z' },
+    { localDate: '2027-06-20', lastSeenAt: '2027-06-20T22:59:55.000Z' },
   ]);
 });
 
