@@ -1,0 +1,141 @@
+import type { Names } from '@/utils/data/townland';
+import { linesOf, widestOf } from '@/utils/general/textWidth';
+import type { Work } from '@/utils/general/work';
+import { type Canvas, TAPE_HEIGHT } from '@/utils/view/picture/canvas';
+import { createFreeSpace, type Rect } from '@/utils/view/picture/freeSpace';
+import { depthOf, type Patch, patchesOf, type Slice } from '@/utils/view/picture/patches';
+import { type Sight, sightOfSlice, sightOfSummit } from '@/utils/view/picture/sights';
+import type { Summit } from '@/utils/view/summits';
+import { COLUMN_COUNT, VIEW_REACH_M, wrapColumn } from '@/utils/view/viewpoint';
+
+export const LABEL_SIZE = 14;
+export const LINE_HEIGHT = 19;
+const PADDING = 4;
+/** A longer name goes on two lines. */
+const WIDEST = 150;
+/** A townland that runs a long way round is named again in each such stretch. */
+const SECTOR_COLUMNS = 90;
+/** In square points. Less ground than this is named only by a tap. */
+const LEAST_AREA = 45;
+const LEAST_DEPTH_INSIDE = 11;
+const LEADER = { shortest: 9, step: 10, longest: 72, longestForSummit: 52 };
+/** Names on leaders keep this far from others, so that the land still shows between them. */
+const AIR = 7;
+
+export interface Label extends Rect {
+  lines: string[];
+  sight: Sight;
+  /** A line joins the name to its sight's point, which it is not written on. */
+  hasLeader: boolean;
+}
+
+type Draft = Pick<Label, 'lines' | 'width' | 'height'>;
+
+/**
+ * Names are placed once for the whole circle, so none can overlap or jump as the walker turns. Summits
+ * go first, then townlands with room on their own ground, then others at the end of a leader.
+ */
+export function* placeLabels(
+  canvas: Canvas,
+  slices: Slice[][],
+  nameOf: (names: Names) => string,
+): Work<Label[]> {
+  const { panorama, columnWidth, roundWidth } = canvas;
+  const space = createFreeSpace(roundWidth, TAPE_HEIGHT, canvas.height);
+  const labels: Label[] = [];
+  const columnOf = (x: number): number => wrapColumn(Math.round(x / columnWidth));
+  const skyline = panorama.horizons.map((horizon) => canvas.yAt(horizon, VIEW_REACH_M));
+
+  function placeInside(patch: Patch, draft: Draft): boolean {
+    const isOwn = (x: number, y: number): boolean =>
+      slices[columnOf(x)].some((s) => s.townland === patch.townland && s.top <= y && y <= s.bottom);
+    const deep = patch.slices.filter(
+      (slice) => depthOf(slice) >= LEAST_DEPTH_INSIDE * draft.lines.length,
+    );
+    const middle = deep.reduce((sum, { column }) => sum + column, 0) / deep.length;
+    deep.sort((a, b) => Math.abs(a.column - middle) - Math.abs(b.column - middle));
+    return deep.some((slice) => {
+      const [x, y] = [slice.column * columnWidth, (slice.top + slice.bottom) / 2];
+      const rect = { ...draft, x: x - draft.width / 2, y: y - draft.height / 2 };
+      const fits = [-0.36, -0.18, 0.18, 0.36].every((share) => isOwn(x + share * draft.width, y));
+      if (!fits || !space.isFree(rect, 1)) return false;
+      space.take(rect);
+      return labels.push({ ...rect, sight: sightOfSlice(canvas, slice), hasLeader: false });
+    });
+  }
+
+  /** Upward a name must clear the skyline if that is near, where it is easiest to read. */
+  function placeOnLeader(sight: Sight, draft: Draft, ways: number[], longest: number): boolean {
+    for (let length = LEADER.shortest; length <= longest; length += LEADER.step) {
+      for (const way of ways) {
+        const leader = {
+          x: sight.x - 1,
+          y: way < 0 ? sight.y - length : sight.y,
+          width: 2,
+          height: length,
+        };
+        if (!space.isFree(leader, 0)) continue;
+        for (const share of [0.5, 0.12, 0.88]) {
+          const y = way < 0 ? leader.y - draft.height : sight.y + length;
+          const rect = { ...draft, x: sight.x - draft.width * share, y };
+          if (!space.isFree(rect, AIR) || straddlesSkyline(rect)) continue;
+          space.take(rect);
+          space.take(leader);
+          return labels.push({ ...rect, sight, hasLeader: true }) > 0;
+        }
+      }
+    }
+    return false;
+  }
+
+  function straddlesSkyline({ x, y, width, height }: Rect): boolean {
+    const isAbove = y < skyline[columnOf(x)];
+    for (let at = x; at <= x + width; at += columnWidth) {
+      const line = skyline[columnOf(at)];
+      if (isAbove ? line < y + height - 2 : line > y) return true;
+    }
+    return false;
+  }
+
+  for (const summit of [...panorama.summits].sort((a, b) => noteOf(b) - noteOf(a))) {
+    const height = summit.heightM === null ? '' : ` ${summit.heightM}\u00a0m`;
+    const draft = draftOf(nameOf(summit) + height);
+    placeOnLeader(sightOfSummit(canvas, summit), draft, [-1], LEADER.longestForSummit);
+    yield;
+  }
+
+  const patches: Patch[] = [];
+  for (let first = 0; first < COLUMN_COUNT; first += SECTOR_COLUMNS) {
+    const all = patchesOf(slices.slice(first, first + SECTOR_COLUMNS).flat());
+    patches.push(...all.filter(({ depth }) => depth * columnWidth >= LEAST_AREA));
+    yield;
+  }
+  patches.sort((a, b) => b.depth - a.depth);
+  const isNamedNearby = ({ townland, slices: [{ column }] }: Patch): boolean =>
+    labels.some(
+      ({ sight }) =>
+        sight.townland === townland &&
+        Math.abs(wrapColumn(columnOf(sight.x) - column + COLUMN_COUNT / 2) - COLUMN_COUNT / 2) <
+          SECTOR_COLUMNS,
+    );
+  const onLeader = (patch: Patch, draft: Draft): boolean =>
+    placeOnLeader(sightOfSlice(canvas, patch.slices[0]), draft, [-1, 1], LEADER.longest);
+  for (const place of [placeInside, onLeader]) {
+    for (const patch of patches) {
+      if (!isNamedNearby(patch)) place(patch, draftOf(nameOf(patch.townland)));
+      yield;
+    }
+  }
+  return labels;
+}
+
+/** How much a summit draws the eye: high ones, and near ones. */
+function noteOf({ heightM, distanceM }: Summit): number {
+  return (heightM ?? 0) / Math.sqrt(distanceM);
+}
+
+function draftOf(text: string): Draft {
+  const lines = linesOf(text, LABEL_SIZE, WIDEST);
+  const width = widestOf(lines, LABEL_SIZE) + 2 * PADDING;
+  return { lines, width, height: lines.length * LINE_HEIGHT };
+}

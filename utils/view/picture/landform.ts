@@ -1,0 +1,62 @@
+import { COLUMNS_PER_UNIT, heightAt, ROWS_PER_UNIT } from '@/utils/terrain/terrain';
+import { type Horizon, STEPS_M } from '@/utils/view/horizons';
+import type { Relief } from '@/utils/view/panorama';
+import { COSINES, sightLineOf, SINES, VIEW_REACH_M } from '@/utils/view/viewpoint';
+
+/** Ground is shaded once for each of these gradients at which it falls away to the right. */
+export const SHADE_GRADIENTS = [0.025, 0.09, 0.2];
+/** The gradient is taken this far to each side, and further with distance, where detail is noise. */
+const SIDE = { leastM: 70, mostM: 200, perM: 0.025 };
+
+/** The stretches that lie hidden behind a ridge, if they are long beside the ridge's own distance. */
+export function hiddenStretches(horizon: Horizon, leastShare: number): number[] {
+  const steps = STEPS_M;
+  const stretches: number[] = [];
+  for (let step = 1, ridge = 0, count = steps.length; step < count; step++) {
+    if (horizon[step] === horizon[ridge]) continue;
+    const [nearM, farM] = [steps[ridge], steps[step - 1]];
+    if (farM - nearM > nearM * leastShare + SIDE.leastM) stretches.push(nearM, farM);
+    ridge = step;
+  }
+  return stretches;
+}
+
+/**
+ * The shaded stretches for each of SHADE_GRADIENTS. The light is always from the walker's left, so
+ * hills have form whichever way they face.
+ */
+export function shadedStretches({ eye, terrain, horizons }: Relief, column: number): number[][] {
+  const { heights, width, firstColumn, firstRow } = terrain;
+  const { dx, dy, ddx, ddy } = sightLineOf(eye, column);
+  const rightX = (COSINES[column] / eye.xM) * COLUMNS_PER_UNIT;
+  const rightY = (-SINES[column] / eye.yM) * ROWS_PER_UNIT;
+  const [horizon, steps, height, gradients] = [
+    horizons[column],
+    STEPS_M,
+    heightAt,
+    SHADE_GRADIENTS,
+  ];
+  const stretches = gradients.map((): number[] => []);
+  let lastM = 0;
+  let lastFall = 0;
+  let level = 0;
+  for (let step = 0, count = steps.length; step < count; step++) {
+    if (step > 0 && horizon[step] === horizon[step - 1]) continue;
+    const d = steps[step];
+    const x = (eye.x + (dx + ddx * d) * d) * COLUMNS_PER_UNIT - firstColumn;
+    const y = (eye.y + (dy + ddy * d) * d) * ROWS_PER_UNIT - firstRow;
+    const sideM = Math.min(SIDE.mostM, SIDE.leastM + d * SIDE.perM);
+    const leftM = height(heights, width, x - rightX * sideM, y - rightY * sideM);
+    const fall =
+      (leftM - height(heights, width, x + rightX * sideM, y + rightY * sideM)) / (2 * sideM);
+    while (fall > gradients[level] || fall <= gradients[level - 1]) {
+      const passed = fall > lastFall ? level++ : --level;
+      const share = step === 0 ? 0 : (gradients[passed] - lastFall) / (fall - lastFall);
+      stretches[passed].push(lastM + (d - lastM) * share);
+    }
+    lastM = d;
+    lastFall = fall;
+  }
+  while (level > 0) stretches[--level].push(VIEW_REACH_M);
+  return stretches;
+}
