@@ -4,7 +4,7 @@ const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 process.env.TZ = 'Europe/Dublin';
 
 const ES_MODULES =
-  'cheap-ruler|flatbush|flatqueue|polylabel|tinyqueue|pbf|@mapbox/(vector-tile|point-geometry)';
+  'cheap-ruler|flatbush|flatqueue|polylabel|tinyqueue|pbf|quick-lru|@maplibre/vt-pbf|@mapbox/(vector-tile|point-geometry)';
 const shared = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   modulePathIgnorePatterns: ['<rootDir>/(build|dist|android|ios)/'],

@@ -5,9 +5,6 @@ declare module 'fontnik' {
   ): void;
 }
 
-declare module 'vt-pbf' {
-  export function fromGeojsonVt(
-    layers: Record<string, object>,
-    options: { version: number },
-  ): Uint8Array;
+declare module 'lineclip' {
+  export function polyline<Point>(line: Point[], box: number[]): Point[][];
 }

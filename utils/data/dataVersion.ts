@@ -8,7 +8,11 @@ export interface SourceCredit {
   credit: string;
 }
 
+/** Raise this whenever the app could not read data that was built before a change. */
+export const DATA_FORMAT = 2;
+
 export interface DataVersion {
+  format: number;
   version: string;
   builtAt: string;
   isSample: boolean;
@@ -37,4 +41,9 @@ export interface DataManifest extends DataVersion {
   /** Changes when the source files or the build's code change. */
   inputKey: string;
   estimatedCount: number;
+  hasTerrain: boolean;
+  hasBaseMap: boolean;
+  hasOfficialSources: boolean;
+  /** The file named by --base-map, which a later build must be given again. */
+  baseMapFile: string | null;
 }

@@ -10,6 +10,7 @@ CREATE TABLE Area (
   baronyKey INTEGER,
   countyKey INTEGER,
   provinceKey INTEGER,
+  electoralDivision TEXT,
   jurisdiction TEXT NOT NULL,
   areaHa REAL NOT NULL,
   accuracyM INTEGER NOT NULL,
@@ -27,6 +28,11 @@ CREATE TABLE AreaCell (
   cell INTEGER,
   areaKey INTEGER,
   PRIMARY KEY (cell, areaKey)
+) WITHOUT ROWID;
+CREATE TABLE AreaCounty (
+  areaKey INTEGER,
+  countyKey INTEGER,
+  PRIMARY KEY (areaKey, countyKey)
 ) WITHOUT ROWID;
 CREATE TABLE Neighbour (
   areaKey INTEGER,
@@ -63,7 +69,37 @@ CREATE TABLE Preset (
   lat REAL NOT NULL,
   lon REAL NOT NULL
 );
+CREATE TABLE Terrain (
+  piece INTEGER PRIMARY KEY,
+  heights TEXT NOT NULL
+);
+CREATE TABLE Lake (
+  key INTEGER PRIMARY KEY,
+  minX INTEGER NOT NULL,
+  minY INTEGER NOT NULL,
+  maxX INTEGER NOT NULL,
+  maxY INTEGER NOT NULL,
+  geometry TEXT NOT NULL
+);
+CREATE TABLE LakeCell (
+  cell INTEGER,
+  lakeKey INTEGER,
+  PRIMARY KEY (cell, lakeKey)
+) WITHOUT ROWID;
+CREATE TABLE Landmark (
+  key INTEGER PRIMARY KEY,
+  kind TEXT NOT NULL,
+  class TEXT NOT NULL,
+  nameEn TEXT NOT NULL,
+  nameGa TEXT,
+  x INTEGER NOT NULL,
+  y INTEGER NOT NULL,
+  heightM INTEGER,
+  townlandKey INTEGER
+);
+CREATE INDEX LandmarkPlace ON Landmark (y, x);
 CREATE TABLE DataVersion (
+  format INTEGER NOT NULL,
   version TEXT NOT NULL,
   builtAt TEXT NOT NULL,
   isSample INTEGER NOT NULL,

@@ -1,9 +1,8 @@
 import { glossaryTablesOf } from '@/services/dataBuild/enrich/glossary/glossaryTables';
 import { glossOf } from '@/services/dataBuild/enrich/glossary/glossOf';
-import type { NeighbourPair } from '@/services/dataBuild/enrich/neighbours';
-import type { PresetRow } from '@/services/dataBuild/enrich/presets';
 import { searchNamesOf } from '@/services/dataBuild/enrich/searchNames';
 import type { Area } from '@/services/dataBuild/shape/area';
+import type { Contents } from '@/services/dataBuild/write/contents';
 import { SCHEMA } from '@/services/dataBuild/write/schema';
 import { writeTables } from '@/services/dataBuild/write/writeTables';
 import type { DataVersion } from '@/utils/data/dataVersion';
@@ -11,19 +10,10 @@ import { LEVELS } from '@/utils/data/townland';
 import { cellsOf } from '@/utils/geometry/areaCells';
 import { boxOf } from '@/utils/geometry/outline';
 
-interface Contents {
-  areas: Area[];
-  neighbours: NeighbourPair[];
-  presets: PresetRow[];
-  meanings: Map<string, string>;
-  dataVersion: DataVersion;
-}
-
-export function writeDatabase(file: string, contents: Contents): void {
+export function writeDatabase(file: string, contents: Contents, dataVersion: DataVersion): void {
   const areas = inKeyOrder(contents.areas);
   const keys = new Map<string | null, number>(areas.map(({ id }, i) => [id, i + 1]));
   const keyOf = (id: string | null): number | null => keys.get(id) ?? null;
-  const { dataVersion } = contents;
 
   const tables = {
     Area: areas.map((area) => ({
@@ -39,6 +29,11 @@ export function writeDatabase(file: string, contents: Contents): void {
     AreaCell: areas
       .filter(({ level }) => level === 'townland')
       .flatMap((area) => cellsOf(area).map((cell) => ({ cell, areaKey: keyOf(area.id) }))),
+    AreaCounty: areas
+      .filter(({ level }) => level === 'civil_parish' || level === 'barony')
+      .flatMap(({ id, countyIds }) =>
+        countyIds.map((countyId) => ({ areaKey: keyOf(id), countyKey: keyOf(countyId) })),
+      ),
     Neighbour: contents.neighbours.flatMap(({ ids: [a, b], sharedBoundaryM }) =>
       [
         [a, b],
@@ -69,6 +64,16 @@ export function writeDatabase(file: string, contents: Contents): void {
         searchNamesOf(area).map((foldedName) => ({ foldedName, countyKey: keyOf(area.id) })),
       ),
     Preset: contents.presets.map((preset) => ({ ...preset, countyKey: keyOf(preset.countyId) })),
+    Terrain: contents.terrain,
+    Lake: contents.lakes.map((lake, i) => ({ ...lake, key: i + 1 })),
+    LakeCell: contents.lakes.flatMap((lake, i) =>
+      cellsOf(lake).map((cell) => ({ cell, lakeKey: i + 1 })),
+    ),
+    Landmark: contents.landmarks.map((landmark, i) => ({
+      ...landmark,
+      key: i + 1,
+      townlandKey: keyOf(landmark.townlandId),
+    })),
     DataVersion: [
       {
         ...dataVersion,

@@ -22,11 +22,3 @@ export async function writeGlyphs(folder: string): Promise<void> {
     );
   }
 }
-
-/** Keeps a label within Latin-1, so that the map never asks for a range that is not bundled. */
-export function toMapText(name: string): string {
-  return name
-    .replace(/[‘’]/g, "'")
-    .replace(/[‐-―]/g, '-')
-    .replace(/[^ -ÿ]/g, (letter) => letter.normalize('NFKD').replace(/[^ -ÿ]/g, ''));
-}
