@@ -33,6 +33,7 @@ export interface DataManifest extends DataVersion {
   databaseMd5: string;
   /** In base 64, for browsers. */
   databaseSha256: string;
+  databaseBytes: number;
   tilesMd5: string;
   /** The box round all the land. */
   extent: Box;

@@ -50,6 +50,7 @@ export async function writeBundle(
     ...dataVersion,
     databaseMd5: digestOf([database]),
     databaseSha256: createHash('sha256').update(database).digest('base64'),
+    databaseBytes: database.length,
     tilesMd5,
     extent: extentOf(areas),
     start: isSample
