@@ -2,6 +2,10 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 
 import { Root } from '@/components/app/Root';
+import { startApp } from '@/services/app';
 import { device } from '@/services/device';
 
-registerRootComponent(() => createElement(Root, { device }));
+// Once, and outside React, since a walk goes on being recorded with no screen.
+const starting = startApp(device);
+
+registerRootComponent(() => createElement(Root, { starting }));

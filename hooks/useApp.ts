@@ -1,6 +1,6 @@
 import { createContext, useContext, useEffect, useState } from 'react';
 
-import { type App, type Device, startApp } from '@/services/app';
+import type { App } from '@/services/app';
 
 export const AppContext = createContext<App | null>(null);
 
@@ -10,20 +10,14 @@ export function useApp(): App {
   return app;
 }
 
-/** Runs the app's services while the caller is mounted. Null until the settings are read. */
-export function useStartedApp(device: Device): App | null {
+/** Null until the settings are read. */
+export function useStartedApp(starting: Promise<App>): App | null {
   const [outcome, setOutcome] = useState<App | Error | null>(null);
   useEffect(() => {
-    const starting = startApp(device);
     starting.then(setOutcome, (cause) =>
       setOutcome(new Error('The app could not start', { cause })),
     );
-    return () =>
-      void starting.then(
-        (app) => app.stop(),
-        () => undefined,
-      );
-  }, [device]);
+  }, [starting]);
   if (outcome instanceof Error) throw outcome;
   return outcome;
 }

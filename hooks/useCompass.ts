@@ -11,12 +11,19 @@ export function useCompass<T>(select: (state: CompassState) => T): T {
   return useStore(useApp().compass.store, useShallow(select));
 }
 
+/** Runs the heading sensor for a screen other than the Compass. Any number may ask at once. */
 export function useHeadingSensor(isWanted: boolean): void {
   const { compass } = useApp();
+  useEffect(() => (isWanted ? compass.holdHeading() : undefined), [compass, isWanted]);
+}
+
+/** Runs the heading sensor, and keeps up the dial's place, the neighbours and Facing. */
+export function useDialShown(isShown: boolean): void {
+  const { compass } = useApp();
   useEffect(() => {
-    compass.setDialShown(isWanted);
+    compass.setDialShown(isShown);
     return () => compass.setDialShown(false);
-  }, [compass, isWanted]);
+  }, [compass, isShown]);
 }
 
 /** Calls `follow`, which must be stable, with Facing now and on each change, with no render. */
@@ -33,4 +40,10 @@ export function useFacingEffect(follow: (facing: Facing | null) => void): void {
 /** Turns the dial clockwise by hand, which needs a set location. */
 export function useTurnBy(): (turnDeg: number) => void {
   return useApp().compass.turnBy;
+}
+
+/** Gives the dial back to the sensor. Null unless it was turned by hand and there is a sensor. */
+export function useFollowSensor(): (() => void) | null {
+  const { followSensor } = useApp().compass;
+  return useCompass((state) => state.isTurnedByHand && state.hasSensor) ? followSensor : null;
 }

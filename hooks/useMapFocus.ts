@@ -4,7 +4,7 @@ import { useWindowDimensions } from 'react-native';
 import { useApp } from '@/hooks/useApp';
 import { type AreaChoice, useArea } from '@/hooks/useAreas';
 import type { AreaDetail } from '@/services/townlands/areas';
-import { livePlaceOf } from '@/utils/compass/compassState';
+import { livePlaceOf } from '@/utils/location/locationState';
 import { type Camera, cameraToFit } from '@/utils/map/camera';
 import { FIRST_ZOOM } from '@/utils/map/levels';
 
@@ -24,11 +24,11 @@ interface MapFocus {
 
 /** Where the map looks and which area is chosen. It flies to each new `request`, but not to a tap. */
 export function useMapFocus(request: { areaId: string } | undefined): MapFocus {
-  const { compass, device } = useApp();
+  const { location, device } = useApp();
   const { width, height } = useWindowDimensions();
   const view = { width, height: height * MAP_SHARE };
   const onWalker = (): Camera | null => {
-    const position = livePlaceOf(compass.store.getState())?.position;
+    const position = livePlaceOf(location.store.getState())?.position;
     return position ? { lat: position.lat, lon: position.lon, zoom: WALKER_ZOOM } : null;
   };
   const [camera, setCamera] = useState(

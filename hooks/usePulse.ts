@@ -10,13 +10,13 @@ import {
   withTiming,
 } from 'react-native-reanimated';
 
-import { useCompass } from '@/hooks/useCompass';
+import { useLocation } from '@/hooks/useLocation';
 
 const PULSE_MS = 1400;
 
 /** Whether the current townland should pulse: its fix is live, it is in view, and motion is welcome. */
 function useShouldPulse(): boolean {
-  const isLive = useCompass(
+  const isLive = useLocation(
     ({ isForeground, staleMinutes }) => isForeground && staleMinutes === null,
   );
   const isFocused = useIsFocused();

@@ -2,15 +2,17 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { type Compass, createCompass } from '@/services/compass/compass';
 import { type Database, whenOpen } from '@/services/database/Database';
+import { logError, logged } from '@/services/diagnostics/errorLog';
+import { createLocation, type LocationService } from '@/services/location/location';
 import type { HeadingSensor, PositionSensor, Stop } from '@/services/sensors/sensors';
 import { createTownlands } from '@/services/townlands/townlands';
 import { problemOf } from '@/services/userData/problems';
 import { loadSettings, type SettingsService } from '@/services/userData/settings';
 import { createUserData, type UserData, type UserFile } from '@/services/userData/userData';
-import { followScreen } from '@/services/visits/followScreen';
 import { createVisitLog, type VisitLog } from '@/services/visits/visitLog';
 import { startVisitRecorder, type VisitRecorder } from '@/services/visits/visitRecorder';
 import type { DataManifest } from '@/utils/data/dataVersion';
+import { watchCrossings } from '@/utils/location/crossings';
 import type { SetLocation } from '@/utils/location/position';
 import type { MapFiles } from '@/utils/map/style';
 
@@ -43,6 +45,7 @@ export interface App {
   dataFailure: StoreApi<DataFailure | null>;
   userData: UserData;
   settings: SettingsService;
+  location: LocationService;
   compass: Compass;
   visitLog: VisitLog;
   visitRecorder: VisitRecorder;
@@ -52,7 +55,8 @@ export interface App {
   finishTour(): void;
   /** Null goes back to the phone's own position, and asks for it if need be. */
   chooseLocation(location: SetLocation | null): void;
-  stop: Stop;
+  /** Stops the sensors, saves what has been seen and closes both databases. */
+  stop(): Promise<void>;
 }
 
 /** Joins the services. The bundled database is checked while the first fix is awaited. */
@@ -61,37 +65,43 @@ export async function startApp(device: Device): Promise<App> {
   const opening = device.openBundled(device.manifest);
   const failure = opening.then(
     () => null,
-    (error): DataFailure => (problemOf(error) === 'locked' ? 'inUse' : 'damaged'),
+    (error): DataFailure => {
+      logError('Opening the townland data', error);
+      return problemOf(error) === 'locked' ? 'inUse' : 'damaged';
+    },
   );
   const bundled = whenOpen(opening);
   const userData = createUserData(device.userFile);
   const settings = await loadSettings(userData);
 
-  const compass = createCompass({
-    ...device,
-    townlands: createTownlands(bundled),
-    onCrossing: device.tick,
-  });
-  compass.setLocation(settings.store.getState().simulatedLocation ?? device.manifest.start);
+  const townlands = createTownlands(bundled);
+  const location = createLocation(townlands, device.positionSensor, device.now);
+  const compass = createCompass(location.store, townlands, device.headingSensor, device.now);
+  location.simulate(settings.store.getState().simulatedLocation ?? device.manifest.start);
   const visitLog = createVisitLog(userData);
   const visitRecorder = await startVisitRecorder(userData, settings.store, visitLog, device.newId);
-  followScreen(compass.store, visitRecorder, device.now);
+  location.onFix(visitRecorder.take);
+  location.onFix(watchCrossings(device.tick));
   let mapFiles: MapFiles | undefined;
-  const stopWatching = device.watchForeground(compass.setForeground);
 
-  // A permission given for one use has lapsed by the next launch.
-  const stopAsking = compass.store.subscribe(({ access }) => {
-    if (access === null) return;
-    stopAsking();
-    if (access === 'unasked' && settings.store.getState().tourSeen) void compass.requestAccess();
+  const stopWatching = device.watchForeground((isForeground) => {
+    location.setForeground(isForeground);
+    if (!isForeground) void visitRecorder.flush();
   });
 
-  function stop(): void {
+  // A permission given for one use has lapsed by the next launch.
+  const stopAsking = location.store.subscribe(({ access }) => {
+    if (access === null) return;
+    stopAsking();
+    if (access === 'unasked' && settings.store.getState().tourSeen) void location.requestAccess();
+  });
+
+  function stopSensors(): void {
     stopWatching();
-    compass.setForeground(false);
+    location.setForeground(false);
   }
   void failure.then((kind) => {
-    if (kind) stop();
+    if (kind) stopSensors();
     dataFailure.setState(kind, true);
   });
 
@@ -101,6 +111,7 @@ export async function startApp(device: Device): Promise<App> {
     dataFailure,
     userData,
     settings,
+    location,
     compass,
     visitLog,
     visitRecorder,
@@ -108,14 +119,19 @@ export async function startApp(device: Device): Promise<App> {
     finishTour() {
       stopAsking();
       void settings.change({ tourSeen: true });
-      void compass.requestAccess();
+      void location.requestAccess();
     },
-    chooseLocation(location) {
+    chooseLocation(simulatedLocation) {
       stopAsking();
-      void settings.change({ simulatedLocation: location });
-      compass.setLocation(location);
-      if (!location) void compass.requestAccess();
+      void settings.change({ simulatedLocation });
+      location.simulate(simulatedLocation);
+      if (!simulatedLocation) void location.requestAccess();
     },
-    stop,
+    async stop() {
+      stopSensors();
+      await visitRecorder.flush();
+      await userData.close();
+      await bundled.closeAsync().catch(logged('Closing the townland data'));
+    },
   };
 }

@@ -14,9 +14,13 @@ import { AppContext, useStartedApp } from '@/hooks/useApp';
 import { useRelaunch } from '@/hooks/useDevice';
 import { useDataFailure } from '@/hooks/useFailures';
 import { useSetting } from '@/hooks/useSettings';
-import type { Device } from '@/services/app';
+import type { App } from '@/services/app';
 
-export function Root({ device }: { device: Device }): ReactNode {
+interface Props {
+  starting: Promise<App>;
+}
+
+export function Root({ starting }: Props): ReactNode {
   const { ground } = useColours();
   return (
     <GestureHandlerRootView style={[styles.fill, { backgroundColor: ground }]}>
@@ -28,7 +32,7 @@ export function Root({ device }: { device: Device }): ReactNode {
               <ErrorBoundary
                 fallback={(retry) => <FailureScreen kind="unexpected" onRetry={retry} />}
               >
-                <Launch device={device} />
+                <Launch starting={starting} />
               </ErrorBoundary>
             </KeyboardAvoidingView>
           </SafeAreaView>
@@ -38,8 +42,8 @@ export function Root({ device }: { device: Device }): ReactNode {
   );
 }
 
-function Launch({ device }: { device: Device }): ReactNode {
-  const app = useStartedApp(device);
+function Launch({ starting }: Props): ReactNode {
+  const app = useStartedApp(starting);
   return (
     app && (
       <AppContext value={app}>

@@ -6,7 +6,6 @@ import { IconAction } from '@/components/common/Action';
 import { Header } from '@/components/common/Header';
 import { Notice } from '@/components/common/Notice';
 import { Page } from '@/components/common/Page';
-import { Banners } from '@/components/compass/Banners';
 import { CompassHelp } from '@/components/compass/CompassHelp';
 import { CurrentCard } from '@/components/compass/CurrentCard';
 import { FacingCard } from '@/components/compass/FacingCard';
@@ -14,13 +13,15 @@ import { LocationMenu } from '@/components/compass/LocationMenu';
 import { Readout } from '@/components/compass/Readout';
 import { Sightings } from '@/components/compass/Sightings';
 import { Dial } from '@/components/dial/Dial';
+import { Banners } from '@/components/location/Banners';
 import { GUTTER } from '@/components/theme/tokens';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useCompass, useHeadingSensor } from '@/hooks/useCompass';
+import { useCompass, useDialShown } from '@/hooks/useCompass';
 import { useDialHeading } from '@/hooks/useDialHeading';
+import { useLocation } from '@/hooks/useLocation';
 import { useSetting, useStrings } from '@/hooks/useSettings';
-import { bannersOf, livePlaceOf } from '@/utils/compass/compassState';
 import { joinParts } from '@/utils/general/format';
+import { bannersOf, livePlaceOf } from '@/utils/location/locationState';
 import { commonStrings } from '@/utils/strings/common';
 import { compassStrings } from '@/utils/strings/compass';
 
@@ -34,15 +35,17 @@ export function CompassScreen(): ReactNode {
   const [isCompassMode] = useSetting('compassMode');
   const [sheet, setSheet] = useState<'menu' | 'help' | null>(null);
   const heading = useDialHeading();
-  useHeadingSensor(useIsFocused());
+  useDialShown(useIsFocused());
 
-  const { canFace, isHeadingPoor, bannerCount, announcement } = useCompass((state) => {
+  const { canFace, isHeadingPoor } = useCompass((state) => ({
+    canFace: state.headingDeg !== null && !!state.dialPlace?.current,
+    isHeadingPoor: state.isHeadingPoor,
+  }));
+  const { bannerCount, announcement } = useLocation((state) => {
     const current = livePlaceOf(state)?.current;
     const names =
       current && state.isForeground && joinParts([current.nameEn, current.nameGa], ', ');
     return {
-      canFace: state.headingDeg !== null && !!current,
-      isHeadingPoor: state.isHeadingPoor,
       bannerCount: bannersOf(state).length,
       announcement: names ? strings.nowIn(names) : null,
     };

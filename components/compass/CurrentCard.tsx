@@ -6,13 +6,12 @@ import { BothNames } from '@/components/common/BothNames';
 import { Plate } from '@/components/common/Plate';
 import { Type } from '@/components/common/Type';
 import { RADIUS, useColours } from '@/components/theme/tokens';
-import { useCompass } from '@/hooks/useCompass';
 import { useGoTo } from '@/hooks/useGoTo';
+import { useFixStatus, useLocation } from '@/hooks/useLocation';
 import { usePulse } from '@/hooks/usePulse';
-import { useStrings } from '@/hooks/useSettings';
+import { useLocalName, useStrings } from '@/hooks/useSettings';
 import { isEstimated } from '@/utils/data/townland';
 import { joinParts } from '@/utils/general/format';
-import { isApproximate } from '@/utils/location/position';
 import { commonStrings } from '@/utils/strings/common';
 import { compassStrings } from '@/utils/strings/compass';
 
@@ -20,24 +19,20 @@ export function CurrentCard(): ReactNode {
   const strings = useStrings(compassStrings);
   const goTo = useGoTo();
   const common = useStrings(commonStrings);
-  const { current, staleMinutes, isRough, nearName } = useCompass(
-    ({ place, staleMinutes, access }) => ({
-      current: place?.current,
-      staleMinutes,
-      isRough: place !== null && isApproximate(place.position, access),
-      nearName: place?.nearBoundaryWith?.nameEn,
-    }),
-  );
+  const localName = useLocalName();
+  const fix = useFixStatus();
+  const { current, near } = useLocation(({ place }) => ({
+    current: place?.current,
+    near: place?.nearBoundaryWith,
+  }));
   if (!current) return null;
 
-  const age = (minutes: number): string =>
-    minutes < 60 ? strings.minutes(minutes) : strings.hours(Math.floor(minutes / 60));
-  const isLive = staleMinutes === null;
-  const doubts = [
-    isRough && strings.approximate,
+  const isLive = fix.status !== 'lastKnown';
+  const doubts = joinParts([
+    fix.status === 'approximate' && fix.text,
     isEstimated(current) && common.boundaryEstimated,
-    isLive && !isRough && nearName && strings.nearBoundary(nearName),
-  ];
+    isLive && near && strings.nearBoundary(localName(near)),
+  ]);
 
   return (
     <Plate
@@ -48,18 +43,17 @@ export function CurrentCard(): ReactNode {
     >
       <View style={styles.top}>
         <Type kind="label" tone={isLive ? 'onSignMuted' : 'muted'}>
-          {isLive ? strings.youAreIn : strings.lastKnown(age(staleMinutes))}
+          {isLive ? strings.youAreIn : fix.text}
         </Type>
         <Type kind="label" tone={isLive ? 'onSignMuted' : 'muted'}>
           {common.county(current)}
         </Type>
       </View>
       <BothNames {...current} size="large" tone={isLive ? 'onSign' : 'muted'} />
-      {doubts.some(Boolean) && (
-        <Type kind="label" tone={isLive ? 'ahead' : 'muted'}>
-          {joinParts(doubts)}
-        </Type>
-      )}
+      {/* Always one line, so that nothing moves as a doubt comes or goes. */}
+      <Type kind="label" tone={isLive ? 'ahead' : 'muted'} numberOfLines={1}>
+        {doubts || '\u00a0'}
+      </Type>
     </Plate>
   );
 }

@@ -15,18 +15,22 @@ export function FacingCard(): ReactNode {
   const strings = useStrings(compassStrings);
   const goTo = useGoTo();
   const { ahead } = useColours();
-  const { townland, distance, isAcrossGap } = useCompass(({ facing }) => ({
-    townland: facing?.townland,
-    distance: facing && formatDistance(facing.distanceM),
-    isAcrossGap: facing?.isAcrossGap,
-  }));
+  const { townland, distance, isAcrossGap, isApproximate, isHeadingLive } = useCompass(
+    ({ facing, dialPlace, isHeadingLive }) => ({
+      isHeadingLive,
+      isApproximate: dialPlace?.position.isApproximate,
+      townland: facing?.townland,
+      distance: facing && formatDistance(facing.distanceM),
+      isAcrossGap: facing?.isAcrossGap,
+    }),
+  );
   return (
     <Plate kind="plate" testID="facing-card" onPress={townland && (() => goTo.detail(townland.id))}>
       <View style={styles.top}>
         <Type kind="label" tone="muted">
-          {strings.facing}
+          {isHeadingLive ? strings.facing : strings.facingLastKnown}
         </Type>
-        {distance && (
+        {distance && !isApproximate && (
           <Type kind="title" tone="onAhead" style={[styles.distance, { backgroundColor: ahead }]}>
             {distance}
           </Type>
@@ -37,9 +41,9 @@ export function FacingCard(): ReactNode {
       ) : (
         <Type kind="title">{strings.noBoundary}</Type>
       )}
-      {isAcrossGap && (
+      {(isApproximate || isAcrossGap) && (
         <Type kind="label" tone="muted">
-          {strings.acrossGap}
+          {isApproximate ? strings.noDistances : strings.acrossGap}
         </Type>
       )}
     </Plate>

@@ -9,16 +9,18 @@ import { useGoTo } from '@/hooks/useGoTo';
 import { useChooseLocation } from '@/hooks/useLocation';
 import { useStrings } from '@/hooks/useSettings';
 import { compassStrings } from '@/utils/strings/compass';
+import { locationStrings } from '@/utils/strings/location';
 
 export function LocationMenu({ onClose }: { onClose: () => void }): ReactNode {
   const goTo = useGoTo();
   const chooseLocation = useChooseLocation();
   const strings = useStrings(compassStrings);
+  const { useMyLocation, setLocation } = useStrings(locationStrings);
   const items = [
-    { icon: 'crosshairs-gps', label: strings.useMyLocation, choose: () => chooseLocation(null) },
+    { icon: 'crosshairs-gps', label: useMyLocation, choose: () => chooseLocation(null) },
     {
       icon: 'map-marker',
-      label: strings.setLocation,
+      label: setLocation,
       choose: goTo.setLocation,
     },
   ];

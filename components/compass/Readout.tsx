@@ -3,11 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { Type } from '@/components/common/Type';
 import { useCompass } from '@/hooks/useCompass';
+import { useLocation } from '@/hooks/useLocation';
 import { useStrings } from '@/hooks/useSettings';
-import { livePlaceOf } from '@/utils/compass/compassState';
 import { compassPoint } from '@/utils/compass/heading';
 import { formatGridReference } from '@/utils/coordinates/irishGrid';
 import { joinParts, wholeDeg } from '@/utils/general/format';
+import { formatAccuracy } from '@/utils/location/describeFix';
+import { livePlaceOf } from '@/utils/location/locationState';
 import { compassStrings } from '@/utils/strings/compass';
 
 /** The heading and the position, in figures. */
@@ -21,28 +23,29 @@ export function Readout(): ReactNode {
 }
 
 function Heading(): ReactNode {
-  const { points, noHeading } = useStrings(compassStrings);
+  const { points, noHeading, lastKnownHeading } = useStrings(compassStrings);
   const degrees = useCompass(({ headingDeg }) =>
     headingDeg === null ? null : wholeDeg(headingDeg),
   );
+  const isLive = useCompass(({ isHeadingLive }) => isHeadingLive);
   return degrees === null ? (
     <Type kind="small" tone="muted">
       {noHeading}
     </Type>
   ) : (
-    <Type kind="title" testID="heading" style={styles.figures}>
-      {`${degrees}° ${points[compassPoint(degrees)]}`}
+    <Type kind="title" testID="heading" tone={isLive ? undefined : 'muted'} style={styles.figures}>
+      {joinParts([`${degrees}° ${points[compassPoint(degrees)]}`, !isLive && lastKnownHeading])}
     </Type>
   );
 }
 
 function GridReference(): ReactNode {
   const { gridReference } = useStrings(compassStrings);
-  const position = useCompass((state) => livePlaceOf(state)?.position);
+  const position = useLocation((state) => livePlaceOf(state)?.position);
   const reference = position && formatGridReference(position);
   if (!position || !reference) return null;
   const text = joinParts(
-    [reference, position.source === 'gps' && `±${Math.ceil(position.accuracyM)}\u00a0m`],
+    [reference, position.source === 'gps' && formatAccuracy(position.accuracyM)],
     '  ',
   );
   return (

@@ -10,11 +10,11 @@ import { Type } from '@/components/common/Type';
 import { useCompass } from '@/hooks/useCompass';
 import { useGoTo } from '@/hooks/useGoTo';
 import { useStrings } from '@/hooks/useSettings';
-import { livePlaceOf } from '@/utils/compass/compassState';
 import { compassPoint } from '@/utils/compass/heading';
 import { formatDistance, wholeDeg } from '@/utils/general/format';
 import type { Sighting } from '@/utils/location/place';
 import { compassStrings } from '@/utils/strings/compass';
+import { locationStrings } from '@/utils/strings/location';
 
 interface Props {
   heading: SharedValue<number>;
@@ -23,7 +23,11 @@ interface Props {
 /** The neighbours or, outside coverage, the nearest townland. */
 export function Sightings({ heading }: Props): ReactNode {
   const strings = useStrings(compassStrings);
-  const place = useCompass(livePlaceOf);
+  const { banners } = useStrings(locationStrings);
+  const { place, neighbours } = useCompass(({ dialPlace, neighbours }) => ({
+    place: dialPlace,
+    neighbours,
+  }));
   if (place?.nearest) {
     return (
       <Section title={strings.nearest}>
@@ -31,13 +35,19 @@ export function Sightings({ heading }: Props): ReactNode {
       </Section>
     );
   }
-  if (!place?.current) return null;
+  if (!place?.current || !neighbours) return null;
+  if (neighbours === 'unreadable') return <Type>{banners.unreadable}</Type>;
   return (
     <Section title={strings.neighbours}>
-      {place.neighbours.map((neighbour) => (
+      {place.position.isApproximate && (
+        <Row>
+          <Type tone="muted">{strings.noDistances}</Type>
+        </Row>
+      )}
+      {neighbours.map((neighbour) => (
         <SightingRow key={neighbour.townland.id} {...neighbour} heading={heading} />
       ))}
-      {place.neighbours.length === 0 && (
+      {neighbours.length === 0 && (
         <Row>
           <Type>{strings.noNeighbours}</Type>
         </Row>
@@ -49,6 +59,7 @@ export function Sightings({ heading }: Props): ReactNode {
 function SightingRow({ townland, distanceM, bearingDeg, heading }: Sighting & Props): ReactNode {
   const { points, pointNames } = useStrings(compassStrings);
   const goTo = useGoTo();
+  const isApproximate = useCompass(({ dialPlace }) => dialPlace?.position.isApproximate);
   const pointing = useAnimatedStyle(() => ({
     transform: [{ rotate: `${bearingDeg - heading.get()}deg` }],
   }));
@@ -68,7 +79,7 @@ function SightingRow({ townland, distanceM, bearingDeg, heading }: Sighting & Pr
           <BothNames {...townland} size="small" />
         </View>
         <View style={styles.course}>
-          <Type kind="strong">{formatDistance(distanceM)}</Type>
+          {!isApproximate && <Type kind="strong">{formatDistance(distanceM)}</Type>}
           <Type kind="small" tone="muted" accessibilityLabel={pointNames[point]}>
             {`${wholeDeg(bearingDeg)}° ${points[point]}`}
           </Type>

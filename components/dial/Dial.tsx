@@ -11,7 +11,7 @@ import { DialRing, RING_WIDTH } from '@/components/dial/DialRing';
 import { Layer } from '@/components/dial/Layer';
 import { useColours } from '@/components/theme/tokens';
 import { useCompass } from '@/hooks/useCompass';
-import { livePlaceOf } from '@/utils/compass/compassState';
+import { useLocation } from '@/hooks/useLocation';
 import { dialSceneOf } from '@/utils/dial/dialScene';
 
 interface Props {
@@ -23,9 +23,9 @@ interface Props {
 /** The ground around the walker inside a compass ring, with the way ahead at the top. */
 export function Dial({ radius, heading, showsFacing }: Props): ReactNode {
   const { gap, plate, ink, ahead, onAhead } = useColours();
-  const place = useCompass(livePlaceOf);
+  const place = useCompass(({ dialPlace }) => dialPlace);
   const hasHeading = useCompass(({ headingDeg }) => headingDeg !== null);
-  const canTurn = useCompass(({ setLocation }) => setLocation !== null);
+  const canTurn = useLocation(({ simulatedLocation }) => simulatedLocation !== null);
   const reach = radius - RING_WIDTH;
   const scene = useMemo(() => place && dialSceneOf(place, reach), [place, reach]);
   const disc = { width: radius * 2, height: radius * 2, borderRadius: radius };

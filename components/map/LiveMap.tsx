@@ -4,12 +4,12 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { MapView } from '@/components/map/MapView';
 import type { MapViewProps } from '@/components/map/mapViewProps';
 import { useColours } from '@/components/theme/tokens';
-import { useCompass } from '@/hooks/useCompass';
 import { useMapFiles } from '@/hooks/useDevice';
+import { useLocation } from '@/hooks/useLocation';
 import { useMapPulse } from '@/hooks/usePulse';
 import { useStrings } from '@/hooks/useSettings';
-import { livePlaceOf } from '@/utils/compass/compassState';
 import type { Shape } from '@/utils/geometry/outline';
+import { livePlaceOf } from '@/utils/location/locationState';
 import { overlayData, overlayLayers } from '@/utils/map/overlays';
 import { mapStyleOf } from '@/utils/map/style';
 import { commonStrings } from '@/utils/strings/common';
@@ -26,7 +26,7 @@ export function LiveMap({ chosen, ...props }: Props): ReactNode {
   const { loading } = useStrings(commonStrings);
   const { data: files, hasFailed } = useMapFiles();
   const [status, setStatus] = useState<'loading' | 'drawn' | 'failed'>('loading');
-  const place = useCompass(livePlaceOf);
+  const place = useLocation(livePlaceOf);
   const [current, position] = [place?.current, place?.position];
 
   const mapStyle = useMemo(() => files && mapStyleOf(files, colours), [files, colours]);

@@ -1,6 +1,8 @@
-import { smoothToward } from '@/utils/compass/heading';
+import { smoothToward, turnDeg } from '@/utils/compass/heading';
 
 export const TICK_MS = 33;
+/** A dial at rest stays so through a tremor smaller than this. */
+const TREMOR_DEG = 0.5;
 
 interface HeadingClock {
   /** Eases toward a heading. The first one after `stop` is taken at once. */
@@ -13,7 +15,7 @@ interface HeadingClock {
  * The clock runs only while the heading is still on its way.
  */
 export function createHeadingClock(
-  onHeading: (headingDeg: number, isSettled: boolean) => void,
+  onHeading: (headingDeg: number, isAtRest: boolean) => void,
 ): HeadingClock {
   let headingDeg: number | null = null;
   let targetDeg = 0;
@@ -26,16 +28,17 @@ export function createHeadingClock(
 
   function tick(): void {
     headingDeg = smoothToward(headingDeg ?? targetDeg, targetDeg);
-    const isSettled = headingDeg === targetDeg;
-    if (isSettled) pause();
-    onHeading(headingDeg, isSettled);
+    const isAtRest = headingDeg === targetDeg;
+    if (isAtRest) pause();
+    onHeading(headingDeg, isAtRest);
   }
 
   return {
     aim(degrees) {
       targetDeg = degrees;
       if (headingDeg === null) tick();
-      else timer ??= setInterval(tick, TICK_MS);
+      else if (Math.abs(turnDeg(headingDeg, degrees)) >= TREMOR_DEG)
+        timer ??= setInterval(tick, TICK_MS);
     },
     stop() {
       pause();

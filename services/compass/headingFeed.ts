@@ -1,5 +1,7 @@
 import { createHeadingClock } from '@/services/compass/headingClock';
+import { logError } from '@/services/diagnostics/errorLog';
 import type { HeadingReading, HeadingSensor, Stop } from '@/services/sensors/sensors';
+import type { HeadingState } from '@/utils/compass/compassState';
 import { declinationDeg } from '@/utils/compass/declination';
 import { normaliseDeg } from '@/utils/compass/heading';
 import type { LatLon } from '@/utils/geometry/outline';
@@ -17,12 +19,6 @@ interface Watch {
   retry?: ReturnType<typeof setTimeout>;
 }
 
-interface TrueHeading {
-  headingDeg: number;
-  isSettled: boolean;
-  isPoor: boolean;
-}
-
 interface HeadingFeed {
   setRunning(isRunning: boolean): void;
   /** Where to take the declination. */
@@ -32,34 +28,41 @@ interface HeadingFeed {
 /** Gives the sensor's heading smoothed and from true north, or null when the sensor fails. */
 export function createHeadingFeed(
   sensor: HeadingSensor,
-  onHeading: (heading: TrueHeading | null) => void,
+  onChange: (change: Partial<HeadingState>) => void,
   now: () => number,
 ): HeadingFeed {
   let watch: Watch | null = null;
   let reading: HeadingReading | null = null;
   let point = MIDLANDS;
   let eastDeg: number | null = null;
-  const clock = createHeadingClock((headingDeg, isSettled) =>
-    onHeading({ headingDeg, isSettled, isPoor: reading?.isPoor ?? false }),
+  const clock = createHeadingClock((headingDeg, isAtRest) =>
+    onChange({ headingDeg, isAtRest, isHeadingLive: true, hasSensor: true }),
   );
 
-  function take(next: HeadingReading | null): void {
+  function take(next: HeadingReading): void {
+    if (next.isPoor !== reading?.isPoor) onChange({ isHeadingPoor: next.isPoor });
     reading = next;
-    if (!next) return clock.stop();
     const correctionDeg = next.north === 'true' ? 0 : (eastDeg ??= declinationDeg(point, now()));
     clock.aim(normaliseDeg(next.degrees + correctionDeg));
+  }
+
+  function forget(): void {
+    reading = null;
+    clock.stop();
+    onChange({ isHeadingLive: false, isHeadingPoor: false, isAtRest: true });
   }
 
   function start(): void {
     const own: Watch = (watch = {});
     own.stop = sensor.watch(
       (next) => {
-        if (watch === own) take(next);
+        if (watch === own && Number.isFinite(next.degrees)) take(next);
       },
-      () => {
+      (error) => {
         if (watch !== own) return;
-        take(null);
-        onHeading(null);
+        logError('Watching the heading', error);
+        forget();
+        onChange({ headingDeg: null });
         own.retry ??= setTimeout(() => {
           stop();
           start();
@@ -72,7 +75,7 @@ export function createHeadingFeed(
     clearTimeout(watch?.retry);
     watch?.stop?.();
     watch = null;
-    take(null);
+    forget();
   }
 
   return {
@@ -85,7 +88,7 @@ export function createHeadingFeed(
       if (Math.hypot(next.lat - point.lat, next.lon - point.lon) < SAME_PLACE_DEG) return;
       point = next;
       eastDeg = null;
-      take(reading);
+      if (reading) take(reading);
     },
   };
 }

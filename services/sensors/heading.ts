@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 import {
   type HeadingReading,
   type HeadingSensor,
+  type OnError,
   stoppable,
   type Subscription,
 } from '@/services/sensors/sensors';
@@ -22,7 +23,7 @@ export const headingSensor: HeadingSensor = {
   watch: (onReading, onError) => stoppable(subscribe(onReading, onError), onError),
 };
 
-async function subscribe(onReading: OnReading, onError: () => void): Promise<Subscription> {
+async function subscribe(onReading: OnReading, onError: OnError): Promise<Subscription> {
   if (!(await Magnetometer.isAvailableAsync())) throw new Error('No magnetometer');
   Magnetometer.setUpdateInterval(RAW_INTERVAL_MS);
   // Without location permission expo-location has no heading: iOS rejects and Android stays silent.
@@ -31,10 +32,7 @@ async function subscribe(onReading: OnReading, onError: () => void): Promise<Sub
   return { remove: () => all.forEach((subscription) => subscription.remove()) };
 }
 
-async function watchSystemHeading(
-  onReading: OnReading,
-  onError: () => void,
-): Promise<Subscription[]> {
+async function watchSystemHeading(onReading: OnReading, onError: OnError): Promise<Subscription[]> {
   // Android's accuracy may be the accelerometer's, so the field is checked as well.
   let isFieldOdd = false;
   return [

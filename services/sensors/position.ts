@@ -39,15 +39,15 @@ export const positionSensor: PositionSensor = {
     }
   },
 
-  watch(onFix, onError) {
+  watch(onReading, onError) {
     const onLocation = ({ coords, timestamp }: Location.LocationObject): void => {
       // iOS marks an invalid position with a negative accuracy. Android gives 0 when it has none.
       if ((coords.accuracy ?? 0) < 0) return;
-      onFix({
+      onReading({
         lat: coords.latitude,
         lon: coords.longitude,
         accuracyM: coords.accuracy || UNKNOWN_ACCURACY_M,
-        atMs: timestamp,
+        stampMs: timestamp,
       });
     };
     return stoppable(Location.watchPositionAsync(WATCH_OPTIONS, onLocation, onError), onError);

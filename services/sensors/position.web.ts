@@ -29,18 +29,18 @@ export const positionSensor: PositionSensor = {
 
   openSettings: null,
 
-  watch(onFix, onError) {
+  watch(onReading, onError) {
     const id = navigator.geolocation.watchPosition(
       ({ coords, timestamp }) =>
-        onFix({
+        onReading({
           lat: coords.latitude,
           lon: coords.longitude,
           accuracyM: coords.accuracy,
-          atMs: timestamp,
+          stampMs: timestamp,
         }),
       (error) => {
         noteRefusal(error);
-        onError();
+        onError(error);
       },
       OPTIONS,
     );

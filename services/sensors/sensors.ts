@@ -1,6 +1,7 @@
-import type { Fix, LocationAccess } from '@/utils/location/position';
+import type { LocationAccess, PositionReading } from '@/utils/location/position';
 
 export type Stop = () => void;
+export type OnError = (error: unknown) => void;
 
 export interface PositionSensor {
   /** Never prompts. */
@@ -9,7 +10,7 @@ export interface PositionSensor {
   requestAccess(): Promise<void>;
   /** Null where the app cannot open the system's settings. */
   openSettings: ((access: LocationAccess) => Promise<void>) | null;
-  watch(onFix: (fix: Fix) => void, onError: () => void): Stop;
+  watch(onReading: (reading: PositionReading) => void, onError: OnError): Stop;
 }
 
 export interface HeadingReading {
@@ -19,7 +20,7 @@ export interface HeadingReading {
 }
 
 export interface HeadingSensor {
-  watch(onReading: (reading: HeadingReading) => void, onError: () => void): Stop;
+  watch(onReading: (reading: HeadingReading) => void, onError: OnError): Stop;
 }
 
 export interface Subscription {
@@ -27,10 +28,10 @@ export interface Subscription {
 }
 
 /** A watch that can be stopped at once, even though it starts asynchronously. */
-export function stoppable(starting: Promise<Subscription>, onError: () => void): Stop {
+export function stoppable(starting: Promise<Subscription>, onError: OnError): Stop {
   let isStopped = false;
-  const started = starting.catch(() => {
-    if (!isStopped) onError();
+  const started = starting.catch((error) => {
+    if (!isStopped) onError(error);
   });
   return () => {
     isStopped = true;

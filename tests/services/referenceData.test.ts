@@ -1,8 +1,8 @@
 import { existsSync, readFileSync, statSync } from 'node:fs';
 
 import { openDataFolder } from '@/services/cli/nodeDatabase';
-import { createPlaceTracker } from '@/services/compass/placeTracker';
-import { cacheSurroundings } from '@/services/compass/surroundingsCache';
+import { createPlaceTracker } from '@/services/location/placeTracker';
+import { cacheSurroundings } from '@/services/location/surroundingsCache';
 import { readPresets } from '@/services/townlands/areas';
 import { createTownlands } from '@/services/townlands/townlands';
 import { courseBetween, courseToLines } from '@/utils/geometry/nearest';
@@ -111,23 +111,22 @@ async function wrongAnswers(set, file, isRight) {
       const jitter = NOISES[noise](21);
       const [entered, shown] = [new Set(), new Set()];
       let [nowMs, crossings, changes, lastId] = [0, -1, 0, null];
-      const onPlace = ({ current }, hasCrossed) => {
-        shown.add(current?.id);
-        if (hasCrossed) changes++;
-      };
-      const tracker = createPlaceTracker(townlands, { onPlace }, () => nowMs);
+      const tracker = createPlaceTracker(townlands);
       for (const point of readRoute()) {
         const townland = (await surroundingsAt(point)).locate(point.lat, point.lon);
         if (townland?.id !== lastId) crossings++;
         lastId = townland?.id;
         if (townland && courseToLines(point, ringsOf(townland)).distanceM >= 50)
           entered.add(townland.id);
-        await tracker.moveTo({
+        const before = tracker.latest();
+        const { current } = await tracker.moveTo({
           ...jitter(point),
           accuracyM: 10,
           atMs: (nowMs += 5000),
           source: 'gps',
         });
+        shown.add(current?.id);
+        if (before && before.current?.id !== current?.id) changes++;
       }
       process.stderr.write(
         `Noise ${noise}: ${changes} changes for ${crossings} crossings; ${entered.size} townlands entered\n`,

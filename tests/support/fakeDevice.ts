@@ -1,46 +1,73 @@
 import { randomUUID } from 'node:crypto';
 
+import type { Device } from '@/services/app';
 import { openDataFolder } from '@/services/cli/nodeDatabase';
 import { readManifest } from '@/services/dataBuild/write/output';
+import type { HeadingReading, OnError } from '@/services/sensors/sensors';
+import type { LatLon } from '@/utils/geometry/outline';
+import type { LocationAccess, PositionReading } from '@/utils/location/position';
 
 import { FOLDERS } from './folders';
 import { memoryUserFile } from './userDatabase';
 
-function fakeSensor() {
-  const watches = new Set();
+// Unlike the other tests, this file is type-checked, so that the fake cannot drift from `Device`.
+declare const jest: typeof import('@jest/globals').jest;
+
+function fakeSensor<Value>() {
+  const watches = new Set<{ onValue(value: Value): void; onError: OnError }>();
   return {
     watches,
-    watch(onValue, onError) {
+    watch(onValue: (value: Value) => void, onError: OnError) {
       const watch = { onValue, onError };
       watches.add(watch);
       return () => watches.delete(watch);
     },
-    emit: (value) => watches.forEach(({ onValue }) => onValue(value)),
-    fail: () => watches.forEach(({ onError }) => onError()),
+    emit: (value: Value) => watches.forEach(({ onValue }) => onValue(value)),
+    fail: () => watches.forEach(({ onError }) => onError(new Error('The sensor failed'))),
   };
 }
 
+type Options = Partial<Device> & { folder?: string; access?: LocationAccess };
+
 /** A device with real SQLite and real built data, whose sensors the test drives. Needs fake timers. */
-export function fakeDevice({ folder = FOLDERS.district, access = 'precise', ...overrides } = {}) {
-  const device = {
-    manifest: readManifest(folder),
+export function fakeDevice({
+  folder = FOLDERS.district,
+  access = 'precise',
+  ...overrides
+}: Options = {}) {
+  const [positions, headings] = [fakeSensor<PositionReading>(), fakeSensor<HeadingReading>()];
+  let fixCount = 0;
+  const controls = {
+    access,
+    isOnline: true,
+    setForeground(_isForeground: boolean) {},
+    async fix(point: LatLon, accuracyM = 5, lagMs = 0) {
+      // Two fixes never share a stamp, although the fake clock may stand still between them.
+      positions.emit({ ...point, accuracyM, stampMs: Date.now() - lagMs + fixCount++ / 1000 });
+      await wait(0);
+    },
+    turn: (degrees: number, more?: Partial<HeadingReading>) =>
+      headings.emit({ degrees, north: 'true', isPoor: false, ...more }),
+  };
+  const device: Device = {
+    manifest: readManifest(folder)!,
     openBundled: async () => openDataFolder(folder),
     userFile: memoryUserFile(),
     positionSensor: {
-      ...fakeSensor(),
-      readAccess: async () => device.access,
+      ...positions,
+      readAccess: async () => controls.access,
       requestAccess: jest.fn(async () => {}),
       openSettings: jest.fn(async () => {}),
     },
-    headingSensor: fakeSensor(),
+    headingSensor: headings,
     watchForeground(listener) {
-      device.setForeground = listener;
+      controls.setForeground = listener;
       listener(true);
       return () => {};
     },
     appVersion: '1.2.3',
     watchOnline(listener) {
-      listener(device.isOnline ?? true);
+      listener(controls.isOnline);
       return () => {};
     },
     openMapFiles: jest.fn(async () => ({
@@ -53,19 +80,10 @@ export function fakeDevice({ folder = FOLDERS.district, access = 'precise', ...o
     tick: jest.fn(),
     announce: jest.fn(),
     now: () => Date.now(),
-    ...overrides,
-
-    access,
-    async fix(point, accuracyM = 5, ageMs = 0) {
-      device.positionSensor.emit({ ...point, accuracyM, atMs: Date.now() - ageMs });
-      await wait(0);
-    },
-    turn: (degrees, more) =>
-      device.headingSensor.emit({ degrees, north: 'true', isPoor: false, ...more }),
   };
-  return device;
+  return Object.assign(controls, device, overrides);
 }
 
-export function wait(ms) {
+export function wait(ms: number) {
   return jest.advanceTimersByTimeAsync(ms);
 }

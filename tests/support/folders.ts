@@ -2,6 +2,8 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
+declare const { afterEach, beforeEach }: typeof import('@jest/globals');
+
 export const FOLDERS = {
   districtSources: 'build/test/district-sources',
   district: 'build/test/district',
@@ -12,8 +14,8 @@ export const FOLDERS = {
 
 /** Call at the top of a test file. Gives paths in a folder that is new for each test. */
 export function scratchFolder() {
-  let folder;
+  let folder: string;
   beforeEach(() => void (folder = mkdtempSync(path.join(tmpdir(), 'townland-test-'))));
   afterEach(() => rmSync(folder, { recursive: true, force: true }));
-  return (...names) => path.join(folder, ...names);
+  return (...names: string[]) => path.join(folder, ...names);
 }

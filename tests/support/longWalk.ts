@@ -1,7 +1,7 @@
 import { mock } from 'node:test';
 
 import { startApp } from '@/services/app';
-import { cacheSurroundings } from '@/services/compass/surroundingsCache';
+import { cacheSurroundings } from '@/services/location/surroundingsCache';
 import { createTownlands } from '@/services/townlands/townlands';
 
 import { fakeDevice } from './fakeDevice';
@@ -40,7 +40,7 @@ void (async () => {
     stay = { id, seconds: id === stay.id ? stay.seconds + 1 : 0 };
     if (id) longestStayS[id] = Math.max(longestStayS[id] ?? 0, stay.seconds);
 
-    device.positionSensor.emit({ ...jitter(point), accuracyM: 10, atMs: Date.now() });
+    device.positionSensor.emit({ ...jitter(point), accuracyM: 10, stampMs: Date.now() });
     if (second % 10 === 0) device.turn((second * 7) % 360);
     await flush();
     mock.timers.tick(1000);
@@ -49,7 +49,7 @@ void (async () => {
       heapBytes.push(process.memoryUsage().heapUsed);
     }
   }
-  app.stop();
   const visited = (await app.visitLog.latest(1000)).map(({ townlandId }) => townlandId);
+  await app.stop();
   console.log(JSON.stringify({ heapBytes, longestStayS, visited }));
 })();

@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { Root } from '@/components/app/Root';
+import { startApp } from '@/services/app';
 import { loadSettings } from '@/services/userData/settings';
 import { createUserData } from '@/services/userData/userData';
 
@@ -19,7 +20,7 @@ export async function renderApp({ settings, wrapper, ...options } = {}) {
   await (
     await loadSettings(createUserData(device.userFile))
   ).change({ tourSeen: true, ...settings });
-  render(<Root device={device} />, { wrapper });
+  render(<Root starting={startApp(device)} />, { wrapper });
   await pass();
   await pass();
   // Nothing is laid out in Jest, and the dial waits to know its room.

@@ -1,5 +1,5 @@
 import { startApp } from '@/services/app';
-import { bannersOf } from '@/utils/compass/compassState';
+import { bannersOf } from '@/utils/location/locationState';
 
 import { fakeDevice, wait } from './fakeDevice';
 
@@ -10,7 +10,7 @@ export async function runningApp(options) {
   await app.settings.change({ tourSeen: true });
   app.compass.setDialShown(true);
   await wait(0);
-  const state = app.compass.store.getState;
+  const state = () => ({ ...app.location.store.getState(), ...app.compass.store.getState() });
   return {
     app,
     device,

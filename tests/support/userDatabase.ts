@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
 import { openNodeDatabase } from '@/services/cli/nodeDatabase';
+import type { Database } from '@/services/database/Database';
 import { visitAt } from '@/utils/userData/visit';
 
-export const townlandNumber = (number) => ({
+export const townlandNumber = (number: number) => ({
   id: `r${number}`,
   nameEn: `Secretfield ${number}`,
   nameGa: null,
@@ -11,23 +12,23 @@ export const townlandNumber = (number) => ({
   countyGa: 'Laois',
 });
 
-export const visitNumber = (number, atMs = Date.parse('2027-06-20T10:00:00Z')) =>
+export const visitNumber = (number: number, atMs = Date.parse('2027-06-20T10:00:00Z')) =>
   visitAt(townlandNumber(number), atMs, randomUUID());
 
 /** A user database that is never damaged, opened by `open`. */
-export const userFileOf = (open) => ({
+export const userFileOf = (open: () => Database) => ({
   open: async () => open(),
   setAside: () => Promise.reject(new Error('This database is not meant to be damaged')),
   openSetAside: async () => null,
   deleteSetAside: async () => {},
 });
 
-export const userFileAt = (file) => userFileOf(() => openNodeDatabase(file));
+export const userFileAt = (file: string) => userFileOf(() => openNodeDatabase(file));
 
 /** It outlives being closed, so that a test can start the app on it again. Writes fail while `isFull`. */
 export function memoryUserFile() {
   const db = openNodeDatabase(':memory:');
-  const runAsync = (sql, params) =>
+  const runAsync: Database['runAsync'] = (sql, params) =>
     file.isFull ? Promise.reject(new Error('database or disk is full')) : db.runAsync(sql, params);
   const file = {
     ...userFileOf(() => ({ ...db, runAsync, closeAsync: async () => {} })),

@@ -1,56 +1,42 @@
 import type { Facing } from '@/utils/geometry/facing';
-import type { Place } from '@/utils/location/place';
-import { isGranted, type LocationAccess, type SetLocation } from '@/utils/location/position';
+import type { Place, Sighting } from '@/utils/location/place';
 
-export interface CompassState {
-  isForeground: boolean;
-  setLocation: SetLocation | null;
-  /** Null until it is read, and while a location is set. */
-  access: LocationAccess | null;
-  trouble: 'watch' | 'data' | null;
-  place: Place | null;
-  /** The age of the fix, once that is over two minutes. */
-  staleMinutes: number | null;
+export interface HeadingState {
   /** Smoothed, from true north. */
   headingDeg: number | null;
+  /** False from when the sensor is stopped until its next reading: the heading is the last known. */
+  isHeadingLive: boolean;
   isHeadingPoor: boolean;
-  /** The user has turned the dial, which holds until the location changes. */
+  /** The heading has stopped changing. */
+  isAtRest: boolean;
+  /** The user has turned the dial, which holds until they give it back or the location changes. */
   isTurnedByHand: boolean;
-  facing: Facing | null;
+  /** The sensor has given a heading, so there is one to give the dial back to. */
+  hasSensor: boolean;
 }
+
+/** What only the Compass screen needs. It stands still while that screen is not showing. */
+export interface Outlook {
+  /** The live place from which the dial is drawn and the rest is measured. */
+  dialPlace: Place | null;
+  /** Clockwise from north, each to the nearest point of the shared boundary. Null until read. */
+  neighbours: Sighting[] | 'unreadable' | null;
+  facing: Facing | null;
+  /** The heading along which Facing was last cast, from `dialPlace.standpoint`. */
+  facingDeg: number | null;
+}
+
+export interface CompassState extends HeadingState, Outlook {}
 
 export const INITIAL_COMPASS: CompassState = {
-  isForeground: false,
-  setLocation: null,
-  access: null,
-  trouble: null,
-  place: null,
-  staleMinutes: null,
   headingDeg: null,
+  isHeadingLive: false,
   isHeadingPoor: false,
+  isAtRest: true,
   isTurnedByHand: false,
+  hasSensor: false,
+  dialPlace: null,
+  neighbours: null,
   facing: null,
+  facingDeg: null,
 };
-
-export type Banner =
-  'locating' | 'locationOff' | 'approximateOnly' | 'simulated' | 'outside' | 'unreadable';
-
-export function bannersOf(state: CompassState): Banner[] {
-  const { setLocation, access, trouble, place, staleMinutes } = state;
-  const isOff = access !== null && !isGranted(access);
-  const isWaiting = !place || staleMinutes !== null || trouble === 'watch';
-  const holds: Record<Banner, boolean> = {
-    simulated: setLocation !== null,
-    locationOff: isOff,
-    locating: !setLocation && !isOff && isWaiting && trouble !== 'data',
-    approximateOnly: access === 'approximate',
-    outside: place?.current === null && staleMinutes === null,
-    unreadable: trouble === 'data',
-  };
-  return (Object.keys(holds) as Banner[]).filter((banner) => holds[banner]);
-}
-
-/** The place, unless its fix is too old to say where the walker is now. */
-export function livePlaceOf({ place, staleMinutes }: CompassState): Place | null {
-  return staleMinutes === null ? place : null;
-}

@@ -28,7 +28,7 @@ export interface DialScene {
 }
 
 export function dialSceneOf(place: Place, radius: number): DialScene {
-  const { position, surroundings } = place;
+  const { standpoint: position, surroundings } = place;
   const neededM = neededRadiusM(place) * MARGIN;
   const radiusM = RADII_M.find((stepM) => stepM >= neededM) ?? RADII_M[RADII_M.length - 1];
   const pointsPerM = radius / radiusM;
@@ -57,7 +57,7 @@ export function dialSceneOf(place: Place, radius: number): DialScene {
 }
 
 /** Enough for the part of the townland that the walker is in, or else to reach the nearest one. */
-function neededRadiusM({ position, current, nearest }: Place): number {
+function neededRadiusM({ standpoint: position, current, nearest }: Place): number {
   if (!current) return Math.max(500, (nearest?.distanceM ?? 0) * 1.5);
   const [{ rings }] = decodeOutline(current.geometry)
     .map((part) => ({ rings: part, awayM: courseToLines(position, part).distanceM }))

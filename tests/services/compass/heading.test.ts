@@ -9,13 +9,16 @@ withFakeClock();
 test('headings 5, 355, 5, 355 settle near north and never swing through south', async () => {
   const { app, device, state } = await runningApp();
   const seen = [];
-  app.compass.store.subscribe(({ headingDeg }) => seen.push(Math.abs(turnDeg(0, headingDeg))));
+  app.compass.store.subscribe(({ headingDeg }) => headingDeg !== null && seen.push(headingDeg));
   for (const degrees of Array(10).fill([5, 355]).flat()) {
     device.turn(degrees);
     await wait(66);
   }
-  expect(Math.max(...seen)).toBeLessThanOrEqual(5);
-  expect(Math.abs(turnDeg(0, state().headingDeg))).toBeLessThan(2);
+  const offNorth = seen.map((headingDeg) => Math.abs(turnDeg(0, headingDeg)));
+  expect([seen[0], seen.at(-1)]).toEqual([5, state().headingDeg]);
+  expect(seen.some((headingDeg) => headingDeg > 355)).toBe(true);
+  expect(Math.max(...offNorth)).toBeLessThanOrEqual(5);
+  expect(offNorth.at(-1)).toBeLessThan(2);
 });
 
 test('a 180° turn in ten events, then silence, arrives within a second and Facing follows', async () => {
@@ -30,16 +33,20 @@ test('a 180° turn in ten events, then silence, arrives within a second and Faci
   expect([faced(), state().facing.distanceM]).toEqual(['Westfield', expect.closeTo(300, 0)]);
 });
 
-test('Facing waits for more than 3° or 10 m, and turning runs no SQL', async () => {
+test('Facing waits for more than 3° or 10 m, or for the dial to rest, and turning runs no SQL', async () => {
   const { app, device, state } = await runningApp();
   await device.fix(at(0, 0));
   device.turn(90);
   const before = state().facing;
   const query = jest.spyOn(app.bundled, 'getAllAsync');
   device.turn(92.5);
-  await wait(6000);
-  await device.fix(at(8, 0));
+  await wait(200);
   expect(state().facing).toBe(before);
+  await wait(6000);
+  const rested = state().facing;
+  expect([rested === before, state().facingDeg]).toEqual([false, 92.5]);
+  await device.fix(at(8, 0));
+  expect(state().facing).toBe(rested);
   await device.fix(at(20, 0));
   expect(state().facing.distanceM).toBeCloseTo(180, 0);
   device.turn(200);

@@ -69,8 +69,8 @@ describe('position', () => {
     emit({ coords: { latitude: 53, longitude: -7, accuracy: 8 }, timestamp: 42 });
     emit({ coords: { latitude: 53, longitude: -7, accuracy: 0 }, timestamp: 43 });
     expect(onValue.mock.calls.flat()).toEqual([
-      { lat: 53, lon: -7, accuracyM: 8, atMs: 42 },
-      { lat: 53, lon: -7, accuracyM: 1000, atMs: 43 },
+      { lat: 53, lon: -7, accuracyM: 8, stampMs: 42 },
+      { lat: 53, lon: -7, accuracyM: 1000, stampMs: 43 },
     ]);
   });
 

@@ -1,7 +1,7 @@
 import { openDataFolder } from '@/services/cli/nodeDatabase';
 import { createTownlands } from '@/services/townlands/townlands';
 import { dialSceneOf } from '@/utils/dial/dialScene';
-import { describePlace } from '@/utils/location/place';
+import { placeAt } from '@/utils/location/place';
 
 import { at } from '../../support/district';
 import { FOLDERS } from '../../support/folders';
@@ -10,10 +10,7 @@ const RADIUS = 150;
 
 async function sceneAt({ lat, lon }) {
   const around = await createTownlands(openDataFolder(FOLDERS.district)).loadAround(lat, lon);
-  return dialSceneOf(
-    describePlace({ lat, lon, accuracyM: 5 }, around, around.locate(lat, lon), []),
-    RADIUS,
-  );
+  return dialSceneOf(placeAt({ lat, lon, accuracyM: 5 }, around), RADIUS);
 }
 
 test('the current townland fits the dial, with north up and the walker in the middle', async () => {

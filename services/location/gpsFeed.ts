@@ -1,5 +1,11 @@
+import { logError, logged } from '@/services/diagnostics/errorLog';
 import type { PositionSensor, Stop } from '@/services/sensors/sensors';
-import { type Fix, isGranted, type LocationAccess } from '@/utils/location/position';
+import {
+  isGranted,
+  isUsable,
+  type LocationAccess,
+  type PositionReading,
+} from '@/utils/location/position';
 
 /** Neither platform announces that location was switched off, so access is read this often. */
 const CHECK_MS = 5000;
@@ -7,8 +13,9 @@ const CHECK_MS = 5000;
 const SILENT_MS = 60_000;
 
 interface GpsListener {
+  /** Called at every check, changed or not. */
   onAccess(access: LocationAccess): void;
-  onFix(fix: Fix): void;
+  onReading(reading: PositionReading, isFirst: boolean): void;
   onError(): void;
 }
 
@@ -35,15 +42,17 @@ export function startGpsFeed(
 
   function startWatch(access: LocationAccess): void {
     const own: NonNullable<typeof watch> = (watch = { access, heardAtMs: now(), hasFailed: false });
+    let count = 0;
     own.stop = sensor.watch(
-      (fix) => {
-        if (watch !== own) return;
+      (reading) => {
+        if (watch !== own || !isUsable(reading)) return;
         own.heardAtMs = now();
         own.hasFailed = false;
-        listener.onFix(fix);
+        listener.onReading(reading, count++ === 0);
       },
-      () => {
+      (error) => {
         if (watch !== own) return;
+        logError('Watching the position', error);
         own.hasFailed = true;
         listener.onError();
       },
@@ -51,7 +60,8 @@ export function startGpsFeed(
   }
 
   async function check(): Promise<void> {
-    const access = await sensor.readAccess().catch((): LocationAccess => 'off');
+    const access =
+      (await sensor.readAccess().catch(logged('Reading the location access'))) ?? 'off';
     if (isStopped) return;
     listener.onAccess(access);
     if (watch?.access === access && !watch.hasFailed && now() - watch.heardAtMs < SILENT_MS) return;

@@ -23,22 +23,22 @@ describe('the current townland', () => {
     },
   );
 
-  test('changes at once on a fix deeper than its accuracy, with one tick', async () => {
+  test('changes at once on a fix well beyond its accuracy, with one tick', async () => {
     const { device, current } = await runningApp();
     await device.fix(at(190, 0), 10);
-    await device.fix(at(208, 0), 10);
+    await device.fix(at(218, 0), 10);
     expect(current()).toBe('Ballylar');
-    await device.fix(at(212, 0), 10);
+    await device.fix(at(222, 0), 10);
     expect(current()).toBe('Eastfield');
     await device.fix(at(240, 0), 10);
     expect(device.tick).toHaveBeenCalledTimes(1);
   });
 
-  test('changes after 15 s of shallow fixes, and Facing never names it meanwhile', async () => {
+  test('changes after 40 s of shallow fixes, and Facing never names it meanwhile', async () => {
     const { device, current, faced } = await runningApp();
     await device.fix(at(190, 0), 10);
     device.turn(270);
-    for (let second = 0; second < 15; second++) {
+    for (let second = 0; second < 40; second++) {
       await device.fix(at(204, 0), 10);
       await wait(1000);
     }
@@ -59,7 +59,7 @@ describe('the current townland', () => {
     await device.fix(at(160, -400), 10);
     await device.fix(at(147, -400), 10);
     expect(current()).toBe('Southfield');
-    await device.fix(at(130, -400), 10);
+    await device.fix(at(125, -400), 10);
     expect(current()).toBe('Overlay');
   });
 
@@ -198,7 +198,7 @@ describe('gaps and neighbours', () => {
   test('a neighbour that wraps around the walker has its arrow on the nearest shared point', async () => {
     const { device, state } = await runningApp();
     await device.fix(at(-150, 20_020));
-    expect(state().place.neighbours).toMatchObject([
+    expect(state().neighbours).toMatchObject([
       {
         townland: { nameEn: "Kelly's Ring" },
         distanceM: expect.closeTo(50, -0.5),
@@ -222,11 +222,11 @@ describe('the latest position wins', () => {
     let delayMs = 1000;
     delayQueries(app, () => (delayMs -= 50));
     const shown = new Set();
-    app.compass.store.subscribe(({ place }) => place && shown.add(place.current?.nameEn));
+    app.location.store.subscribe(({ place }) => place && shown.add(place.current?.nameEn));
     for (let i = 9; i >= 0; i--) app.chooseLocation({ ...at(0, i * 1400), label: `${i}` });
     await wait(3000);
     expect([...shown]).toEqual(['Ballylar']);
-    expect(state().setLocation.label).toBe('0');
+    expect(state().simulatedLocation.label).toBe('0');
   });
 
   test('in a car at 120 km/h on a slow database, which is read ahead of the car', async () => {

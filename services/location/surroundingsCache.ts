@@ -1,3 +1,4 @@
+import { logged } from '@/services/diagnostics/errorLog';
 import type { Townlands } from '@/services/townlands/townlands';
 import { courseBetween } from '@/utils/geometry/nearest';
 import type { LatLon } from '@/utils/geometry/outline';
@@ -12,13 +13,11 @@ export function cacheSurroundings(townlands: Townlands): (point: LatLon) => Prom
     if (loading && courseBetween(loading.centre, point).distanceM <= ROAM_M) return loading.result;
     const own = (loading = { centre: point, result: townlands.loadAround(point.lat, point.lon) });
     // A caller who waits for the result sees its failure. A failed fetch ahead is simply tried again.
-    void own.result
-      .catch(() => loaded)
-      .then((surroundings) => {
-        if (loading !== own) return;
-        loaded = surroundings;
-        loading = null;
-      });
+    void own.result.catch(logged('Reading the surroundings')).then((surroundings) => {
+      if (loading !== own) return;
+      loaded = surroundings ?? loaded;
+      loading = null;
+    });
     return own.result;
   }
 

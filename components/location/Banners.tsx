@@ -1,21 +1,21 @@
 import type { ReactNode } from 'react';
 
 import { Notice, type NoticeProps } from '@/components/common/Notice';
-import { useCompass } from '@/hooks/useCompass';
 import { useGoTo } from '@/hooks/useGoTo';
-import { useChooseLocation, useOpenLocationSettings } from '@/hooks/useLocation';
+import { useChooseLocation, useLocation, useOpenLocationSettings } from '@/hooks/useLocation';
 import { useStrings } from '@/hooks/useSettings';
-import { type Banner, bannersOf } from '@/utils/compass/compassState';
-import { compassStrings } from '@/utils/strings/compass';
+import { type Banner, bannersOf } from '@/utils/location/locationState';
+import { locationStrings } from '@/utils/strings/location';
 
 export function Banners(): ReactNode {
   const goTo = useGoTo();
   const chooseLocation = useChooseLocation();
-  const strings = useStrings(compassStrings);
-  const banners = useCompass(bannersOf);
-  const { access, label } = useCompass((state) => ({
+  const strings = useStrings(locationStrings);
+  const banners = useLocation(bannersOf);
+  const { access, label, isLongWait } = useLocation((state) => ({
     access: state.access,
-    label: state.setLocation?.label,
+    label: state.simulatedLocation?.label,
+    isLongWait: state.isLongWait,
   }));
 
   const openSettings = useOpenLocationSettings();
@@ -27,12 +27,14 @@ export function Banners(): ReactNode {
     openSettings && access && access !== 'unasked' && access !== 'askable'
       ? { label: strings.openSettings, onPress: () => void openSettings(access) }
       : { label: strings.useMyLocation, onPress: () => chooseLocation(null) };
+  const advice = { detail: strings.advice, actions: [setLocation] };
 
   const notices: Record<Banner, Omit<NoticeProps, 'text'>> = {
-    locating: { icon: 'crosshairs-question' },
+    locating: { icon: 'crosshairs-question', ...(isLongWait && advice) },
     simulated: { icon: 'map-marker', detail: label },
     locationOff: { icon: 'crosshairs-off', isWarning: true, actions: [allow, setLocation] },
-    approximateOnly: { icon: 'map-marker-radius', isWarning: true, actions: [allow] },
+    approximateOnly: { icon: 'map-marker-radius', isWarning: true, actions: [allow, setLocation] },
+    tooVague: { icon: 'map-marker-radius', isWarning: true, ...advice },
     outside: { icon: 'map-marker-off', isWarning: true, actions: [setLocation] },
     unreadable: { icon: 'alert', isWarning: true, actions: [setLocation] },
   };

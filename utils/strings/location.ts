@@ -1,0 +1,48 @@
+import { bilingual } from '@/utils/strings/bilingual';
+
+export const locationStrings = bilingual(
+  {
+    banners: {
+      locating: 'Locating…',
+      locationOff: 'Location off — enable in Settings or set a location',
+      approximateOnly:
+        'Only your approximate location is shared. Turn on precise location for this app in the phone’s Settings.',
+      simulated: 'Simulated location',
+      outside: 'Outside coverage',
+      tooVague: 'Your location is too vague to name a townland.',
+      unreadable: 'The townland data could not be read here.',
+    },
+    advice:
+      'Move to where you can see open sky. With no phone signal, a first fix can take a few minutes.',
+    openSettings: 'Open Settings',
+    useMyLocation: 'Use my location',
+    setLocation: 'Set location…',
+    noFix: 'No location yet',
+    lastKnown: 'Last known',
+    minutesAgo: (count: number): string => `${count} min ago`,
+    hoursAgo: (count: number): string => `${count} h ago`,
+    approximate: 'Approximate',
+  },
+  {
+    banners: {
+      locating: 'Do shuíomh á aimsiú…',
+      locationOff: 'Suíomh múchta — cumasaigh sna Socruithe é nó socraigh suíomh',
+      approximateOnly:
+        'Níl ach do gharshuíomh á roinnt. Cuir an suíomh beacht ar siúl don aip seo i Socruithe an fhóin.',
+      simulated: 'Suíomh ionsamhlaithe',
+      outside: 'Lasmuigh den chlúdach',
+      tooVague: 'Níl do shuíomh cruinn go leor chun baile fearainn a ainmniú.',
+      unreadable: 'Níorbh fhéidir sonraí na mbailte fearainn a léamh anseo.',
+    },
+    advice:
+      'Téigh áit a bhfuil radharc agat ar an spéir. Gan comhartha fóin, féadfaidh sé cúpla nóiméad a thógáil ar dtús.',
+    openSettings: 'Oscail na Socruithe',
+    useMyLocation: 'Úsáid mo shuíomh',
+    setLocation: 'Socraigh suíomh…',
+    noFix: 'Níl suíomh ann fós',
+    lastKnown: 'An suíomh is déanaí',
+    minutesAgo: (count) => `${count} nóim ó shin`,
+    hoursAgo: (count) => `${count} u ó shin`,
+    approximate: 'Garshuíomh',
+  },
+);
