@@ -10,15 +10,18 @@ import { openNodeDatabase } from '@/services/cli/nodeDatabase';
 
 const DOCUMENTS = fs.mkdtempSync(path.join(tmpdir(), 'townland-phone-'));
 export const SQLITE_FOLDER = path.join(DOCUMENTS, 'SQLite');
+export const CACHE_FOLDER = path.join(DOCUMENTS, 'cache');
 
 /** Call at the top of a test file. */
 export function withEmptyPhone() {
+  beforeEach(() => fs.mkdirSync(CACHE_FOLDER, { recursive: true }));
   afterEach(() => fs.rmSync(DOCUMENTS, { recursive: true, force: true }));
 }
 
 export const fileSystem = {
   documentDirectory: `${pathToFileURL(DOCUMENTS)}/`,
-  cacheDirectory: `${pathToFileURL(DOCUMENTS)}/cache/`,
+  cacheDirectory: `${pathToFileURL(CACHE_FOLDER)}/`,
+  getFreeDiskStorageAsync: jest.fn(async () => 1e10),
   makeDirectoryAsync: async (uri, { intermediates }) =>
     void fs.mkdirSync(fileURLToPath(uri), { recursive: intermediates }),
   readDirectoryAsync: async (uri) => fs.readdirSync(fileURLToPath(uri)),

@@ -5,7 +5,19 @@ export const failureStrings = bilingual(
     blocking: {
       damaged: {
         title: 'Reinstall the app',
-        body: 'The townland data could not be opened. If the phone is full, free some space and try again first, because removing the app also removes your history.',
+        body: 'The townland data is damaged. Try again first, because removing the app also removes your history.',
+      },
+      noRoom: {
+        title: 'Free some space',
+        body: 'There is no room on the phone for the townland data. Free about 100 MB and try again. Keep the app, because removing it also removes your history.',
+      },
+      notFetched: {
+        title: 'The download did not finish',
+        body: 'The townlands have to be downloaded once. Check the connection and try again. Your history and settings are safe.',
+      },
+      insecure: {
+        title: 'This needs a secure address',
+        body: 'Browsers give location and storage only to secure sites. Open the app at an address that begins with https.',
       },
       inUse: {
         title: 'Open in another tab',
@@ -28,7 +40,19 @@ export const failureStrings = bilingual(
     blocking: {
       damaged: {
         title: 'Athshuiteáil an aip',
-        body: 'Níorbh fhéidir sonraí na mbailte fearainn a oscailt. Má tá an fón lán, déan spás agus bain triail eile as ar dtús, mar imíonn do stair leis an aip.',
+        body: 'Tá damáiste déanta do shonraí na mbailte fearainn. Bain triail eile as ar dtús, mar imíonn do stair leis an aip.',
+      },
+      noRoom: {
+        title: 'Déan spás ar an bhfón',
+        body: 'Níl spás ar an bhfón do shonraí na mbailte fearainn. Déan thart ar 100 MB de spás agus bain triail eile as. Coinnigh an aip, mar imíonn do stair léi.',
+      },
+      notFetched: {
+        title: 'Níor críochnaíodh an íoslódáil',
+        body: 'Ní mór na bailte fearainn a íoslódáil uair amháin. Seiceáil an ceangal agus bain triail eile as. Tá do stair agus do shocruithe slán.',
+      },
+      insecure: {
+        title: 'Tá seoladh slán ag teastáil',
+        body: 'Ní thugann brabhsálaithe do shuíomh ná stóras ach do láithreáin shlána. Oscail an aip ag seoladh a thosaíonn le https.',
       },
       inUse: {
         title: 'Ar oscailt i gcluaisín eile',
