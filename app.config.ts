@@ -3,7 +3,7 @@ import 'tsx/cjs';
 
 import type { ExpoConfig } from 'expo/config';
 
-import { version } from './package.json';
+import { description, version } from './package.json';
 import { withNoBackup } from './services/configPlugins/withNoBackup';
 import { withOfflineRelease } from './services/configPlugins/withOfflineRelease';
 
@@ -54,7 +54,13 @@ const config: ExpoConfig = {
       'SYSTEM_ALERT_WINDOW',
     ].map((name) => `android.permission.${name}`),
   },
-  web: { output: 'single', favicon: './assets/icon.png' },
+  web: {
+    output: 'single',
+    favicon: './assets/icon.png',
+    shortName: 'Townlands',
+    description,
+    themeColor: SIGN_GREEN,
+  },
   // The web build sets this. On a phone it would move the bundled files.
   experiments: { baseUrl: process.env.TOWNLAND_BASE_URL },
   plugins: [

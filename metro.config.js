@@ -14,6 +14,10 @@ fs.cpSync(
 
 const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push('wasm', 'mbtiles', 'pbf');
+// In a browser a module is run only when first used, which keeps other screens out of the launch.
+config.transformer.getTransformOptions = async (_entries, { platform }) => ({
+  transform: { experimentalImportSupport: true, inlineRequires: platform === 'web' },
+});
 config.resolver.resolveRequest = (context, name, platform) =>
   context.resolveRequest(
     context,

@@ -10,3 +10,9 @@ declare module '@generated/*' {
   const asset: number;
   export default asset;
 }
+
+/** On the web, Metro gives a file's address. */
+declare module '*.wasm' {
+  const url: string;
+  export default url;
+}

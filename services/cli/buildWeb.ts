@@ -1,11 +1,11 @@
-import { runCommand, runExpo } from '@/services/cli/runCommand';
+import { runCommand } from '@/services/cli/runCommand';
+import { exportWebApp } from '@/services/cli/webApp/exportWebApp';
 import { ensureData } from '@/services/dataBuild/ensureData';
 import { APP_DATA_FOLDER, readManifest } from '@/services/dataBuild/write/output';
 
-// Exports whatever data was last built, unless other sources are named.
+// Exports whatever data was last built, unless other sources or another folder of data are named.
 runCommand(async () => {
-  if (process.env.TOWNLAND_SOURCES || !readManifest(APP_DATA_FOLDER)) {
-    await ensureData(APP_DATA_FOLDER, console.log);
-  }
-  runExpo(['export', '--platform', 'web', ...process.argv.slice(2)]);
+  const needsData = process.env.TOWNLAND_SOURCES || !readManifest(APP_DATA_FOLDER);
+  if (needsData && !process.env.TOWNLAND_DATA) await ensureData(APP_DATA_FOLDER, console.log);
+  await exportWebApp(process.argv.slice(2));
 });

@@ -1,20 +1,26 @@
 import bundledFile from '@generated/townlands.db';
-import { Asset } from 'expo-asset';
-import { deserializeDatabaseAsync } from 'expo-sqlite';
 
 import type { Database } from '@/services/database/Database';
+import { dataFailureOf, INSECURE } from '@/services/database/dataFailure';
+import { openWebFile } from '@/services/database/openWebFile';
 import { sqliteReady } from '@/services/database/sqliteReady';
+import { keepOffline, reportDownload } from '@/services/offline/offlineCopy';
 import type { DataManifest } from '@/utils/data/dataVersion';
 
-/** Opens the bundled database in memory. A bad download is fetched again once, past the cache. */
-export async function openBundled({ databaseSha256 }: DataManifest): Promise<Database> {
-  const { uri } = Asset.fromModule(bundledFile);
-  // The browser checks the hash itself, off the JavaScript thread. It has SHA-256 and not MD5.
-  const load = async (cache: RequestCache): Promise<ArrayBuffer> =>
-    (await fetch(uri, { cache, integrity: `sha256-${databaseSha256}` })).arrayBuffer();
-  const [bytes] = await Promise.all([load('default').catch(() => load('reload')), sqliteReady()]);
-
-  const db = await deserializeDatabaseAsync(new Uint8Array(bytes));
-  await db.execAsync('PRAGMA query_only = ON');
+/** Opens the bundled database, checked against its hash. */
+export async function openBundled(manifest: DataManifest): Promise<Database> {
+  if (!isSecureContext) throw new Error(INSECURE);
+  const [db] = await Promise.all([
+    openWebFile(bundledFile, {
+      sha256: manifest.databaseSha256,
+      onProgress: (bytes) => reportDownload(bytes / manifest.databaseBytes),
+    }),
+    // A second tab would have none of the user's settings. Any other failure is the history's to tell.
+    sqliteReady().catch((error) => {
+      if (dataFailureOf(error) === 'inUse') throw error;
+    }),
+  ]);
+  // Only now, so that the map's files take none of the connection from the first name.
+  keepOffline();
   return db;
 }

@@ -1,5 +1,8 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 
+/** As in expo-sqlite's web/wa-sqlite/AccessHandlePoolVFS.js and web/worker.ts. */
+const POOL = { folder: 'expo-sqlite', size: 6 };
+
 let ready: Promise<void> | undefined;
 
 /**
@@ -7,5 +10,22 @@ let ready: Promise<void> | undefined;
  * do so twice (maybeInitAsync in its web/worker.ts). This rejects where another tab has the files.
  */
 export function sqliteReady(): Promise<void> {
-  return (ready ??= openDatabaseAsync(':memory:').then((db) => db.closeAsync()));
+  return (ready ??= fillPool()
+    .then(() => openDatabaseAsync(':memory:'))
+    .then((db) => db.closeAsync()));
+}
+
+/**
+ * expo-sqlite keeps each database and journal in one of a pool of files, which it makes one by one
+ * and only if there are none. Cut short after the first, it would have no room for a journal ever
+ * again ("cannot create file"). It takes any empty file in the folder into the pool.
+ */
+async function fillPool(): Promise<void> {
+  const root = await navigator.storage.getDirectory();
+  const folder = await root.getDirectoryHandle(POOL.folder, { create: true });
+  const names: string[] = [];
+  for await (const name of folder.keys()) names.push(name);
+  for (let count = names.length; count < POOL.size; count++) {
+    await folder.getFileHandle(`pool-${count}`, { create: true });
+  }
 }

@@ -20,8 +20,14 @@ export function launchChromium() {
   });
 }
 
-/** A phone-sized page whose position and orientation the caller drives. */
-export async function openPhone(browser, { at, hasCompass = true, ...options } = {}) {
+/**
+ * A phone-sized page whose position and orientation the caller drives. It has a service worker only
+ * if asked, since that hides requests from a test and announces itself at a time of its own.
+ */
+export async function openPhone(
+  browser,
+  { at, hasCompass = true, hasServiceWorker = false, ...options } = {},
+) {
   const context = await browser.newContext({
     viewport: { width: 390, height: 844 },
     timezoneId: 'Europe/Dublin',
@@ -29,6 +35,7 @@ export async function openPhone(browser, { at, hasCompass = true, ...options } =
     ...options,
   });
   context.setDefaultTimeout(15_000);
+  if (!hasServiceWorker) await context.addInitScript('delete Navigator.prototype.serviceWorker');
   const page = await context.newPage();
   const cdp = await context.newCDPSession(page);
   const errors = [];

@@ -1,15 +1,11 @@
 import { execFileSync } from 'node:child_process';
 
-/** Exports the app for the web with the data in a folder inside the project. */
+/** Runs `npm run build:web` with the data in a folder inside the project. */
 export function exportWeb(dataFolder, outFolder) {
-  execFileSync('npx', ['expo', 'export', '--platform', 'web', '--output-dir', outFolder], {
-    env: {
-      ...process.env,
-      NODE_ENV: 'production',
-      TOWNLAND_DATA: dataFolder,
-      EXPO_OFFLINE: '1',
-      EXPO_NO_TELEMETRY: '1',
-    },
-  });
+  execFileSync(
+    process.execPath,
+    ['--import', 'tsx', 'services/cli/buildWeb.ts', '--output-dir', outFolder],
+    { env: { ...process.env, NODE_ENV: 'production', TOWNLAND_DATA: dataFolder } },
+  );
   return outFolder;
 }
