@@ -1,5 +1,5 @@
 import { runCommand } from '@/services/cli/runCommand';
-import { openZippedShapefile } from '@/services/dataBuild/read/zippedShapefile';
+import { openShapefile } from '@/services/dataBuild/read/features/shapefile';
 import { writeLevelZips } from '@/services/dataBuild/sample/writeShapefile';
 import { boxesMeet, boxOf } from '@/utils/geometry/outline';
 
@@ -12,7 +12,7 @@ const AROUND_CARLOW = { minX: -7.15, minY: 52.43, maxX: -6.47, maxY: 52.95 };
 runCommand(async () => {
   const [from, to] = process.argv.slice(2);
   const townland = [];
-  for await (const { properties: fields, geometry } of openZippedShapefile(from).features()) {
+  for await (const { properties: fields, geometry } of openShapefile(from).features()) {
     const outline = geometry.type === 'Polygon' ? [geometry.coordinates] : geometry.coordinates;
     if (boxesMeet(boxOf(outline[0][0]), AROUND_CARLOW)) townland.push({ fields, outline });
   }

@@ -3,8 +3,8 @@ import path from 'node:path';
 
 import { cacheFolder } from '@/services/dataBuild/read/cache';
 import { downloadFile } from '@/services/dataBuild/read/download';
+import { openShapefile } from '@/services/dataBuild/read/features/shapefile';
 import { LEVEL_FILES } from '@/services/dataBuild/read/osmLevels';
-import { openZippedShapefile } from '@/services/dataBuild/read/zippedShapefile';
 import type { Log } from '@/services/dataBuild/report';
 
 export const SAMPLE = 'sample';
@@ -29,7 +29,7 @@ async function downloadBoundaries(folder: string, log: Log): Promise<void> {
   const baseUrl = (process.env.TOWNLAND_DOWNLOAD_URL || PUBLISHER_URL).replace(/\/$/, '');
   for (const name of Object.values(LEVEL_FILES)) {
     const url = `${baseUrl}/${name}`;
-    const check = (downloaded: string): unknown => openZippedShapefile(downloaded, url);
+    const check = (downloaded: string): unknown => openShapefile(downloaded, url);
     await downloadFile({ url, file: path.join(folder, name), check, log });
   }
 }

@@ -1,9 +1,15 @@
+import { existsSync } from 'node:fs';
 import path from 'node:path';
 
 import { BuildError } from '@/services/dataBuild/BuildError';
+import type { Fields } from '@/services/dataBuild/read/features/fields';
+import { readRows } from '@/services/dataBuild/read/features/readRows';
+import { openShapefile } from '@/services/dataBuild/read/features/shapefile';
 import { readOsmRecord } from '@/services/dataBuild/read/osmRecord';
-import { type Fields, openZippedShapefile } from '@/services/dataBuild/read/zippedShapefile';
-import { type SourceArea, toPreciseOutline } from '@/services/dataBuild/shape/area';
+import type { Log } from '@/services/dataBuild/report';
+import type { ShapedArea } from '@/services/dataBuild/shape/area';
+import { joinRows } from '@/services/dataBuild/shape/polygons';
+import { simplifyAreas } from '@/services/dataBuild/shape/simplify';
 import type { Level } from '@/utils/data/townland';
 
 export const LEVEL_FILES: Record<Level, string> = {
@@ -26,30 +32,26 @@ const TELLING_FIELDS: [Level, string][] = [
 export async function readOsmLevel(
   folder: string,
   level: Level,
-): Promise<{ areas: SourceArea[]; modified: Date }> {
-  const file = path.join(folder, LEVEL_FILES[level]);
-  const shapefile = openZippedShapefile(file);
-  const areas = new Map<string, SourceArea>();
-  let row = 0;
-  for await (const { properties, geometry } of shapefile.features()) {
-    if (row++ === 0) checkLevel(file, properties, level);
-    const facts = readOsmRecord(properties, level);
-    if (!facts) throw new BuildError(`${file}: row ${row} has no OSM_ID or no name`);
-    if (geometry?.type !== 'Polygon' && geometry?.type !== 'MultiPolygon') {
-      throw new BuildError(`${file}: ${facts.nameEn} (row ${row}) has no outline`);
-    }
-    const [lon, lat] = (
-      geometry.type === 'Polygon' ? geometry.coordinates : geometry.coordinates[0]
-    )[0][0];
-    if (!(Math.abs(lon) <= 180 && Math.abs(lat) <= 90)) {
-      throw new BuildError(`${file}: its coordinates are not WGS84 longitudes and latitudes`);
-    }
-    // An area in several parts may come as several rows.
-    const outline = [...(areas.get(facts.id)?.outline ?? []), ...toPreciseOutline(geometry)];
-    areas.set(facts.id, { ...facts, outline });
-  }
-  if (areas.size === 0) throw new BuildError(`${file}: it has no rows`);
-  return { areas: [...areas.values()], modified: shapefile.modified };
+  log: Log,
+): Promise<{ areas: ShapedArea[]; modified: Date }> {
+  const file = levelFileIn(folder, level);
+  log(`Reading ${path.basename(file)}`);
+  const shapefile = openShapefile(file);
+  const rows = await readRows(
+    shapefile,
+    (first) => {
+      checkLevel(file, first, level);
+      return (fields) => readOsmRecord(fields, level);
+    },
+    log,
+  );
+  return { areas: joinRows(simplifyAreas(rows)), modified: shapefile.modified };
+}
+
+/** The zip, or else what unzipping it leaves: a folder or a bare shapefile. */
+export function levelFileIn(folder: string, level: Level): string {
+  const zip = path.join(folder, LEVEL_FILES[level]);
+  return ['.zip', '', '.shp'].map((end) => zip.replace(/\.zip$/, end)).find(existsSync) ?? zip;
 }
 
 function checkLevel(file: string, fields: Fields, level: Level): void {

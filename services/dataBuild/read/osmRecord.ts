@@ -1,5 +1,4 @@
-import { logainmIdOf, textOf } from '@/services/dataBuild/read/fields';
-import type { Fields } from '@/services/dataBuild/read/zippedShapefile';
+import { type Fields, logainmIdOf, textOf } from '@/services/dataBuild/read/features/fields';
 import { type AreaFacts, DEFAULT_ACCURACY_M } from '@/services/dataBuild/shape/area';
 import type { Level } from '@/utils/data/townland';
 

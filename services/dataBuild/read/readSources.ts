@@ -1,12 +1,11 @@
 import { SAMPLE } from '@/services/dataBuild/read/chooseSources';
-import { LEVEL_FILES, readOsmLevel } from '@/services/dataBuild/read/osmLevels';
+import { readOsmLevel } from '@/services/dataBuild/read/osmLevels';
 import type { Log } from '@/services/dataBuild/report';
 import { SAMPLE_COUNTIES, SAMPLE_CREDIT, sampleLevels } from '@/services/dataBuild/sample/hyBrasil';
 import { writeLevelZips } from '@/services/dataBuild/sample/writeShapefile';
 import type { ByLevel, PlacedArea } from '@/services/dataBuild/shape/area';
 import { COUNTIES, type CountyFacts } from '@/services/dataBuild/shape/counties';
 import { placeAreas } from '@/services/dataBuild/shape/insidePoints';
-import { simplifyAreas } from '@/services/dataBuild/shape/simplify';
 import { withTemporaryFolder } from '@/services/dataBuild/temporary';
 import type { SourceCredit } from '@/utils/data/dataVersion';
 import { LEVELS } from '@/utils/data/townland';
@@ -42,9 +41,8 @@ async function readFolder(
   let date = '';
   // The small files first, so that a fault in one of them shows at once.
   for (const level of [...LEVELS].reverse()) {
-    log(`Reading ${LEVEL_FILES[level]}`);
-    const { areas, modified } = await readOsmLevel(folder, level);
-    levels[level] = placeAreas(simplifyAreas(areas));
+    const { areas, modified } = await readOsmLevel(folder, level, log);
+    levels[level] = placeAreas(areas);
     date = localDateOf(modified);
   }
   return { levels, credits: [{ ...credit, date }] };

@@ -45,8 +45,7 @@ export interface Area extends PlacedArea {
 
 export type ByLevel<T> = Record<Level, T[]>;
 
-export function toPreciseOutline(polygon: GeoJSON.Polygon | GeoJSON.MultiPolygon): PreciseOutline {
-  const parts = polygon.type === 'Polygon' ? [polygon.coordinates] : polygon.coordinates;
+export function toPreciseOutline(parts: GeoJSON.Position[][][]): PreciseOutline {
   return parts.map((rings) => rings.map(toPreciseRing));
 }
 

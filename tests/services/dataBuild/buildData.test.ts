@@ -142,15 +142,15 @@ describe('a bad source names the file and the cause, and leaves the last good da
     ['.dbf is truncated', cutInside('areas.dbf')],
     ['wrong file', replaceRows(districtLevels().barony)],
     [
-      'not WGS84',
+      'not in Ireland',
       replaceRows([
         townlandRow(-1, 'Metric', [
           [
             [
-              [6e5, 7e5],
-              [6e5, 8e5],
-              [7e5, 7e5],
-              [6e5, 7e5],
+              [6e6, 7e5],
+              [6e6, 8e5],
+              [7e6, 7e5],
+              [6e6, 7e5],
             ],
           ],
         ]),

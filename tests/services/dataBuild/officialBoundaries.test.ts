@@ -23,7 +23,7 @@ test('official outlines replace, clip and add townlands, and the build says whic
   const tailte = writeRows(scratch('tailte.geojson'), [
     BALLYLAR,
     tailteRow(2, 'SOUTHFIELD', [[box(-800, -600, 700, -200)]], { TD_GAEILGE: 'An Gort Theas' }),
-    tailteRow(3, 'MUCKANAGHEDERDAUHAULIA AND CHARLESTOWN', [[box(-4000, 5000, 4000, 12000)]]),
+    tailteRow(3, 'MUCKANAGHEDERDAUHAULIA AND CHARLESTOWN', [[box(-4000, 5000, 4000, 14000)]]),
     tailteRow(4, "O'HARA'S ISLAND", [[box(700, -100, 800, 100)]]),
     tailteRow(5, 'INTRUDER', [[box(-700, -100, -600, 0)]]),
   ]);
@@ -49,7 +49,7 @@ test('official outlines replace, clip and add townlands, and the build says whic
     r10: { nameEn: 'Ballylar', nameGa: 'An Baile Láir', areaHa: expect.closeTo(24, 0) },
     r9: { areaHa: expect.closeTo(16, 0), minX: areas.r10.maxX },
     r15: { nameGa: 'An Gort Theas' },
-    r18: { accuracyM: 20, areaHa: expect.closeTo(5600, -2) },
+    r18: { accuracyM: 20, areaHa: expect.closeTo(7200, -2) },
     t4: { nameEn: "O'Hara's Island", jurisdiction: 'IE' },
     n9: { nameEn: 'New Take', jurisdiction: 'NI' },
   });

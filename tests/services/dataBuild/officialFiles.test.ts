@@ -13,6 +13,7 @@ import { mapVertices } from '@/utils/geometry/outline';
 import { box } from '../../support/district';
 import { scratchFolder } from '../../support/folders';
 import { collectionOf, inGrid, tailteRow, writeRows } from '../../support/officialFixtures';
+import { PRJ } from '../../support/projectionFiles';
 
 const scratch = scratchFolder();
 const OUTLINE = [[box(0, 0, 410, 310)]];
@@ -54,14 +55,22 @@ test.each([
   ],
   ['ITM with a crs', () => json(inGrid(ROWS, 'itm'), crs('urn:ogc:def:crs:EPSG::2157'))],
   ['the Irish Grid with no crs', () => json(inGrid(ROWS, 'irishGrid'))],
+  ["GDAL's name for degrees", () => json(ROWS, crs('urn:ogc:def:crs:OGC:1.3:CRS84'))],
+  [
+    'a GeometryCollection',
+    () => {
+      const collection = collectionOf(ROWS);
+      const line = { type: 'LineString', coordinates: OUTLINE[0][0] };
+      const geometries = [line, collection.features[0].geometry];
+      collection.features[0].geometry = { type: 'GeometryCollection', geometries };
+      return text(JSON.stringify(collection));
+    },
+  ],
   ['Z values', () => json(moved(([x, y]) => [x, y, 0]))],
   ['a zipped shapefile', () => writeRows(scratch('a.zip'), ROWS)],
   [
     'a shapefile in the Irish Grid',
-    () =>
-      zipWith(inGrid(ROWS, 'irishGrid'), () => ({
-        'areas.prj': 'PROJCS["TM65_Irish_Grid",GEOGCS["GCS_TM65"]]',
-      })),
+    () => zipWith(inGrid(ROWS, 'irishGrid'), () => ({ 'areas.prj': PRJ.irishGrid })),
   ],
   ['a shapefile in Windows-1252', () => latin1Zip({ 'areas.cpg': '1252' })],
   [
@@ -99,19 +108,30 @@ test('one space is no Irish name, and a row with no outline is listed', async ()
   const file = json([tailteRow(1, 'GLEBE', OUTLINE), tailteRow(2, 'LOST', null)]);
   const { outlines } = await readOfficialFiles([file], (line) => lines.push(line));
   expect(outlines).toMatchObject([{ id: 't1', nameGa: null }]);
-  expect(lines.at(-1)).toMatch(/row 2, LOST$/);
+  expect(lines.at(-1)).toMatch(/row 2, Lost, has no outline$/);
 });
 
 test.each([
   ['no such file', () => scratch('missing.zip')],
-  ['neither a .zip nor whole GeoJSON', () => text('{"type":"FeatureCollection","features":[{')],
+  [
+    'neither a shapefile nor whole GeoJSON',
+    () => text('{"type":"FeatureCollection","features":[{'),
+  ],
   ['not a GeoJSON FeatureCollection', () => text('{"error":{"code":400}}')],
-  ['no row with an id', () => json([])],
+  ['it has no rows', () => json([])],
   ['It has: ED_ID, ED_ENGLISH', () => json(withFields({ ED_ID: 1, ED_ENGLISH: 'AGHA' }))],
   ['longitude first', () => json(moved(([x, y]) => [y, x]))],
   ['-812632, 6989286, which is not in Ireland', () => json(moved(() => [-812632, 6989286]))],
-  ["not WGS84's", () => json(ROWS, crs('urn:ogc:def:crs:EPSG::4299'))],
-  ["not WGS84's", () => zipWith(ROWS, () => ({ 'areas.prj': 'GEOGCS["GCS_TM75"]' }))],
+  ['EPSG::4299, not WGS84', () => json(ROWS, crs('urn:ogc:def:crs:EPSG::4299'))],
+  [
+    'EPSG::27700, not WGS84',
+    () => json(inGrid(ROWS, 'irishGrid'), crs('urn:ogc:def:crs:EPSG::27700')),
+  ],
+  [
+    'not in Ireland in the declared system',
+    () => json(inGrid(ROWS, 'irishGrid'), crs('EPSG:2157')),
+  ],
+  ['GCS_TM75, not WGS84', () => zipWith(ROWS, () => ({ 'areas.prj': PRJ.tm75 }))],
   ['not UTF-8', () => latin1Zip({})],
   [
     'more than 500 MB.*zipped shapefile',
@@ -131,7 +151,10 @@ test('any coordinates are either read or refused with a message', async () => {
   await fc.assert(
     fc.asyncProperty(coordinates, async (value) => {
       const row = { properties: ROWS[0].fields, geometry: { type: 'Polygon', coordinates: value } };
-      const outcome = await readOutlines('file', [row]).catch((error) => error);
+      const outcome = await readOutlines(
+        { label: 'file', system: null, features: () => [row] },
+        () => {},
+      ).catch((error) => error);
       expect(outcome instanceof BuildError || outcome.areas?.length === 1).toBe(true);
     }),
     { seed: 5, numRuns: 300 },

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
-import { intersection, union } from 'polyclip-ts';
+import { difference, intersection, union } from 'polyclip-ts';
 
 import { clipTo } from '@/services/dataBuild/shape/official/clip';
+import { rehomeGivenUpGround } from '@/services/dataBuild/shape/official/givenUp';
 import { matchOutlines } from '@/services/dataBuild/shape/official/match';
 import { overlapHa } from '@/services/dataBuild/shape/official/overlap';
 import { areaHaOf, decodeOutline } from '@/utils/geometry/outline';
@@ -63,6 +64,47 @@ test('a clipped estimate stays an estimate, with the area that its source gives'
   const estimate = shapedArea('r1', 'B', rectangle(0, 0, 400, 400), { accuracyM: 150, areaHa: 9 });
   const { townlands } = clipTo([shapedArea('t1', 'A', rectangle(300, 0, 900, 400))], [estimate]);
   expect(townlands[1]).toMatchObject({ accuracyM: 150, areaHa: 9, maxX: X + 300 });
+});
+
+describe('ground that an official outline gives up', () => {
+  /** r1 is redrawn, beside the others. */
+  function redraw(before, after, others, facts = {}) {
+    const { townlands } = clipTo([shapedArea('r1', 'A', after)], others);
+    const former = [shapedArea('r1', 'A', before, facts)];
+    return rehomeGivenUpGround(former, townlands, new Set(['r1'])).townlands;
+  }
+  const [WHOLE, NARROWER] = [rectangle(0, 0, 400, 400), rectangle(0, 0, 300, 400)];
+
+  test('goes to the neighbour that shares most of its edge', () => {
+    const east = shapedArea('r2', 'B', rectangle(400, 0, 800, 400));
+    const north = shapedArea('r3', 'C', rectangle(0, 400, 800, 500));
+    expect(redraw(WHOLE, NARROWER, [north, east])).toMatchObject([
+      { maxX: X + 300 },
+      { minY: Y + 400, areaHa: north.areaHa },
+      { minX: X + 300, areaHa: expect.closeTo(east.areaHa * 1.25, 2) },
+    ]);
+  });
+
+  test('with no neighbour stays where it was, and an estimate is still called one', () => {
+    expect(redraw(WHOLE, NARROWER, [])).toMatchObject([{ maxX: X + 400, accuracyM: 20 }]);
+    expect(redraw(WHOLE, NARROWER, [], { accuracyM: 150 })).toMatchObject([{ accuracyM: 150 }]);
+  });
+
+  test('is never lost, and never in two townlands', () => {
+    const land = rectangle(-1100, -1100, 1100, 1100);
+    fc.assert(
+      fc.property(star, star, (before, after) => {
+        const round = shapedArea('r2', 'B', difference(land, before));
+        const [a, b] = redraw(before, after, [round]).map(({ geometry }) =>
+          decodeOutline(geometry),
+        );
+        // Rounding a corner can leave a sliver, a few centimetres wide, along one edge.
+        expect(areaHaOf(difference(land, a, b))).toBeLessThan(5e-3);
+        expect(areaHaOf(intersection(a, b))).toBeLessThan(5e-3);
+      }),
+      { seed: 5, numRuns: 50 },
+    );
+  });
 });
 
 describe('matching', () => {

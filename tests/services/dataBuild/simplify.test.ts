@@ -7,7 +7,7 @@ import { ringsOf, toLatLon } from '@/utils/geometry/outline';
 
 import { at, ringOf } from '../../support/district';
 
-const area = (...rings) => ({ outline: toPreciseOutline({ type: 'Polygon', coordinates: rings }) });
+const area = (...rings) => ({ outline: toPreciseOutline([rings]) });
 const wiggle = fc.array(
   fc.integer({ min: -40, max: 40 }).map((n) => n / 10),
   { minLength: 20, maxLength: 80, size: 'max' },

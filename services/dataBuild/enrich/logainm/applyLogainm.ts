@@ -1,5 +1,5 @@
 import { findPlaces } from '@/services/dataBuild/enrich/logainm/findPlaces';
-import { textOf } from '@/services/dataBuild/read/fields';
+import { textOf } from '@/services/dataBuild/read/features/fields';
 import { readLogainm } from '@/services/dataBuild/read/logainm/api';
 import { type LogainmPlace, mainNameOf } from '@/services/dataBuild/read/logainm/place';
 import { labelOf, type Log, logCounts, logLists } from '@/services/dataBuild/report';

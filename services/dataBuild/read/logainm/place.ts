@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { AllNames } from '@/services/dataBuild/enrich/searchNames';
-import { textOf } from '@/services/dataBuild/read/fields';
+import { textOf } from '@/services/dataBuild/read/features/fields';
 
 /** The data dictionary capitalises names that clients of the API see in camel case. */
 function record<Shape extends z.ZodRawShape>(shape: Shape): z.ZodType<z.infer<z.ZodObject<Shape>>> {

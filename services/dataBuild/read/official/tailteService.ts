@@ -1,11 +1,12 @@
 import { z } from 'zod';
 
 import { BuildError } from '@/services/dataBuild/BuildError';
-import { FEATURES } from '@/services/dataBuild/read/geoJson';
+import type { Feature } from '@/services/dataBuild/read/features/featureFile';
+import { FEATURES } from '@/services/dataBuild/read/features/geoJson';
 import { type Get, readService, RequestError } from '@/services/dataBuild/read/jsonService';
 import { creditOf, TAILTE } from '@/services/dataBuild/read/official/publishers';
-import { readOutlines, type Row } from '@/services/dataBuild/read/official/readOutlines';
-import { type Log, logLists } from '@/services/dataBuild/report';
+import { readOutlines } from '@/services/dataBuild/read/official/readOutlines';
+import type { Log } from '@/services/dataBuild/report';
 import type { ShapedArea } from '@/services/dataBuild/shape/area';
 import { simplifyAreas } from '@/services/dataBuild/shape/simplify';
 import type { SourceCredit } from '@/utils/data/dataVersion';
@@ -42,9 +43,8 @@ export async function readTailteService(log: Log): Promise<TailteNames> {
         return new RequestError(`${url}: the service answered ${code} (${message}).`, code);
       },
     },
-    (get) => readOutlines(url, rowsOf(get)),
+    (get) => readOutlines({ label: url, system: 'degrees', features: () => rowsOf(get) }, log),
   );
-  logLists(log, { 'rows with no id, name or outline': result.skipped });
   return { outlines: simplifyAreas(result.areas), credit: creditOf(TAILTE, 'names', date) };
 }
 
@@ -52,7 +52,7 @@ export async function readTailteService(log: Log): Promise<TailteNames> {
  * Pages until the layer's own count is reached. A page may hold fewer rows than were asked for, so
  * the offset moves on by those that came.
  */
-async function* rowsOf(get: Get): AsyncGenerator<Row> {
+async function* rowsOf(get: Get): AsyncGenerator<Feature> {
   const { maxRecordCount, fields } = await get('?f=json', LAYER);
   const needed = Object.values(TAILTE.fields).map((names) => {
     const field = fields.find(({ name }) => names.includes(name.toUpperCase()));

@@ -4,9 +4,11 @@ import { labelOf, type Log, logCounts, logLists } from '@/services/dataBuild/rep
 import type { ByLevel, PlacedArea, ShapedArea } from '@/services/dataBuild/shape/area';
 import { indexAreas } from '@/services/dataBuild/shape/areaIndex';
 import { placeAreas } from '@/services/dataBuild/shape/insidePoints';
-import { clipTo, joinShapes } from '@/services/dataBuild/shape/official/clip';
+import { clipTo } from '@/services/dataBuild/shape/official/clip';
+import { rehomeGivenUpGround } from '@/services/dataBuild/shape/official/givenUp';
 import { matchAndFill } from '@/services/dataBuild/shape/official/matchAndFill';
 import { overlapHa } from '@/services/dataBuild/shape/official/overlap';
+import { joinRows, joinShapes } from '@/services/dataBuild/shape/polygons';
 import type { SourceCredit } from '@/utils/data/dataVersion';
 import { groupBy } from '@/utils/general/groups';
 import { decodeOutline } from '@/utils/geometry/outline';
@@ -34,16 +36,19 @@ export function applyBoundaries(
   const others = levels.townland.filter((townland) => !byTownland.has(townland));
 
   const free = new Set(onFreeGround(unmatched, [...redrawn, ...others]));
-  const added = [...groupBy([...free], ({ id }) => id).values()].map((parts) => ({
-    ...parts[0],
-    ...joinShapes(parts),
-  }));
+  const added = joinRows([...free]);
 
-  const { townlands, clippedCount, covered, tangled } = clipTo([...redrawn, ...added], others);
-  levels.townland = placeAreas(townlands);
-  findParents(levels, new Set(added.map(({ id }) => id)));
+  const official = [...redrawn, ...added];
+  const { townlands, clippedCount, covered, tangled } = clipTo(official, others);
+  log('Finding townlands for the ground that they give up');
+  const rehomed = rehomeGivenUpGround([...byTownland.keys()], townlands, idsOf(official));
+  levels.townland = placeAreas(rehomed.townlands);
+  findParents(levels, idsOf(added));
 
-  logCounts(log, { 'neighbours clipped': clippedCount });
+  logCounts(log, {
+    'neighbours clipped': clippedCount,
+    'pieces of given-up ground kept in a townland': rehomed.pieceCount,
+  });
   logLists(log, {
     'not matched, and added': [...free].map(labelOf),
     'not matched, and left out because a townland lies there': unmatched
@@ -51,6 +56,8 @@ export function applyBoundaries(
       .map(labelOf),
     'kept whole under official outlines, because they would vanish': covered.map(labelOf),
     'kept whole, because they could not be clipped': tangled.map(labelOf),
+    'may leave a gap, because their old outlines could not be clipped':
+      rehomed.tangled.map(labelOf),
   });
 
   const used = [...matches.map(({ outline }) => outline), ...added];
@@ -59,6 +66,10 @@ export function applyBoundaries(
     const isUsed = used.some(({ id }) => id.startsWith(publisher.prefix));
     return date && isUsed ? [creditOf(publisher, 'townland boundaries', date)] : [];
   });
+}
+
+function idsOf(areas: ShapedArea[]): Set<string> {
+  return new Set(areas.map(({ id }) => id));
 }
 
 function onFreeGround(outlines: ShapedArea[], townlands: ShapedArea[]): ShapedArea[] {

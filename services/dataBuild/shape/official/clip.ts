@@ -1,7 +1,8 @@
-import { difference, setPrecision, union } from 'polyclip-ts';
+import { difference } from 'polyclip-ts';
 
 import type { ShapedArea } from '@/services/dataBuild/shape/area';
 import { indexAreas } from '@/services/dataBuild/shape/areaIndex';
+import { attempt, EPSILON, stitch } from '@/services/dataBuild/shape/polygons';
 import { toGridOutline } from '@/services/dataBuild/shape/simplify';
 import { isEstimated } from '@/utils/data/townland';
 import {
@@ -9,17 +10,12 @@ import {
   boxesMeet,
   boxOf,
   decodeOutline,
-  type Outline,
-  type Shape,
   toShape,
   type Vertex,
 } from '@/utils/geometry/outline';
 
 /** Less than this share of a townland is only slivers. */
 const MIN_LEFT = 0.02;
-/** Absorbs the rounding of doubles, in units and in hectares. */
-const EPSILON = 1e-6;
-const SNAP = 1e-12;
 
 interface Clipping {
   /** The winners and then the others, in the order given. */
@@ -69,9 +65,7 @@ export function clipTo(winners: ShapedArea[], others: ShapedArea[]): Clipping {
   const clipped = others.map(clip);
   const stitched = winners.map((winner) => {
     const points = corners.get(winner)?.flat();
-    const outline = points ? stitch(winner, points) : [];
-    // Rounding can flatten a rock of a unit or two.
-    return outline.length > 0 ? { ...winner, ...toShape(outline) } : winner;
+    return points ? stitch(winner, points) : winner;
   });
   return {
     townlands: [...stitched, ...clipped],
@@ -79,46 +73,4 @@ export function clipTo(winners: ShapedArea[], others: ShapedArea[]): Clipping {
     covered,
     tangled,
   };
-}
-
-/** One shape for the parts of a townland, with no line left between parts that touch. */
-export function joinShapes(parts: ShapedArea[]): Shape & { areaHa: number } {
-  const outlines = parts.map(({ geometry }) => decodeOutline(geometry));
-  const joined = parts.length > 1 && attempt(() => union(outlines[0], ...outlines.slice(1)));
-  const outline = joined ? toGridOutline(joined) : outlines.flat();
-  return { ...toShape(outline), areaHa: areaHaOf(outline) };
-}
-
-/** Null when polyclip cannot close a ring, which snapping makes rare. */
-function attempt(operation: () => Outline): Outline | null {
-  // Setting this again also drops the coordinates that it has kept to snap to.
-  setPrecision(SNAP);
-  try {
-    return operation();
-  } catch {
-    return null;
-  }
-}
-
-/**
- * A cut ends part of the way along an edge, and rounding then moves that corner off the edge. Giving
- * the edge the same corner keeps both sides on one line.
- */
-function stitch(winner: Shape, corners: Vertex[]): Outline {
-  const near = corners.filter((corner) => boxesMeet(boxOf([corner]), winner));
-  const withCorners = decodeOutline(winner.geometry).map((rings) =>
-    rings.map((ring) => ring.flatMap((b, i) => (i ? [...along(ring[i - 1], b, near), b] : [b]))),
-  );
-  return toGridOutline(withCorners);
-}
-
-/** The points that lie between the ends of an edge, in its order. */
-function along([ax, ay]: Vertex, [bx, by]: Vertex, points: Vertex[]): Vertex[] {
-  const [dx, dy] = [bx - ax, by - ay];
-  const length = Math.hypot(dx, dy);
-  const ahead = (point: Vertex): number => ((point[0] - ax) * dx + (point[1] - ay) * dy) / length;
-  return points
-    .filter((point) => Math.abs((point[0] - ax) * dy - (point[1] - ay) * dx) < EPSILON * length)
-    .filter((point) => ahead(point) > 0 && ahead(point) < length)
-    .sort((p, q) => ahead(p) - ahead(q));
 }

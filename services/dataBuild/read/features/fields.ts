@@ -1,3 +1,5 @@
+export type Fields = Record<string, unknown>;
+
 /** A field as tidy text, or null when it is blank. Some .dbf writers pad with NUL. */
 export function textOf(value: unknown): string | null {
   const text = String(value ?? '')
