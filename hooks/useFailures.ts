@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 
 import { useApp } from '@/hooks/useApp';
-import type { DataFailure } from '@/services/app';
+import type { DataFailure } from '@/services/database/dataFailure';
 import type { StorageProblem } from '@/services/userData/problems';
 
 export function useDataFailure(): DataFailure | null {

@@ -2,11 +2,11 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { type Compass, createCompass } from '@/services/compass/compass';
 import { type Database, whenOpen } from '@/services/database/Database';
+import { type DataFailure, dataFailureOf } from '@/services/database/dataFailure';
 import { logError, logged } from '@/services/diagnostics/errorLog';
 import { createLocation, type LocationService } from '@/services/location/location';
 import type { HeadingSensor, PositionSensor, Stop } from '@/services/sensors/sensors';
 import { createTownlands } from '@/services/townlands/townlands';
-import { problemOf } from '@/services/userData/problems';
 import { loadSettings, type SettingsService } from '@/services/userData/settings';
 import { createUserData, type UserData, type UserFile } from '@/services/userData/userData';
 import { createVisitLog, type VisitLog } from '@/services/visits/visitLog';
@@ -19,6 +19,8 @@ import type { MapFiles } from '@/utils/map/style';
 /** All that the app takes from the machine it runs on. */
 export interface Device {
   appVersion: string;
+  /** The codes of the user's languages, the favourite first. */
+  languages(): (string | null)[];
   manifest: DataManifest;
   openBundled(manifest: DataManifest): Promise<Database>;
   userFile: UserFile;
@@ -35,8 +37,6 @@ export interface Device {
   announce(text: string): void;
   now(): number;
 }
-
-export type DataFailure = 'damaged' | 'inUse';
 
 export interface App {
   device: Device;
@@ -67,12 +67,12 @@ export async function startApp(device: Device): Promise<App> {
     () => null,
     (error): DataFailure => {
       logError('Opening the townland data', error);
-      return problemOf(error) === 'locked' ? 'inUse' : 'damaged';
+      return dataFailureOf(error);
     },
   );
   const bundled = whenOpen(opening);
   const userData = createUserData(device.userFile);
-  const settings = await loadSettings(userData);
+  const settings = await loadSettings(userData, device.languages);
 
   const townlands = createTownlands(bundled);
   const location = createLocation(townlands, device.positionSensor, device.now);

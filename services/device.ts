@@ -2,7 +2,7 @@ import manifest from '@generated/townlands.json';
 import { reloadAppAsync } from 'expo';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
-import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
+import { getLocales } from 'expo-localization';
 import { AppState } from 'react-native';
 
 import type { Device } from '@/services/app';
@@ -10,6 +10,7 @@ import { openBundled } from '@/services/database/openBundled';
 import { announce, tick } from '@/services/feedback';
 import { openUrl } from '@/services/links';
 import { openMapFiles } from '@/services/map/mapFiles';
+import { watchOnline } from '@/services/online';
 import { headingSensor } from '@/services/sensors/heading';
 import { positionSensor } from '@/services/sensors/position';
 import { userFile } from '@/services/userData/userFile';
@@ -17,6 +18,7 @@ import { userFile } from '@/services/userData/userFile';
 /** The phone or browser that the app is running on. */
 export const device: Device = {
   appVersion: Constants.expoConfig?.version ?? '',
+  languages: () => getLocales().map(({ languageCode }) => languageCode),
   manifest,
   openBundled,
   userFile,
@@ -29,13 +31,7 @@ export const device: Device = {
     report(AppState.currentState);
     return () => subscription.remove();
   },
-  watchOnline(listener) {
-    // These read the system's own state and send nothing. When it is unknown, the link may be tried.
-    const report = ({ isConnected }: NetworkState): void => listener(isConnected !== false);
-    const subscription = addNetworkStateListener(report);
-    getNetworkStateAsync().then(report, () => report({}));
-    return () => subscription.remove();
-  },
+  watchOnline,
   openMapFiles,
   openUrl,
   newId: randomUUID,

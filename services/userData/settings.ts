@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Database } from '@/services/database/Database';
 import { readSettings, writeSettings } from '@/services/userData/settingsTable';
 import type { UserData } from '@/services/userData/userData';
+import { isLanguage } from '@/utils/strings/bilingual';
 import { DEFAULT_SETTINGS, type Settings, UNKNOWN_SETTINGS } from '@/utils/userData/settings';
 
 export interface SettingsService {
@@ -11,7 +12,11 @@ export interface SettingsService {
   change(change: Partial<Settings>): Promise<void>;
 }
 
-export async function loadSettings(userData: UserData): Promise<SettingsService> {
+/** A first launch takes its language from the device's. */
+export async function loadSettings(
+  userData: UserData,
+  deviceLanguages: () => (string | null)[] = () => [],
+): Promise<SettingsService> {
   const stored = (await userData.run(readSettings))?.result ?? UNKNOWN_SETTINGS;
   const store = createStore<Settings>(() => ({ ...DEFAULT_SETTINGS, ...stored }));
   let unsaved: Partial<Settings> = {};
@@ -29,6 +34,12 @@ export async function loadSettings(userData: UserData): Promise<SettingsService>
     await saving;
   }
   userData.onReplaced(() => void change(store.getState()));
+
+  // Whoever has been through the tour keeps the language that they know, chosen or not.
+  if (!('tourSeen' in stored || 'uiLanguage' in stored)) {
+    const uiLanguage = deviceLanguages().find(isLanguage);
+    if (uiLanguage && uiLanguage !== DEFAULT_SETTINGS.uiLanguage) void change({ uiLanguage });
+  }
 
   return { store, change };
 }

@@ -66,6 +66,7 @@ export function fakeDevice({
       return () => {};
     },
     appVersion: '1.2.3',
+    languages: () => ['en'],
     watchOnline(listener) {
       listener(controls.isOnline);
       return () => {};
