@@ -48,18 +48,26 @@ export function Action({
 
 interface IconActionProps extends Props {
   icon: string;
+  isDisabled?: boolean;
   tone?: Tone;
 }
 
-export function IconAction({ icon, label, onPress, tone = 'ink' }: IconActionProps): ReactNode {
+export function IconAction({
+  icon,
+  label,
+  onPress,
+  isDisabled,
+  tone = 'ink',
+}: IconActionProps): ReactNode {
   return (
     <Pressable
       role="button"
       aria-label={label}
+      disabled={isDisabled}
       onPress={onPress}
       style={({ pressed }) => [styles.icon, pressed && styles.pressed]}
     >
-      <Glyph name={icon} tone={tone} />
+      <Glyph name={icon} tone={isDisabled ? 'rule' : tone} />
     </Pressable>
   );
 }

@@ -1,8 +1,11 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
+import { PLATE_GROWTH, PLATE_SIDES } from '@/components/common/Plate';
 import { type Tone, Type } from '@/components/common/Type';
-import { TYPE } from '@/components/theme/tokens';
+import { COLUMN, GUTTER, TYPE, typeOf } from '@/components/theme/tokens';
 import type { Names } from '@/utils/data/townland';
+import { sizeToFit } from '@/utils/general/textWidth';
 
 const KINDS = {
   large: ['nameIrish', 'name'],
@@ -10,28 +13,39 @@ const KINDS = {
   small: ['irish', 'strong'],
 } as const;
 
-/** Body text at 200%. Names stop growing there, as larger ones would break mid-word on a phone. */
-const LARGEST = 2 * TYPE.body.fontSize;
-
 interface Props extends Names {
   size: keyof typeof KINDS;
   tone?: Tone;
 }
 
-/** Irish above English, as on a road sign, whatever the interface language. */
+/**
+ * Irish above English, as on a road sign, whatever the interface language. A long name starts
+ * smaller, so that it can grow as much as its label and still not break mid-word.
+ */
 export function BothNames({ nameEn, nameGa, size, tone }: Props): ReactNode {
   const [irish, english] = KINDS[size];
+  const { width } = useWindowDimensions();
+  const room = (Math.min(width, COLUMN.maxWidth) - 2 * GUTTER - PLATE_SIDES) / PLATE_GROWTH;
+  const fitted = (kind: typeof irish | typeof english, name: string, most: number): number =>
+    Math.max(TYPE.body.fontSize, Math.min(most, TYPE[kind].fontSize, sizeToFit(name, room)));
+  const englishSize = fitted(english, nameEn, Infinity);
+  const irishType = typeOf(TYPE[irish].fontFamily, fitted(irish, nameGa ?? '', englishSize));
   return (
     <>
-      <Type
-        kind={irish}
-        maxFontSizeMultiplier={LARGEST / TYPE[irish].fontSize}
-        tone={tone}
-        accessibilityLanguage="ga"
-      >
-        {nameGa ?? '—'}
-      </Type>
-      <Type kind={english} maxFontSizeMultiplier={LARGEST / TYPE[english].fontSize} tone={tone}>
+      {nameGa ? (
+        <Type tone={tone} accessibilityLanguage="ga" style={irishType}>
+          {nameGa}
+        </Type>
+      ) : (
+        <Type
+          aria-hidden
+          tone={tone === 'onSign' ? 'onSignMuted' : 'muted'}
+          style={{ fontSize: TYPE.small.fontSize, lineHeight: irishType.lineHeight }}
+        >
+          —
+        </Type>
+      )}
+      <Type tone={tone} style={typeOf(TYPE[english].fontFamily, englishSize)}>
         {nameEn}
       </Type>
     </>

@@ -9,19 +9,24 @@ import { commonStrings } from '@/utils/strings/common';
 
 interface Props {
   title: string;
+  /** A line under the title. */
+  below?: ReactNode;
   onBack?: () => void;
   children?: ReactNode;
 }
 
 /** A screen's title and buttons. Unlike the navigator's, it grows with its text and speaks Irish. */
-export function Header({ title, onBack, children }: Props): ReactNode {
+export function Header({ title, below, onBack, children }: Props): ReactNode {
   const { back } = useStrings(commonStrings);
   return (
     <View style={[styles.header, { backgroundColor: useColours().ground }]}>
       {onBack && <IconAction icon="arrow-left" label={back} onPress={onBack} />}
-      <Type kind="title" role="heading" maxFontSizeMultiplier={1.5} style={styles.title}>
-        {title}
-      </Type>
+      <View style={styles.title}>
+        <Type kind="title" role="heading" maxFontSizeMultiplier={1.5}>
+          {title}
+        </Type>
+        {below}
+      </View>
       {children}
     </View>
   );

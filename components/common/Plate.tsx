@@ -1,9 +1,16 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
+import { GrowthLimit } from '@/components/common/Type';
 import { RADIUS, useColours } from '@/components/theme/tokens';
 
 const INSET = 4;
+const KEYLINE = 2;
+const PADDING = 14;
+/** What a plate takes from the width of its text. */
+export const PLATE_SIDES = 2 * (INSET + KEYLINE + PADDING);
+/** Names and labels grow together this far, at which two plates still fit the smallest phone. */
+export const PLATE_GROWTH = 1.5;
 
 interface Props {
   kind: 'sign' | 'plate';
@@ -22,7 +29,7 @@ export function Plate({ kind, children, highlight, onPress, testID }: Props): Re
     <>
       {highlight}
       <View style={[styles.inner, { borderColor: kind === 'sign' ? colours.onSign : colours.ink }]}>
-        {children}
+        <GrowthLimit value={PLATE_GROWTH}>{children}</GrowthLimit>
       </View>
     </>
   );
@@ -46,9 +53,9 @@ const styles = StyleSheet.create({
   outer: { borderRadius: RADIUS.plate, padding: INSET },
   inner: {
     borderRadius: RADIUS.plate - INSET,
-    borderWidth: 2,
-    paddingHorizontal: 14,
-    paddingVertical: 10,
+    borderWidth: KEYLINE,
+    paddingHorizontal: PADDING,
+    paddingVertical: 7,
   },
   pressed: { opacity: 0.8 },
 });

@@ -39,3 +39,8 @@ export function linesOf(text: string, fontSize: number, width: number): string[]
   }
   return lines;
 }
+
+/** The largest whole size at which every word fits `width`, and the text takes about two lines. */
+export function sizeToFit(text: string, width: number): number {
+  return Math.floor(width / Math.max(widestOf(text.split(' '), 1), textWidth(text, 1) / 1.7));
+}

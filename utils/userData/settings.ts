@@ -4,6 +4,10 @@ import type { Language } from '@/utils/strings/bilingual';
 export interface Settings {
   uiLanguage: Language;
   compassMode: boolean;
+  /** The View stands in the dial's place. */
+  showsView: boolean;
+  /** The id of the townland that the guide leads to. */
+  guideTo: string | null;
   recordVisits: boolean;
   tourSeen: boolean;
   simulatedLocation: SetLocation | null;
@@ -12,6 +16,8 @@ export interface Settings {
 export const DEFAULT_SETTINGS: Settings = {
   uiLanguage: 'en',
   compassMode: true,
+  showsView: false,
+  guideTo: null,
   recordVisits: true,
   tourSeen: false,
   simulatedLocation: null,
