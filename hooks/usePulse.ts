@@ -1,7 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import {
-  cancelAnimation,
   Easing,
   useAnimatedStyle,
   useReducedMotion,
@@ -11,17 +10,48 @@ import {
 } from 'react-native-reanimated';
 
 import { useLocation } from '@/hooks/useLocation';
+import { livePlaceOf } from '@/utils/location/locationState';
 
 const PULSE_MS = 1400;
+/** An endless animation would keep a still phone drawing. */
+const REST_AFTER_MS = 30_000;
 
-/** Whether the current townland should pulse: its fix is live, it is in view, and motion is welcome. */
+const wakers = new Set<() => void>();
+
+/** Spread on a screen's outermost View, so that any touch in it wakes the pulse. */
+export const WAKES_PULSE = {
+  onStartShouldSetResponderCapture(): boolean {
+    wakers.forEach((wake) => wake());
+    return false;
+  },
+};
+
+/**
+ * Whether the current townland should pulse: its fix is live, motion is welcome, and the screen was
+ * lately opened or touched, or a boundary crossed.
+ */
 function useShouldPulse(): boolean {
-  const isLive = useLocation(
-    ({ isForeground, staleMinutes }) => isForeground && staleMinutes === null,
-  );
+  const liveId = useLocation((state) => state.isForeground && livePlaceOf(state)?.current?.id);
   const isFocused = useIsFocused();
   const isMotionReduced = useReducedMotion();
-  return isLive && isFocused && !isMotionReduced;
+  const canPulse = !!liveId && isFocused && !isMotionReduced;
+  const [isResting, setResting] = useState(false);
+  useEffect(() => {
+    if (!canPulse) return;
+    let timer: ReturnType<typeof setTimeout>;
+    const wake = (): void => {
+      clearTimeout(timer);
+      timer = setTimeout(() => setResting(true), REST_AFTER_MS);
+      setResting(false);
+    };
+    wake();
+    wakers.add(wake);
+    return () => {
+      clearTimeout(timer);
+      wakers.delete(wake);
+    };
+  }, [canPulse, liveId]);
+  return canPulse && !isResting;
 }
 
 /** A style whose opacity breathes between `least` and 1. */
@@ -31,10 +61,11 @@ export function usePulse(least: number): ReturnType<typeof useAnimatedStyle<{ op
   useEffect(() => {
     if (!shouldPulse) return;
     const breath = withTiming(least, { duration: PULSE_MS, easing: Easing.inOut(Easing.sin) });
+    // A repeat goes back to where it began, which must be 1.
+    opacity.set(1);
     opacity.set(withRepeat(breath, -1, true));
     return () => {
-      cancelAnimation(opacity);
-      opacity.set(1);
+      opacity.set(withTiming(1, { duration: PULSE_MS / 2 }));
     };
   }, [shouldPulse, least, opacity]);
   return useAnimatedStyle(() => ({ opacity: opacity.get() }));
