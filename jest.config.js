@@ -2,9 +2,11 @@ const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 // Dates in tests are a walker's in Ireland, wherever the tests run.
 process.env.TZ = 'Europe/Dublin';
+// No address at all, so that a test that downloads boundaries cannot go on to ask Copernicus.
+process.env.TOWNLAND_TERRAIN_URL = 'nowhere';
 
 const ES_MODULES =
-  'cheap-ruler|flatbush|flatqueue|polylabel|tinyqueue|pbf|quick-lru|@maplibre/vt-pbf|@mapbox/(vector-tile|point-geometry)';
+  'cheap-ruler|flatbush|flatqueue|polylabel|tinyqueue|pbf|quick-lru|p-retry|is-network-error|geojson-vt|@maplibre/vt-pbf|@mapbox/(vector-tile|point-geometry)';
 const shared = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   modulePathIgnorePatterns: ['<rootDir>/(build|dist|android|ios)/'],

@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { type Compass, createCompass } from '@/services/compass/compass';
 import { type Database, whenOpen } from '@/services/database/Database';
 import { type DataFailure, dataFailureOf } from '@/services/database/dataFailure';
+import { inKnownFormat } from '@/services/database/inKnownFormat';
 import { logError, logged } from '@/services/diagnostics/errorLog';
 import { createLocation, type LocationService } from '@/services/location/location';
 import type { HeadingSensor, PositionSensor, Stop } from '@/services/sensors/sensors';
@@ -62,7 +63,7 @@ export interface App {
 /** Joins the services. The bundled database is checked while the first fix is awaited. */
 export async function startApp(device: Device): Promise<App> {
   const dataFailure = createStore<DataFailure | null>(() => null);
-  const opening = device.openBundled(device.manifest);
+  const opening = device.openBundled(device.manifest).then(inKnownFormat);
   const failure = opening.then(
     () => null,
     (error): DataFailure => {

@@ -2,16 +2,17 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Type } from '@/components/common/Type';
+import { useCredits } from '@/hooks/useCredits';
 import { useManifest } from '@/hooks/useDevice';
 import { useStrings } from '@/hooks/useSettings';
 import { joinParts } from '@/utils/general/format';
 import { mapStrings } from '@/utils/strings/map';
 
 export function MapCredit(): ReactNode {
-  const { sources, estimatedCount } = useManifest();
+  const { estimatedCount } = useManifest();
   const { someEstimated } = useStrings(mapStrings);
-  // Settings has every credit in full. Here the official sources are named, to leave room for the map.
-  const credits = new Set(sources.map(({ name, credit }, i) => (i === 0 ? credit : name)));
+  // Settings has every credit in full.
+  const credits = new Set(useCredits().map(({ brief }) => brief));
   return (
     <Type tone="muted" maxFontSizeMultiplier={1.3} style={styles.credit}>
       {joinParts([estimatedCount > 0 && someEstimated, ...credits])}

@@ -8,9 +8,9 @@ import { Section } from '@/components/common/Section';
 import { SwitchRow } from '@/components/common/SwitchRow';
 import { Type } from '@/components/common/Type';
 import { LanguageChoice } from '@/components/settings/LanguageChoice';
+import { useCredits } from '@/hooks/useCredits';
 import { useAppVersion, useManifest } from '@/hooks/useDevice';
 import { useSetting, useStrings } from '@/hooks/useSettings';
-import { formatDate, joinParts } from '@/utils/general/format';
 import { historyStrings } from '@/utils/strings/history';
 import { settingsStrings } from '@/utils/strings/settings';
 
@@ -19,7 +19,7 @@ export function SettingsScreen(): ReactNode {
   const history = useStrings(historyStrings);
   const appVersion = useAppVersion();
   const manifest = useManifest();
-  const [language] = useSetting('uiLanguage');
+  const credits = useCredits();
   const [, setTourSeen] = useSetting('tourSeen');
   return (
     <>
@@ -38,12 +38,8 @@ export function SettingsScreen(): ReactNode {
           <Fact name={strings.dataVersion} value={manifest.version} />
         </Section>
         <Section title={strings.sources}>
-          {manifest.sources.map(({ name, date, credit }, i) => (
-            <Fact
-              key={i}
-              name={name}
-              value={joinParts([credit, formatDate(date, language)], '\n')}
-            />
+          {credits.map(({ name, full }) => (
+            <Fact key={name} name={name} value={full} />
           ))}
         </Section>
       </Page>

@@ -9,6 +9,7 @@ import { SAMPLE } from '@/services/dataBuild/read/chooseSources';
 import { type OfficialSources, readAreas } from '@/services/dataBuild/read/readAreas';
 import { readGround } from '@/services/dataBuild/read/readGround';
 import type { Log } from '@/services/dataBuild/report';
+import { checkCover } from '@/services/dataBuild/shape/baseMapCover';
 import { findLakes } from '@/services/dataBuild/shape/lakes';
 import { shapeAreas } from '@/services/dataBuild/shape/shapeAreas';
 import { cutTerrain } from '@/services/dataBuild/shape/terrain';
@@ -48,6 +49,7 @@ async function runStages(folder: string, options: BuildOptions): Promise<DataMan
   const townlands = areas.filter(({ level }) => level === 'townland');
   log('Cutting terrain and lakes');
   const terrain = cutTerrain(heights, townlands);
+  if (baseMap) checkCover(baseMap, townlands);
   const lakes = findLakes(baseMap, townlands);
 
   // Enrich

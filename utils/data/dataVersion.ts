@@ -1,11 +1,22 @@
 import type { Box } from '@/utils/geometry/outline';
 import type { SetLocation } from '@/utils/location/position';
 
+export type Source =
+  | 'sample'
+  | 'townlands'
+  | 'tailteBoundaries'
+  | 'tailteNames'
+  | 'osniBoundaries'
+  | 'logainm'
+  | 'terrain'
+  | 'baseMap';
+
 export interface SourceCredit {
-  name: string;
+  source: Source;
   /** The day the source was published or fetched, as YYYY-MM-DD. */
   date: string;
-  credit: string;
+  /** The notice that the source's licence asks for, as given. */
+  credit: string | null;
 }
 
 /** Raise this whenever the app could not read data that was built before a change. */

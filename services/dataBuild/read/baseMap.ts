@@ -51,8 +51,8 @@ export interface BaseMap {
   read(tile: Tile, layers: BaseLayer[]): BaseFeature[];
 }
 
-/** Opens an MBTiles file in the OpenMapTiles schema. */
-export function openBaseMap(file: string): BaseMap {
+/** Opens an MBTiles file in the OpenMapTiles schema, or its `contents` where they are given. */
+export function openBaseMap(file: string, contents?: Buffer): BaseMap {
   const date = localDateOf(statSync(file).mtime);
   const explained = <T>(fault: string, step: () => T): T => {
     try {
@@ -64,7 +64,7 @@ export function openBaseMap(file: string): BaseMap {
     }
   };
   return explained('is not an OpenMapTiles base map', () => {
-    const db = new Sqlite(file, { readonly: true });
+    const db = new Sqlite(contents ?? file, { readonly: true });
     const deepestZoom = checkedDeepestZoom(db);
     const select = db
       .prepare<number[], Buffer>(
@@ -78,8 +78,8 @@ export function openBaseMap(file: string): BaseMap {
         explained(`is damaged at tile ${tile.join('/')}`, () => {
           const data = select.get(tile[0], tile[1], rowOf(tile));
           if (!data) return [];
-          const contents = new VectorTile(new PbfReader(gunzipSync(data)));
-          return layers.flatMap((layer) => [...featuresOf(contents, layer)]);
+          const decoded = new VectorTile(new PbfReader(gunzipSync(data)));
+          return layers.flatMap((layer) => [...featuresOf(decoded, layer)]);
         }),
     };
   });

@@ -1,20 +1,16 @@
+import { creditOf } from '@/services/dataBuild/credits';
 import { SAMPLE } from '@/services/dataBuild/read/chooseSources';
 import { readOsmLevel } from '@/services/dataBuild/read/osmLevels';
 import type { Log } from '@/services/dataBuild/report';
-import { SAMPLE_COUNTIES, SAMPLE_CREDIT, sampleLevels } from '@/services/dataBuild/sample/hyBrasil';
+import { SAMPLE_COUNTIES, sampleLevels } from '@/services/dataBuild/sample/hyBrasil';
 import { writeLevelZips } from '@/services/dataBuild/sample/writeShapefile';
 import type { ByLevel, PlacedArea } from '@/services/dataBuild/shape/area';
 import { COUNTIES, type CountyFacts } from '@/services/dataBuild/shape/counties';
 import { placeAreas } from '@/services/dataBuild/shape/insidePoints';
 import { withTemporaryFolder } from '@/services/dataBuild/temporary';
-import type { SourceCredit } from '@/utils/data/dataVersion';
+import type { Source, SourceCredit } from '@/utils/data/dataVersion';
 import { LEVELS } from '@/utils/data/townland';
 import { localDateOf } from '@/utils/general/format';
-
-const OSM_CREDIT = {
-  name: 'OpenStreetMap, through townlands.ie',
-  credit: '© OpenStreetMap contributors. Open Database Licence.',
-};
 
 export interface BaseSource {
   levels: ByLevel<PlacedArea>;
@@ -24,17 +20,17 @@ export interface BaseSource {
 
 export async function readSources(sources: string, log: Log): Promise<BaseSource> {
   if (sources !== SAMPLE)
-    return { ...(await readFolder(sources, OSM_CREDIT, log)), countyTable: COUNTIES };
+    return { ...(await readFolder(sources, 'townlands', log)), countyTable: COUNTIES };
 
   return withTemporaryFolder(async (folder) => {
     writeLevelZips(folder, sampleLevels());
-    return { ...(await readFolder(folder, SAMPLE_CREDIT, log)), countyTable: SAMPLE_COUNTIES };
+    return { ...(await readFolder(folder, 'sample', log)), countyTable: SAMPLE_COUNTIES };
   });
 }
 
 async function readFolder(
   folder: string,
-  credit: Omit<SourceCredit, 'date'>,
+  source: Source,
   log: Log,
 ): Promise<Omit<BaseSource, 'countyTable'>> {
   const levels = {} as ByLevel<PlacedArea>;
@@ -45,5 +41,5 @@ async function readFolder(
     levels[level] = placeAreas(areas);
     date = localDateOf(modified);
   }
-  return { levels, credits: [{ ...credit, date }] };
+  return { levels, credits: [creditOf(source, date)] };
 }

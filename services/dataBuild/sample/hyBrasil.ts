@@ -1,22 +1,22 @@
 import { union } from 'polyclip-ts';
 
+import {
+  type Cell,
+  CELLS,
+  ISLET,
+  isSea,
+  LAKE,
+  ringOf,
+  type Spot,
+  squareOf,
+  warp,
+} from '@/services/dataBuild/sample/layout';
 import { sampleName } from '@/services/dataBuild/sample/names';
 import type { ShapefileRow } from '@/services/dataBuild/sample/writeShapefile';
 import type { ByLevel } from '@/services/dataBuild/shape/area';
 import type { CountyFacts } from '@/services/dataBuild/shape/counties';
-import type { LatLon, Outline, Ring, Vertex } from '@/utils/geometry/outline';
+import type { Outline } from '@/utils/geometry/outline';
 
-/**
- * Hy-Brasil, an invented island in open sea. It is laid out as a brick wall of unit cells, which
- * one smooth warp then bends into fields, so that neighbours always share their vertices.
- */
-const CENTRE = { lat: 53, lon: -10.8 };
-const CELL_DEG = { lat: 0.008, lon: 0.0135 };
-const RADIUS_CELLS = 5.7;
-const VERTICES_PER_SIDE = 16;
-
-type Cell = [column: number, row: number];
-const LAKE: Cell = [2, 1];
 const HAS_ENCLAVE: Cell = [-2, 0];
 const HAS_ISLET: Cell = [4, -2];
 const LACKS_IRISH: Cell = [0, 1];
@@ -31,7 +31,7 @@ const BARONIES = [
   ['Brasil North', 'Breasal Thuaidh'],
   ['Brasil South', 'Breasal Theas'],
 ];
-const COUNTIES = [
+export const COUNTIES: { names: string[]; town: string[]; at: Spot }[] = [
   {
     names: ['Hy-Brasil', 'Uí Bhreasail'],
     town: ['Port Brasil', 'Port Bhreasail'],
@@ -42,19 +42,15 @@ const COUNTIES = [
 /** Ids from here up are far beyond any that OpenStreetMap has given out. */
 const FIRST_ID = 990_000_000;
 
-export const SAMPLE_CREDIT = {
-  name: 'Hy-Brasil sample',
-  credit: 'An invented island. Its names and boundaries are not real.',
-};
-
 export const SAMPLE_COUNTIES: CountyFacts[] = COUNTIES.map(({ names, town, at }) => ({
   names: [names[0]],
   jurisdiction: 'IE',
-  town: { labelEn: town[0], labelGa: town[1], ...warp(at[0], at[1]) },
+  town: { labelEn: town[0], labelGa: town[1], ...warp(at) },
 }));
 
+/** Hy-Brasil's townlands, and the higher levels dissolved from them. */
 export function sampleLevels(): ByLevel<ShapefileRow> {
-  const townland = landCells().flatMap(townlandsOf);
+  const townland = CELLS.filter((cell) => !isSea(cell) && !is(cell, LAKE)).flatMap(townlandsOf);
   const dissolve = (
     field: string,
     names: string[][],
@@ -97,21 +93,8 @@ function is([column, row]: Cell, other: Cell): boolean {
   return column === other[0] && row === other[1];
 }
 
-function westOf([column, row]: Cell): number {
-  return column - (Math.abs(row) % 2) / 2;
-}
-
-function landCells(): Cell[] {
-  const span = Array.from({ length: 13 }, (_, i) => i - 6);
-  return span
-    .flatMap((row) => span.map((column): Cell => [column, row]))
-    .filter(
-      (cell) => Math.hypot(westOf(cell) + 0.5, cell[1] + 0.5) < RADIUS_CELLS && !is(cell, LAKE),
-    );
-}
-
 function townlandsOf(cell: Cell, index: number): ShapefileRow[] {
-  const [west, south] = [westOf(cell), cell[1]];
+  const [west, south] = squareOf(cell);
   const [isEast, isSouth] = [Number(cell[0] >= 0), Number(south < 0)];
   const row = (number: number, en: string, ga: string | null, outline: Outline): ShapefileRow => ({
     fields: {
@@ -125,37 +108,11 @@ function townlandsOf(cell: Cell, index: number): ShapefileRow[] {
     outline,
   });
   const { en, ga } = sampleName(index);
-  const outer = square(west, south, 1);
+  const outer = ringOf(squareOf(cell));
   if (is(cell, HAS_ENCLAVE)) {
-    const glebe = square(west + 0.375, south + 0.375, 0.25);
+    const glebe = ringOf([west + 0.375, south + 0.375, 0.25]);
     return [row(index, en, ga, [[outer, glebe]]), row(400, 'Glebe', 'An Ghléib', [[glebe]])];
   }
-  const islets = is(cell, HAS_ISLET) ? [[square(west + 2, south, 0.375)]] : [];
+  const islets = is(cell, HAS_ISLET) ? [[ringOf(ISLET)]] : [];
   return [row(index, en, is(cell, LACKS_IRISH) ? null : ga, [[outer], ...islets])];
-}
-
-function square(west: number, south: number, side: number): Ring {
-  const steps = Array.from({ length: VERTICES_PER_SIDE }, (_, i) => (side * i) / VERTICES_PER_SIDE);
-  return [
-    ...steps.map((step) => warp(west + step, south)),
-    ...steps.map((step) => warp(west + side, south + step)),
-    ...steps.map((step) => warp(west + side - step, south + side)),
-    ...steps.map((step) => warp(west, south + side - step)),
-    warp(west, south),
-  ].map(({ lat, lon }): Vertex => [lon, lat]);
-}
-
-/** A run of shears, each of which is one-to-one, so that no boundary can cross another. */
-function warp(x: number, y: number): LatLon {
-  for (const [size, rate] of [
-    [0.45, 0.7],
-    [0.17, 2.3],
-    [0.06, 5.9],
-    [0.018, 17],
-  ]) {
-    x += size * Math.sin(rate * y + 1);
-    y += size * Math.sin(rate * x + 4);
-  }
-  const round = (degrees: number): number => Number(degrees.toFixed(6));
-  return { lat: round(CENTRE.lat + y * CELL_DEG.lat), lon: round(CENTRE.lon + x * CELL_DEG.lon) };
 }

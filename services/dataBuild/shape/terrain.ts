@@ -7,7 +7,7 @@ import { boxOf, toLatLon, toVertex, type Vertex } from '@/utils/geometry/outline
 import { encodePiece, PIECE_SIZE, pieceAt, SAMPLES_PER_DEG } from '@/utils/terrain/pieces';
 
 /** Ground further than this from every townland is left out. */
-export const TERRAIN_REACH_M = 20_000;
+const TERRAIN_REACH_M = 20_000;
 
 export interface TerrainRow {
   piece: number;
@@ -71,7 +71,7 @@ function heightOf(tiles: HeightTile[], column: number, row: number): number | nu
   return null;
 }
 
-function sampleAt(vertex: Vertex): [column: number, row: number] {
+export function sampleAt(vertex: Vertex): [column: number, row: number] {
   const { lat, lon } = toLatLon(vertex);
   return [Math.round(lon * SAMPLES_PER_DEG.lon), Math.round(lat * SAMPLES_PER_DEG.lat)];
 }

@@ -45,7 +45,7 @@ test('fills only the names and ids that are missing, from every page', async () 
     r11: { ...before.r11, logainmId: '502' },
   });
   expect([offsets(), server.seen.mostAtOnce]).toEqual([['0', '2', '4'], 1]);
-  expect(readManifest(scratch('out')).sources[1].name).toBe('Tailte Éireann, names');
+  expect(readManifest(scratch('out')).sources[1].source).toBe('tailteNames');
 });
 
 test('tries again after a dropped connection, silence and an error inside a 200', async () => {

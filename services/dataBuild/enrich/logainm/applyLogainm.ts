@@ -1,3 +1,4 @@
+import { creditOf } from '@/services/dataBuild/credits';
 import { findPlaces } from '@/services/dataBuild/enrich/logainm/findPlaces';
 import { textOf } from '@/services/dataBuild/read/features/fields';
 import { readLogainm } from '@/services/dataBuild/read/logainm/api';
@@ -6,12 +7,6 @@ import { labelOf, type Log, logCounts, logLists } from '@/services/dataBuild/rep
 import type { Area } from '@/services/dataBuild/shape/area';
 import type { SourceCredit } from '@/utils/data/dataVersion';
 import { groupBy } from '@/utils/general/groups';
-
-const CREDIT = {
-  name: 'Logainm, the Placenames Database of Ireland',
-  credit:
-    'Irish-language placename data by Logainm © Government of Ireland and licensed under CC BY 4.0.',
-};
 
 /** Gives the areas Logainm's Irish names and ids, and returns its English for each glossary word. */
 export async function applyLogainm(
@@ -46,7 +41,7 @@ export async function applyLogainm(
     if (area.nameGa) area.otherNames = [...area.otherNames, area.nameGa];
     Object.assign(area, next);
   }
-  return { meanings, credit: { ...CREDIT, date } };
+  return { meanings, credit: creditOf('logainm', date) };
 }
 
 /**

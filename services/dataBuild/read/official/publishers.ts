@@ -1,4 +1,4 @@
-import type { SourceCredit } from '@/utils/data/dataVersion';
+import type { Source } from '@/utils/data/dataVersion';
 
 export interface Publisher {
   name: string;
@@ -6,7 +6,8 @@ export interface Publisher {
   prefix: string;
   /** Each field's names in the known editions, in capitals. A shapefile cuts them to ten letters. */
   fields: Record<'id' | 'nameEn' | 'nameGa' | 'logainmId', string[]>;
-  credit(year: string): string;
+  /** How its outlines are credited. */
+  source: Source;
 }
 
 export const TAILTE: Publisher = {
@@ -18,7 +19,7 @@ export const TAILTE: Publisher = {
     nameGa: ['TD_GAEILGE', 'GAEILGE', 'GLE_NAME_VALUE', 'GLE_NAME_V'],
     logainmId: ['LOGAINM_ID'],
   },
-  credit: () => '© Tailte Éireann. CC BY 4.0.',
+  source: 'tailteBoundaries',
 };
 
 const OSNI: Publisher = {
@@ -30,12 +31,7 @@ const OSNI: Publisher = {
     nameGa: [],
     logainmId: [],
   },
-  credit: (year) =>
-    `Contains LPS Intellectual Property © Crown copyright and database right (${year}). This information is licensed under the terms of the Open Government Licence.`,
+  source: 'osniBoundaries',
 };
 
 export const PUBLISHERS = [TAILTE, OSNI];
-
-export function creditOf(publisher: Publisher, what: string, date: string): SourceCredit {
-  return { name: `${publisher.name}, ${what}`, date, credit: publisher.credit(date.slice(0, 4)) };
-}

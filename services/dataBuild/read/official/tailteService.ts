@@ -1,10 +1,11 @@
 import { z } from 'zod';
 
 import { BuildError } from '@/services/dataBuild/BuildError';
+import { creditOf } from '@/services/dataBuild/credits';
 import type { Feature } from '@/services/dataBuild/read/features/featureFile';
 import { FEATURES } from '@/services/dataBuild/read/features/geoJson';
 import { type Get, readService, RequestError } from '@/services/dataBuild/read/jsonService';
-import { creditOf, TAILTE } from '@/services/dataBuild/read/official/publishers';
+import { TAILTE } from '@/services/dataBuild/read/official/publishers';
 import { readOutlines } from '@/services/dataBuild/read/official/readOutlines';
 import type { Log } from '@/services/dataBuild/report';
 import type { ShapedArea } from '@/services/dataBuild/shape/area';
@@ -45,7 +46,7 @@ export async function readTailteService(log: Log): Promise<TailteNames> {
     },
     (get) => readOutlines({ label: url, system: 'degrees', features: () => rowsOf(get) }, log),
   );
-  return { outlines: simplifyAreas(result.areas), credit: creditOf(TAILTE, 'names', date) };
+  return { outlines: simplifyAreas(result.areas), credit: creditOf('tailteNames', date) };
 }
 
 /**

@@ -4,6 +4,7 @@ import { fromArrayBuffer } from 'geotiff';
 
 import { BuildError } from '@/services/dataBuild/BuildError';
 import { messageOf } from '@/utils/general/errors';
+import { localDateOf } from '@/utils/general/format';
 import { SAMPLES_PER_DEG } from '@/utils/terrain/pieces';
 
 /** GeoTIFF's raster type for an image whose origin is its first sample, and not that one's corner. */
@@ -19,22 +20,22 @@ export interface HeightTile {
   height: number;
   /** Whole metres, row by row from the north-west corner. */
   heights: Int16Array;
-  modified: Date;
+  date: string;
 }
 
 /** Reads a GeoTIFF on Copernicus GLO-90's grid. Its own tags place it, whatever its name. */
-export async function readHeightTile(file: string): Promise<HeightTile> {
+export async function readHeightTile(file: string, label = file): Promise<HeightTile> {
   const bytes = new Uint8Array(await readFile(file));
   try {
-    return { ...(await decode(bytes.buffer)), modified: (await stat(file)).mtime };
+    return { ...(await decode(bytes.buffer)), date: localDateOf((await stat(file)).mtime) };
   } catch (cause) {
-    throw new BuildError(`${file} is not a Copernicus GLO-90 tile (${messageOf(cause)}).`, {
+    throw new BuildError(`${label} is not a Copernicus GLO-90 tile (${messageOf(cause)}).`, {
       cause,
     });
   }
 }
 
-async function decode(bytes: ArrayBuffer): Promise<Omit<HeightTile, 'modified'>> {
+async function decode(bytes: ArrayBuffer): Promise<Omit<HeightTile, 'date'>> {
   const image = await (await fromArrayBuffer(bytes)).getImage();
   const [width, height] = [image.getWidth(), image.getHeight()];
   const [[lon, lat], [lonStep, latStep]] = [image.getOrigin(), image.getResolution()];

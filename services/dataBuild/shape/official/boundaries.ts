@@ -1,5 +1,6 @@
+import { creditOf } from '@/services/dataBuild/credits';
 import type { OfficialFiles } from '@/services/dataBuild/read/official/officialFiles';
-import { creditOf, PUBLISHERS } from '@/services/dataBuild/read/official/publishers';
+import { PUBLISHERS } from '@/services/dataBuild/read/official/publishers';
 import { labelOf, type Log, logCounts, logLists } from '@/services/dataBuild/report';
 import type { ByLevel, PlacedArea, ShapedArea } from '@/services/dataBuild/shape/area';
 import { indexAreas } from '@/services/dataBuild/shape/areaIndex';
@@ -64,7 +65,7 @@ export function applyBoundaries(
   return PUBLISHERS.flatMap((publisher) => {
     const date = dates.get(publisher);
     const isUsed = used.some(({ id }) => id.startsWith(publisher.prefix));
-    return date && isUsed ? [creditOf(publisher, 'townland boundaries', date)] : [];
+    return date && isUsed ? [creditOf(publisher.source, date)] : [];
   });
 }
 
