@@ -2,21 +2,23 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 
 import type { StackRoutes } from '@/components/app/routes';
-import { Action } from '@/components/common/Action';
 import { AreaRow } from '@/components/common/AreaRow';
 import { Loaded } from '@/components/common/Loaded';
 import { Page } from '@/components/common/Page';
 import { Section } from '@/components/common/Section';
 import { Type } from '@/components/common/Type';
+import { AreaActions } from '@/components/detail/AreaActions';
 import { AreaPlate } from '@/components/detail/AreaPlate';
+import { Facts } from '@/components/detail/Facts';
 import { Glossary } from '@/components/detail/Glossary';
+import { Hierarchy } from '@/components/detail/Hierarchy';
 import { LogainmLink } from '@/components/detail/LogainmLink';
+import { Parts } from '@/components/detail/Parts';
 import { VisitDates } from '@/components/detail/VisitDates';
 import { useArea } from '@/hooks/useAreas';
 import { useGoTo } from '@/hooks/useGoTo';
 import { useStrings } from '@/hooks/useSettings';
 import type { AreaDetail } from '@/services/townlands/areas';
-import { commonStrings } from '@/utils/strings/common';
 import { compassStrings } from '@/utils/strings/compass';
 import { detailStrings } from '@/utils/strings/detail';
 
@@ -32,30 +34,16 @@ export function DetailScreen({ route }: NativeStackScreenProps<StackRoutes, 'Det
 }
 
 function Details({ area }: { area: AreaDetail }): ReactNode {
-  const strings = useStrings(detailStrings);
-  const { levels } = useStrings(commonStrings);
   const { neighbours } = useStrings(compassStrings);
   const goTo = useGoTo();
   return (
     <>
       <AreaPlate area={area} />
+      <AreaActions area={area} />
       <Glossary entries={area.glossary} />
       <LogainmLink logainmId={area.logainmId} />
-      <Action label={strings.showOnMap} onPress={() => goTo.map(area.id)} />
-      {area.hierarchy.length > 0 && (
-        <Section title={strings.hierarchy}>
-          {area.hierarchy.map((link) => (
-            <AreaRow
-              key={link.id}
-              testID="breadcrumb"
-              names={link}
-              caption={levels[link.level]}
-              icon="map"
-              onPress={() => goTo.map(link.id)}
-            />
-          ))}
-        </Section>
-      )}
+      <Hierarchy area={area} />
+      <Facts area={area} />
       {area.neighbours.length > 0 && (
         <Section title={neighbours}>
           {area.neighbours.map((link) => (
@@ -68,7 +56,11 @@ function Details({ area }: { area: AreaDetail }): ReactNode {
           ))}
         </Section>
       )}
-      {area.level === 'townland' && <VisitDates townlandId={area.id} />}
+      {area.level === 'townland' ? (
+        <VisitDates townlandId={area.id} />
+      ) : (
+        <Parts id={area.id} level={area.level} />
+      )}
     </>
   );
 }

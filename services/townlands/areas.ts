@@ -14,8 +14,9 @@ export interface AreaDetail extends AreaLink, Shape {
   areaHa: number;
   accuracyM: number;
   logainmId: string | null;
+  electoralDivision: string | null;
   inside: LatLon;
-  /** From the civil parish up, without the levels that the data lacks. */
+  /** From the civil parish up, without the levels that the data lacks. A parish can be in several counties. */
   hierarchy: AreaLink[];
   neighbours: AreaLink[];
   glossary: GlossaryEntry[];
@@ -39,8 +40,8 @@ const LINK_COLUMNS = 'a.id, a.level, a.nameEn, a.nameGa';
 
 export async function readArea(db: Database, id: string): Promise<AreaDetail | null> {
   const [row] = await db.getAllAsync<AreaRow>(
-    `SELECT ${LINK_COLUMNS}, key, areaHa, accuracyM, logainmId, minX, minY, maxX, maxY, insideX,
-      insideY, geometry
+    `SELECT ${LINK_COLUMNS}, key, areaHa, accuracyM, logainmId, electoralDivision, minX, minY,
+      maxX, maxY, insideX, insideY, geometry
     FROM Area a WHERE id = ?`,
     [id],
   );
@@ -49,10 +50,12 @@ export async function readArea(db: Database, id: string): Promise<AreaDetail | n
   const [hierarchy, neighbours, glossary] = await Promise.all([
     // Keys run from the highest level to the lowest.
     db.getAllAsync<AreaLink>(
-      `SELECT ${LINK_COLUMNS} FROM Area child
-      JOIN Area a ON a.key IN (child.parishKey, child.baronyKey, child.countyKey, child.provinceKey)
-      WHERE child.key = ? ORDER BY a.key DESC`,
-      [key],
+      `SELECT DISTINCT ${LINK_COLUMNS} FROM Area child
+      JOIN Area a ON a.key IN (child.key, child.parishKey, child.baronyKey, child.countyKey, child.provinceKey)
+      WHERE child.key IN (SELECT ? UNION SELECT countyKey FROM AreaCounty WHERE areaKey = ?)
+        AND a.key <> ?
+      ORDER BY a.key DESC`,
+      [key, key, key],
     ),
     db.getAllAsync<AreaLink>(
       `SELECT ${LINK_COLUMNS} FROM Neighbour JOIN Area a ON a.key = neighbourKey

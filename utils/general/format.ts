@@ -21,12 +21,6 @@ export function formatDate(localDate: string, language: Language): string {
   return dayjs(localDate).locale(language).format('dddd D MMMM YYYY');
 }
 
-export function formatHectares(areaHa: number): string {
-  return areaHa.toLocaleString('en-IE', {
-    maximumFractionDigits: areaHa < 1 ? 3 : areaHa < 1000 ? 1 : 0,
-  });
-}
-
 export function wholeDeg(degrees: number): number {
   return normaliseDeg(Math.round(degrees));
 }

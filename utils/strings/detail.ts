@@ -1,10 +1,36 @@
+import type { Level } from '@/utils/data/townland';
+import { formatAcres, formatHectares } from '@/utils/detail/size';
+import { joinParts } from '@/utils/general/format';
 import { bilingual } from '@/utils/strings/bilingual';
+
+const CITED_EN: Partial<Record<Level, string>> = { civil_parish: 'civil parish', barony: 'barony' };
+const CITED_GA: Partial<Record<Level, string>> = {
+  civil_parish: 'paróiste dlí',
+  barony: 'barúntacht',
+};
 
 export const detailStrings = bilingual(
   {
     title: 'Details',
     gone: 'This place is no longer in the app’s data.',
-    hectares: (amount: string): string => `${amount} hectares`,
+    noIrishName:
+      'The app’s sources record no Irish name for this place. It may well have one, which the placenames database can give.',
+    facts: 'Facts',
+    area: 'Area',
+    size: (areaHa: number): string =>
+      `${formatHectares(areaHa)} hectares • ${formatAcres(areaHa)} acres`,
+    electoralDivision: 'Electoral division',
+    gridReference: 'Irish Grid reference, near its middle',
+    parishTownlands: 'All townlands in the parish',
+    parts: {
+      civil_parish: 'Townlands',
+      barony: 'Civil parishes',
+      county: 'Baronies',
+      province: 'Counties',
+    },
+    and: 'and',
+    /** A name with its level, where the name alone would not tell it. */
+    cited: (name: string, level: Level): string => joinParts([name, CITED_EN[level]], ' '),
     hierarchy: 'Lies in',
     showOnMap: 'Show on the map',
     glossary: 'Words in the Irish name',
@@ -21,7 +47,23 @@ export const detailStrings = bilingual(
   {
     title: 'Sonraí',
     gone: 'Níl an áit seo i sonraí na haipe a thuilleadh.',
-    hectares: (amount) => `${amount} heicteár`,
+    noIrishName:
+      'Níl ainm Gaeilge ar an áit seo i bhfoinsí na haipe. Seans maith go bhfuil ceann uirthi, agus go bhfuil sé sa bhunachar logainmneacha.',
+    facts: 'Fíricí',
+    area: 'Achar',
+    size: (areaHa) => `${formatHectares(areaHa)} heicteár • ${formatAcres(areaHa)} acra`,
+    electoralDivision: 'Toghroinn',
+    gridReference: 'Tagairt d’Eangach na hÉireann, gar don lár',
+    parishTownlands: 'Gach baile fearainn sa pharóiste',
+    parts: {
+      civil_parish: 'Bailte fearainn',
+      barony: 'Paróistí dlí',
+      county: 'Barúntachtaí',
+      province: 'Contaetha',
+    },
+    and: 'agus',
+    // The level follows in brackets, since before the name it would need the genitive.
+    cited: (name, level) => joinParts([name, CITED_GA[level] && `(${CITED_GA[level]})`], ' '),
     hierarchy: 'Suite laistigh de',
     showOnMap: 'Taispeáin ar an léarscáil',
     glossary: 'Focail san ainm Gaeilge',
