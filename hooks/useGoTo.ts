@@ -6,7 +6,8 @@ import type { SetLocation } from '@/utils/location/position';
 
 interface GoTo {
   detail(areaId: string): void;
-  map(areaId: string): void;
+  /** Over the present screen, which Back returns to. `markedId` stays marked inside the area. */
+  map(areaId: string, markedId?: string): void;
   search(purpose: StackRoutes['Search']['purpose']): void;
   setLocation(): void;
   /** Makes it the simulated location and returns to the Compass. */
@@ -16,16 +17,18 @@ interface GoTo {
 export function useGoTo(): GoTo {
   const navigation = useNavigation();
   const { chooseLocation } = useApp();
-  const toTab = (tab: StackRoutes['Tabs']): void =>
-    navigation.dispatch(StackActions.popTo('Tabs', tab));
+  function open<Name extends keyof StackRoutes>(name: Name, params: StackRoutes[Name]): void {
+    // A second tap can be on its way before the new screen is drawn.
+    if (navigation.isFocused()) navigation.dispatch(StackActions.push(name, params));
+  }
   return {
-    detail: (areaId) => navigation.dispatch(StackActions.push('Detail', { areaId })),
-    map: (areaId) => toTab({ screen: 'Map', params: { areaId } }),
-    search: (purpose) => navigation.navigate('Search', { purpose }),
-    setLocation: () => navigation.navigate('SetLocation'),
+    detail: (areaId) => open('Detail', { areaId }),
+    map: (areaId, markedId) => open('AreaMap', { areaId, markedId }),
+    search: (purpose) => open('Search', { purpose }),
+    setLocation: () => open('SetLocation', undefined),
     location(location) {
       chooseLocation(location);
-      toTab({ screen: 'Compass' });
+      navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Compass' }));
     },
   };
 }

@@ -1,14 +1,13 @@
 import { NavigationContainer } from '@react-navigation/native';
-import {
-  createNativeStackNavigator,
-  type NativeStackHeaderProps,
-} from '@react-navigation/native-stack';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 
 import type { StackRoutes } from '@/components/app/routes';
+import { StackHeader } from '@/components/app/StackHeader';
 import { Tabs } from '@/components/app/Tabs';
-import { Header } from '@/components/common/Header';
+import { TapGuard } from '@/components/app/TapGuard';
 import { DetailScreen } from '@/components/detail/DetailScreen';
+import { AreaMapScreen } from '@/components/map/AreaMapScreen';
 import { SearchScreen } from '@/components/search/SearchScreen';
 import { SetLocationScreen } from '@/components/setLocation/SetLocationScreen';
 import { navigationTheme } from '@/components/theme/ThemeProvider';
@@ -30,7 +29,15 @@ export function Navigation(): ReactNode {
       theme={navigationTheme(useColours())}
       documentTitle={{ formatter: () => common.appName }}
     >
-      <Stack.Navigator screenOptions={{ header: stackHeader }}>
+      <Stack.Navigator
+        screenOptions={{ header: ({ options }) => <StackHeader title={options.title ?? ''} /> }}
+        layout={({ children, state }) => (
+          <>
+            {children}
+            <TapGuard key={state.routes[state.index].key} />
+          </>
+        )}
+      >
         <Stack.Screen name="Tabs" component={Tabs} options={{ headerShown: false }} />
         <Stack.Screen
           name="SetLocation"
@@ -47,11 +54,8 @@ export function Navigation(): ReactNode {
           component={DetailScreen}
           options={{ title: useStrings(detailStrings).title }}
         />
+        <Stack.Screen name="AreaMap" component={AreaMapScreen} options={{ headerShown: false }} />
       </Stack.Navigator>
     </NavigationContainer>
   );
-}
-
-function stackHeader({ navigation, options }: NativeStackHeaderProps): ReactNode {
-  return <Header title={options.title ?? ''} onBack={navigation.goBack} />;
 }

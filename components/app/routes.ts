@@ -2,8 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 
 export type TabRoutes = {
   Compass: undefined;
-  /** With an area, the map flies to it and opens its sheet. */
-  Map: { areaId: string } | undefined;
+  Map: undefined;
   History: undefined;
   Settings: undefined;
 };
@@ -13,6 +12,8 @@ export type StackRoutes = {
   SetLocation: undefined;
   Search: { purpose: 'map' | 'location' };
   Detail: { areaId: string };
+  /** The map of one area. `markedId` is a smaller one that stays marked inside it. */
+  AreaMap: { areaId: string; markedId?: string };
 };
 
 declare global {

@@ -7,7 +7,7 @@ import { Type } from '@/components/common/Type';
 import { COLUMN, GUTTER, useColours } from '@/components/theme/tokens';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useGoTo } from '@/hooks/useGoTo';
-import { useStrings } from '@/hooks/useSettings';
+import { useLocalName, useStrings } from '@/hooks/useSettings';
 import type { AreaDetail } from '@/services/townlands/areas';
 import { isEstimated } from '@/utils/data/townland';
 import { joinParts } from '@/utils/general/format';
@@ -19,7 +19,8 @@ export function AreaSheet({ area, onClose }: { area: AreaDetail; onClose: () => 
   const { levels, boundaryEstimated, close } = useStrings(commonStrings);
   const { title: details } = useStrings(detailStrings);
   const goTo = useGoTo();
-  useAnnouncement(`${area.nameEn}, ${levels[area.level]}`);
+  const nameOf = useLocalName();
+  useAnnouncement(`${nameOf(area)}, ${levels[area.level]}`);
   return (
     <ScrollView
       testID="area-sheet"

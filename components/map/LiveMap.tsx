@@ -2,57 +2,99 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { MapView } from '@/components/map/MapView';
-import type { MapViewProps } from '@/components/map/mapViewProps';
+import { ScaleBar } from '@/components/map/ScaleBar';
 import { useColours } from '@/components/theme/tokens';
 import { useMapFiles } from '@/hooks/useDevice';
-import { useLocation } from '@/hooks/useLocation';
+import type { MapCamera } from '@/hooks/useMapCamera';
 import { useMapPulse } from '@/hooks/usePulse';
-import { useStrings } from '@/hooks/useSettings';
-import type { Shape } from '@/utils/geometry/outline';
-import { livePlaceOf } from '@/utils/location/locationState';
-import { overlayData, overlayLayers } from '@/utils/map/overlays';
+import { useSetting, useStrings } from '@/hooks/useSettings';
+import type { LatLon } from '@/utils/geometry/outline';
+import { type Camera, metresPerPoint } from '@/utils/map/camera';
+import {
+  areaData,
+  type DrawnArea,
+  headingData,
+  outlineData,
+  walkerData,
+} from '@/utils/map/overlayData';
+import { overlayLayers } from '@/utils/map/overlayLayers';
 import { mapStyleOf } from '@/utils/map/style';
+import type { Walker } from '@/utils/map/walker';
 import { commonStrings } from '@/utils/strings/common';
 import { mapStrings } from '@/utils/strings/map';
 
-interface Props extends Pick<MapViewProps, 'camera' | 'onPress'> {
-  chosen: Shape | null;
+interface Props {
+  camera: MapCamera;
+  walker: Walker;
+  chosen: DrawnArea | null;
+  marked: DrawnArea | null;
+  onPress(point: LatLon, zoom: number): void;
 }
 
-/** The tiles, with the walker, their townland and the chosen area. Any failure is thrown to the boundary above. */
-export function LiveMap({ chosen, ...props }: Props): ReactNode {
+/** The tiles, with the walker and the areas picked out. Any failure is thrown to the boundary above. */
+export function LiveMap({ camera, walker, chosen, marked, onPress }: Props): ReactNode {
   const colours = useColours();
+  const [language] = useSetting('uiLanguage');
   const { title } = useStrings(mapStrings);
   const { loading } = useStrings(commonStrings);
   const { data: files, hasFailed } = useMapFiles();
-  const [status, setStatus] = useState<'loading' | 'drawn' | 'failed'>('loading');
-  const place = useLocation(livePlaceOf);
-  const [current, position] = [place?.current, place?.position];
+  const [isDrawn, setDrawn] = useState(false);
+  const [failure, setFailure] = useState<{ cause: unknown } | null>(null);
+  const [seen, setSeen] = useState(camera.start);
+  const scale = metresPerPoint(seen);
 
-  const mapStyle = useMemo(() => files && mapStyleOf(files, colours), [files, colours]);
-  const chosenData = useMemo(() => overlayData(chosen), [chosen]);
-  const currentData = useMemo(() => overlayData(current), [current]);
-  const overlays = useMemo(
-    () => ({ chosen: chosenData, current: currentData, walker: overlayData(position) }),
-    [chosenData, currentData, position],
+  const { position, townland, headingDeg, isLive } = walker;
+  const { isDim, durationMs } = useMapPulse();
+  const mapStyle = useMemo(
+    () => files && mapStyleOf(files, colours, language),
+    [files, colours, language],
   );
-  const layers = overlayLayers(colours, useMapPulse());
-  if (hasFailed || status === 'failed') throw new Error('The map could not be drawn');
+  const layers = useMemo(
+    () => overlayLayers(colours, { isDim: isDim && !!townland, durationMs }, isLive),
+    [colours, isDim, townland, durationMs, isLive],
+  );
+  const overlays = {
+    chosen: useMemo(() => areaData(chosen), [chosen]),
+    marked: useMemo(() => areaData(marked), [marked]),
+    current: useMemo(() => outlineData(townland), [townland]),
+    walker: useMemo(() => walkerData(position, townland), [position, townland]),
+    heading: useMemo(() => headingData(position, headingDeg, scale), [position, headingDeg, scale]),
+  };
+  if (hasFailed || failure) throw new Error('The map could not be drawn', failure ?? {});
+
+  /** A drag hardly changes the scale, and so renders nothing. */
+  const see = (next: Camera): void =>
+    setSeen((last) =>
+      Math.abs(metresPerPoint(next) / metresPerPoint(last) - 1) < 0.01 ? last : next,
+    );
 
   return (
-    <View testID={`map-${status}`} style={styles.fill}>
+    <View testID={isDrawn ? 'map-drawn' : 'map-loading'} style={styles.fill}>
       {mapStyle && (
         <MapView
-          {...props}
+          key={`${colours.isDark} ${language}`}
           label={title}
           mapStyle={mapStyle}
+          start={camera.start}
+          aim={camera.aim}
           overlays={overlays}
           layers={layers}
-          onDrawn={() => setStatus('drawn')}
-          onError={() => setStatus('failed')}
+          onPress={(point) => onPress(point, seen.zoom)}
+          onMove={(next, isByUser) => {
+            see(next);
+            camera.onMove(isByUser);
+          }}
+          onRest={(next) => {
+            setSeen(next);
+            camera.onRest(next);
+          }}
+          onDrawn={() => setDrawn(true)}
+          onError={(cause) => setFailure({ cause })}
         />
       )}
-      {status === 'loading' && (
+      {isDrawn ? (
+        <ScaleBar metresPerPoint={scale} />
+      ) : (
         <ActivityIndicator
           aria-label={loading}
           color={colours.accent}

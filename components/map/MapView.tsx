@@ -4,30 +4,30 @@ import {
   GeoJSONSource,
   Layer,
   Map,
-  type MapRef,
+  type ViewState,
 } from '@maplibre/maplibre-react-native';
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { FLIGHT_MS, type MapViewProps } from '@/components/map/mapViewProps';
+import type { Camera as Viewpoint } from '@/utils/map/camera';
 import { ZOOM_RANGE } from '@/utils/map/levels';
 
 export function MapView(props: MapViewProps): ReactNode {
-  const { label, mapStyle, overlays, layers, camera, onPress, onDrawn, onError } = props;
-  const map = useRef<MapRef>(null);
+  const { label, mapStyle, aim, overlays, layers, onPress, onMove, onRest, onDrawn, onError } =
+    props;
   const lens = useRef<CameraRef>(null);
-  const [first] = useState(camera);
+  const [start] = useState(props.start);
   // The camera's methods throw until the native map exists.
   const [isReady, setReady] = useState(false);
   const duration = useReducedMotion() ? 0 : FLIGHT_MS;
   useEffect(() => {
-    if (!isReady || camera === first) return;
-    lens.current?.flyTo({ center: [camera.lon, camera.lat], zoom: camera.zoom, duration });
-  }, [isReady, camera, first, duration]);
+    if (!isReady || !aim || aim === start) return;
+    lens.current?.flyTo({ center: [aim.lon, aim.lat], zoom: aim.zoom, duration });
+  }, [isReady, aim, start, duration]);
 
   return (
     <Map
-      ref={map}
       accessibilityLabel={label}
       mapStyle={mapStyle}
       attribution={false}
@@ -38,28 +38,45 @@ export function MapView(props: MapViewProps): ReactNode {
         setReady(true);
         onDrawn();
       }}
-      onDidFailLoadingMap={onError}
-      onPress={({
-        nativeEvent: {
-          lngLat: [lon, lat],
-        },
-      }) => map.current?.getZoom().then((zoom) => onPress({ lat, lon }, zoom), onError)}
+      onDidFailLoadingMap={() => onError('MapLibre could not load the style')}
+      onPress={({ nativeEvent: { lngLat } }) => onPress({ lat: lngLat[1], lon: lngLat[0] })}
+      onRegionIsChanging={({ nativeEvent }) =>
+        onMove(viewpointOf(nativeEvent), nativeEvent.userInteraction)
+      }
+      onRegionDidChange={({ nativeEvent }) => onRest(viewpointOf(nativeEvent))}
     >
       <Camera
         ref={lens}
-        initialViewState={{ center: [first.lon, first.lat], zoom: first.zoom }}
+        initialViewState={{ center: [start.lon, start.lat], zoom: start.zoom }}
         minZoom={ZOOM_RANGE.least}
         maxZoom={ZOOM_RANGE.most}
       />
       {Object.entries(overlays).map(([name, data]) => (
-        <GeoJSONSource key={name} id={name} data={data}>
-          {layers
-            .filter(({ layer }) => layer.source === name)
-            .map(({ layer, beforeId }) => (
-              <Layer key={layer.id} {...layer} beforeId={beforeId} />
-            ))}
-        </GeoJSONSource>
+        <Overlay key={name} {...{ name, data, layers }} />
       ))}
     </Map>
   );
+}
+
+interface OverlayProps extends Pick<MapViewProps, 'layers'> {
+  name: string;
+  data: GeoJSON.GeoJSON;
+}
+
+function Overlay({ name, data, layers }: OverlayProps): ReactNode {
+  // The library would write a county's outline out again on every render.
+  const text = useMemo(() => JSON.stringify(data), [data]);
+  return (
+    <GeoJSONSource id={name} data={text}>
+      {layers
+        .filter(({ layer }) => layer.source === name)
+        .map(({ layer, beforeId }) => (
+          <Layer key={layer.id} {...layer} beforeId={beforeId} />
+        ))}
+    </GeoJSONSource>
+  );
+}
+
+function viewpointOf({ center: [lon, lat], zoom }: ViewState): Viewpoint {
+  return { lat, lon, zoom };
 }

@@ -2,19 +2,24 @@ import type { StyleSpecification } from '@maplibre/maplibre-react-native';
 
 import type { LatLon } from '@/utils/geometry/outline';
 import type { Camera } from '@/utils/map/camera';
-import type { OverlayLayer, OverlayName } from '@/utils/map/overlays';
+import type { Overlays } from '@/utils/map/overlayData';
+import type { OverlayLayer } from '@/utils/map/overlayLayers';
 
 /** What the phone's and the browser's map views both take. */
 export interface MapViewProps {
   label: string;
+  /** This and `start` are read once. */
   mapStyle: StyleSpecification;
-  overlays: Record<OverlayName, GeoJSON.FeatureCollection>;
+  start: Camera;
+  /** The map flies to each new one. Null leaves it where it is. */
+  aim: Camera | null;
+  overlays: Overlays;
   layers: OverlayLayer[];
-  /** The map starts here, and flies to each new one. */
-  camera: Camera;
-  onPress(point: LatLon, zoom: number): void;
+  onPress(point: LatLon): void;
+  onMove(camera: Camera, isByUser: boolean): void;
+  onRest(camera: Camera): void;
   onDrawn(): void;
-  onError(): void;
+  onError(cause: unknown): void;
 }
 
-export const FLIGHT_MS = 900;
+export const FLIGHT_MS = 700;

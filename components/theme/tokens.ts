@@ -24,6 +24,11 @@ const LIGHT = {
   boundary: '#66736A',
   here: '#7CCB9F',
   faced: '#FFDD55',
+  wood: '#E3EDD7',
+  river: '#9CC7E0',
+  road: '#E3CDAE',
+  waterName: '#2C6083',
+  landmark: '#6E6150',
 };
 
 export type Colours = typeof LIGHT;
@@ -47,6 +52,11 @@ const DARK: Colours = {
   boundary: '#84968B',
   here: '#1E8558',
   faced: '#7A6200',
+  wood: '#1F3326',
+  river: '#1F4A66',
+  road: '#4B4234',
+  waterName: '#86B7D6',
+  landmark: '#B3A58F',
 };
 
 export function useColours(): Colours {

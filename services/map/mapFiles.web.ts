@@ -2,7 +2,8 @@ import { Asset } from 'expo-asset';
 import { deserializeDatabaseAsync } from 'expo-sqlite';
 
 import { GLYPH_ASSETS, TILES_ASSET } from '@/services/map/mapAssets';
-import type { MapFiles, MapFont } from '@/utils/map/style';
+import type { MapFont } from '@/utils/map/labels';
+import type { MapFiles } from '@/utils/map/style';
 
 /** Has MapLibre read the tiles and glyphs from the app's own files. Rejects if the tiles are unreadable. */
 export async function openMapFiles(): Promise<MapFiles> {

@@ -31,7 +31,7 @@ test.each(['light', 'dark'])(
     await press('Search');
     await page.getByRole('textbox').fill('field');
     await check('Results');
-    await press('Back');
+    await press('Return to the main screen');
     await press('Settings', 'tab');
     await check('Data sources');
     await press('History', 'tab');

@@ -1,5 +1,4 @@
-import { methods } from '@maplibre/maplibre-react-native';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { SectionList } from 'react-native';
 
 import * as readoutModule from '@/components/compass/Readout';
@@ -54,7 +53,9 @@ describe('Detail', () => {
   test('shows the area, glossary, hierarchy and visits, and opens Logainm in the interface language', async () => {
     const { device } = await openDetail(at(0, 0), { settings: { uiLanguage: 'ga' } });
     await pass(31_000);
-    expect(screen.getByTestId('area')).toHaveTextContent(/20 heicteárAn Baile LáirBallylar/);
+    expect(screen.getByTestId('area')).toHaveTextContent(/An Baile LáirBallylar/);
+    expect(screen.getByText(/^20 heicteár • 49\.\d acra$/)).toBeOnTheScreen();
+    expect(screen.getByText(/^S \d{5} \d{5}$/)).toBeOnTheScreen();
     expect(screen.getByText(/^baile — /)).toBeOnTheScreen();
     expect(screen.getAllByTestId('breadcrumb')).toHaveLength(4);
     expect(screen.getByText('Dé Domhnaigh 20 Meitheamh 2027')).toBeOnTheScreen();
@@ -76,66 +77,10 @@ describe('Detail', () => {
   test('leaves out what the data lacks, and says why there is no link', async () => {
     await openDetail(at(500, -400));
     expect(screen.getAllByTestId('breadcrumb')).toHaveLength(3);
+    expect(screen.getByText(/record no Irish name/)).toBeOnTheScreen();
     expect(screen.getByText('No glossary for this name yet')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Open in placenames database' })).toBeDisabled();
     expect(screen.getByText(/No placenames database entry/)).toBeOnTheScreen();
-  });
-});
-
-describe('the Map', () => {
-  test('loads on first opening, marks the walker, and opens a sheet on a tap', async () => {
-    const { device, fix } = await renderApp();
-    await fix(at(0, 0));
-    expect(device.openMapFiles).not.toHaveBeenCalled();
-    await openTab('Map');
-    expect(device.headingSensor.watches.size).toBe(0);
-    expect(screen.getByTestId('walker').props.data.features[0].geometry.coordinates).toEqual([
-      at(0, 0).lon,
-      at(0, 0).lat,
-    ]);
-    const opacity = () => screen.getByTestId('current-fill').props.paint['fill-opacity'];
-    const before = opacity();
-    await pass(1400);
-    expect(opacity()).not.toBe(before);
-
-    const { lat, lon } = at(0, 9000);
-    await act(async () =>
-      screen.getByTestId('Map').props.onPress({ nativeEvent: { lngLat: [lon, lat] } }),
-    );
-    await pass();
-    expect(screen.getByTestId('area-sheet')).toHaveTextContent(
-      /Townland • Boundary estimated.*Muckanagh/,
-    );
-  });
-
-  test('flies to a search result and opens its sheet, with no permission', async () => {
-    await renderApp({ access: 'denied' });
-    await openTab('Map');
-    fireEvent(screen.getByTestId('Map'), 'didFinishLoadingStyle');
-    await press('Search');
-    await type('glebe, derry');
-    expect(screen.getByTestId('match')).toHaveTextContent(
-      /GlebeTownland • Kiltest parish • Co. Londonderry/,
-    );
-    fireEvent.press(screen.getByTestId('match'));
-    await pass();
-    await pass();
-    expect(screen.getByTestId('area-sheet')).toHaveTextContent(/Glebe/);
-    expect(methods.flyTo.mock.lastCall[0].center[1]).toBeCloseTo(at(0, 20_000).lat, 4);
-    expect(screen.getByTestId('walker').props.data.features).toEqual([]);
-  });
-
-  test('with missing tiles says so, leaves the compass working and can try again', async () => {
-    jest.spyOn(console, 'error').mockImplementation(() => {});
-    const { device, fix } = await renderApp();
-    device.openMapFiles.mockRejectedValueOnce(new Error('missing'));
-    await openTab('Map');
-    expect(screen.getByText(/The map could not be drawn/)).toBeOnTheScreen();
-    await press('Try again');
-    expect(screen.getByTestId('Map')).toBeOnTheScreen();
-    await openTab('Compass');
-    await fix(at(0, 0));
-    expect(screen.getByTestId('current-card')).toHaveTextContent(/Ballylar/);
   });
 });
 

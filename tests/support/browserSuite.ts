@@ -55,7 +55,7 @@ export async function opacitiesOf(locator) {
 const MAP_COLOURS = {
   land: [248, 248, 241],
   boundary: [102, 115, 106],
-  highlight: [253, 229, 132],
+  highlight: [252, 234, 163],
 };
 
 /** The share of an element's pixels that have one of the light map's colours, once it has come to rest. */

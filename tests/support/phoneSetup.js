@@ -6,7 +6,7 @@ jest.mock(
 // MapLibre's native views, as plain host components that keep their props.
 jest.mock('@maplibre/maplibre-react-native', () => {
   const { createElement, useImperativeHandle } = jest.requireActual('react');
-  const methods = { getZoom: jest.fn(async () => 13), flyTo: jest.fn() };
+  const methods = { flyTo: jest.fn() };
   const host = (name) =>
     function Host({ ref, ...props }) {
       useImperativeHandle(ref, () => methods);
@@ -15,7 +15,6 @@ jest.mock('@maplibre/maplibre-react-native', () => {
   const names = ['Map', 'Camera', 'GeoJSONSource', 'Layer'];
   return {
     methods,
-    TransformRequestManager: { addUrlTransform: jest.fn() },
     ...Object.fromEntries(names.map((name) => [name, host(name)])),
   };
 });

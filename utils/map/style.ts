@@ -2,9 +2,17 @@ import type { LayerSpecification, StyleSpecification } from '@maplibre/maplibre-
 
 import type { Colours } from '@/components/theme/tokens';
 import { type Level, LEVELS } from '@/utils/data/townland';
-import { FIRST_ZOOM, labelLayerOf, LAST_TILE_ZOOM, ZOOM_RANGE } from '@/utils/map/levels';
-
-export type MapFont = 'bold' | 'irish';
+import { groundLayers, landmarkLayers } from '@/utils/map/baseStyle';
+import { nameLabel } from '@/utils/map/labels';
+import {
+  FIRST_ZOOM,
+  labelLayerOf,
+  LAST_TILE_ZOOM,
+  NAMING_ZOOM,
+  TILE_SOURCE,
+  ZOOM_RANGE,
+} from '@/utils/map/levels';
+import type { Language } from '@/utils/strings/bilingual';
 
 /** Local addresses of the tiles and glyphs, in the forms that a platform's MapLibre reads. */
 export interface MapFiles {
@@ -21,8 +29,12 @@ const LINE_WIDTHS: Record<Level, number> = {
 };
 
 /** The one style of both phones and the web. */
-export function mapStyleOf(files: MapFiles, colours: Colours): StyleSpecification {
-  const source = 'areas';
+export function mapStyleOf(
+  files: MapFiles,
+  colours: Colours,
+  language: Language,
+): StyleSpecification {
+  const source = TILE_SOURCE;
   const boundaries = LEVELS.map((level): LayerSpecification => ({
     id: level,
     type: 'line',
@@ -44,29 +56,15 @@ export function mapStyleOf(files: MapFiles, colours: Colours): StyleSpecificatio
       ],
     },
   }));
-  const labels = LEVELS.filter((level) => level !== 'province').map(
-    (level, i): LayerSpecification => ({
-      id: labelLayerOf(level),
-      type: 'symbol',
-      source,
-      'source-layer': labelLayerOf(level),
-      minzoom: FIRST_ZOOM[level],
-      maxzoom: i === 0 ? 24 : FIRST_ZOOM[LEVELS[i - 1]],
-      layout: {
-        'text-font': ['bold'],
-        'text-size': 13,
-        'text-max-width': 9,
-        'text-field': [
-          'format',
-          ['case', ['has', 'ga'], ['concat', ['get', 'ga'], '\n'], ''],
-          { 'text-font': ['literal', ['irish']] },
-          ['get', 'en'],
-          {},
-        ],
-      },
-      paint: { 'text-color': colours.ink, 'text-halo-color': colours.land, 'text-halo-width': 1.5 },
-    }),
-  );
+  const labels = LEVELS.map((level, i): LayerSpecification => ({
+    id: labelLayerOf(level),
+    type: 'symbol',
+    source,
+    'source-layer': labelLayerOf(level),
+    minzoom: NAMING_ZOOM[level],
+    maxzoom: i === 0 ? 24 : NAMING_ZOOM[LEVELS[i - 1]],
+    ...nameLabel(colours),
+  }));
   return {
     version: 8,
     glyphs: files.glyphs,
@@ -87,7 +85,10 @@ export function mapStyleOf(files: MapFiles, colours: Colours): StyleSpecificatio
         'source-layer': 'county',
         paint: { 'fill-color': colours.land },
       },
+      ...groundLayers(colours),
       ...boundaries,
+      // Where names collide, the later layer's stay.
+      ...landmarkLayers(colours, language),
       ...labels,
     ],
   };

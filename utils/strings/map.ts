@@ -4,14 +4,15 @@ export const mapStrings = bilingual(
   {
     title: 'Map',
     locate: 'Centre on my location',
-    noPosition: 'There is no location to centre on. Turn location on, or set one on the Compass.',
+    youAreIn: (name: string): string => `You are in ${name}`,
     someEstimated: 'Includes estimated boundaries',
     failed: 'The map could not be drawn. The compass and search still work.',
   },
   {
     title: 'Léarscáil',
     locate: 'Láraigh ar mo shuíomh',
-    noPosition: 'Níl suíomh ar bith ann. Cuir an suíomh ar siúl, nó socraigh ceann ar an gCompás.',
+    // "In" would change the name's first letters.
+    youAreIn: (name) => `Anseo: ${name}`,
     someEstimated: 'Tá teorainneacha measta san áireamh',
     failed: 'Níorbh fhéidir an léarscáil a tharraingt. Oibríonn an compás agus an cuardach fós.',
   },

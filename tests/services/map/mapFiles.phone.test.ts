@@ -2,13 +2,13 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 
-import { TransformRequestManager } from '@maplibre/maplibre-react-native';
 import { Asset } from 'expo-asset';
 
 import { readManifest } from '@/services/dataBuild/write/output';
 import { openMapFiles } from '@/services/map/mapFiles';
 
 import { FOLDERS } from '../../support/folders';
+import { addressSentFor, nativeModule } from '../../support/mapLibreRequests';
 import { withEmptyPhone } from '../../support/phoneFiles';
 
 jest.mock(
@@ -19,6 +19,16 @@ jest.mock('@/services/map/mapAssets', () => ({
   TILES_ASSET: 'tiles.mbtiles',
   GLYPH_ASSETS: { bold: 'bold.pbf', irish: 'irish.pbf' },
 }));
+// The library's own request manager, over a stand-in for its native half.
+jest.mock(
+  '../../../node_modules/@maplibre/maplibre-react-native/lib/commonjs/modules/transform-request/NativeTransformRequestModule',
+  () => jest.requireActual('../../support/mapLibreRequests').nativeModule,
+);
+jest.mock('@maplibre/maplibre-react-native', () =>
+  jest.requireActual(
+    '../../../node_modules/@maplibre/maplibre-react-native/lib/commonjs/modules/transform-request/TransformRequestManager',
+  ),
+);
 withEmptyPhone();
 
 function open(folder) {
@@ -38,12 +48,13 @@ test('gives MapLibre an absolute mbtiles path and glyphs on disk', async () => {
   expect(['bold', 'irish'].map(glyphFile).map(existsSync)).toEqual([true, true]);
 });
 
-test('any web request that MapLibre makes by itself is turned back to the phone', async () => {
-  await open(FOLDERS.district);
-  const [{ find, replace }] = TransformRequestManager.addUrlTransform.mock.lastCall;
-  expect(
-    new URL('https://example.org/style.json'.replace(new RegExp(find), replace)).hostname,
-  ).toBe('127.0.0.1');
+test('once the files are open, a web request that MapLibre makes by itself stays on the phone', async () => {
+  const demoStyle = 'https://demotiles.example/style.json';
+  nativeModule.clearUrlTransforms();
+  expect(addressSentFor(demoStyle)).toBe(demoStyle);
+  const { tiles, glyphs } = await open(FOLDERS.district);
+  expect(new URL(addressSentFor(demoStyle)).hostname).toBe('127.0.0.1');
+  expect([tiles.url, glyphs].map(addressSentFor)).toEqual([tiles.url, glyphs]);
 });
 
 test.each([

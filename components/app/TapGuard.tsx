@@ -1,0 +1,16 @@
+import { type ReactNode, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+/** Longer than the gap in a double tap, and shorter than it takes to read a new screen. */
+const GUARD_MS = 400;
+
+/** Covers a screen that has just appeared, so that the second half of a double tap presses nothing. */
+export function TapGuard(): ReactNode {
+  const [isUp, setUp] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setUp(false), GUARD_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  // React Native would drop a view that draws nothing, and touches would pass.
+  return isUp && <View collapsable={false} style={StyleSheet.absoluteFill} />;
+}

@@ -1,0 +1,12 @@
+const LONGEST_POINTS = 110;
+
+/** The longest round distance that fits the bar, and its width on the screen. */
+export function scaleBarOf(metresPerPoint: number): { label: string; width: number } {
+  const mostM = LONGEST_POINTS * metresPerPoint;
+  const power = 10 ** Math.floor(Math.log10(mostM));
+  const lengthM = power * ([5, 2].find((step) => step * power <= mostM) ?? 1);
+  return {
+    label: lengthM < 1000 ? `${lengthM}\u00a0m` : `${lengthM / 1000}\u00a0km`,
+    width: lengthM / metresPerPoint,
+  };
+}
