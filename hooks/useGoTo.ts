@@ -10,6 +10,7 @@ interface GoTo {
   map(areaId: string, markedId?: string): void;
   search(purpose: StackRoutes['Search']['purpose']): void;
   setLocation(): void;
+  compass(): void;
   /** Makes it the simulated location and returns to the Compass. */
   location(location: SetLocation): void;
 }
@@ -21,14 +22,17 @@ export function useGoTo(): GoTo {
     // A second tap can be on its way before the new screen is drawn.
     if (navigation.isFocused()) navigation.dispatch(StackActions.push(name, params));
   }
+  const compass = (): void =>
+    navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Compass' }));
   return {
+    compass,
     detail: (areaId) => open('Detail', { areaId }),
     map: (areaId, markedId) => open('AreaMap', { areaId, markedId }),
     search: (purpose) => open('Search', { purpose }),
     setLocation: () => open('SetLocation', undefined),
     location(location) {
       chooseLocation(location);
-      navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Compass' }));
+      compass();
     },
   };
 }

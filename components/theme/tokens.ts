@@ -24,6 +24,9 @@ const LIGHT = {
   boundary: '#66736A',
   here: '#7CCB9F',
   faced: '#FFDD55',
+  /** The guide's plate and flag, and its townland's outline. */
+  guide: '#10509E',
+  guideLine: '#1463C8',
   wood: '#E3EDD7',
   river: '#9CC7E0',
   road: '#E3CDAE',
@@ -52,6 +55,7 @@ const DARK: Colours = {
   boundary: '#84968B',
   here: '#1E8558',
   faced: '#7A6200',
+  guideLine: '#7DB4FF',
   wood: '#1F3326',
   river: '#1F4A66',
   road: '#4B4234',

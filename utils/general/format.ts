@@ -2,14 +2,21 @@ import 'dayjs/locale/ga';
 
 import dayjs from 'dayjs';
 
-import { normaliseDeg } from '@/utils/compass/heading';
+import { compassPoint, normaliseDeg } from '@/utils/compass/heading';
 import type { Language } from '@/utils/strings/bilingual';
 
 /** No finer than a boundary is known, so that the figure does not flutter. */
 export function formatDistance(distanceM: number): string {
   const roundedM = Math.round(distanceM / 5) * 5;
   if (roundedM === 0) return '<5\u00a0m';
-  return roundedM < 1000 ? `${roundedM}\u00a0m` : `${(distanceM / 1000).toFixed(1)}\u00a0km`;
+  if (roundedM < 1000) return `${roundedM}\u00a0m`;
+  return `${(distanceM / 1000).toFixed(distanceM < 99_950 ? 1 : 0)}\u00a0km`;
+}
+
+/** As "135° SE", given the eight points' letters. */
+export function formatBearing(bearingDeg: number, points: string[], separator = ' '): string {
+  const degrees = wholeDeg(bearingDeg);
+  return `${degrees}°${separator}${points[compassPoint(degrees)]}`;
 }
 
 /** YYYY-MM-DD, in this machine's time zone. */
