@@ -13,6 +13,7 @@ import { Tour } from '@/components/tour/Tour';
 import { AppContext, useStartedApp } from '@/hooks/useApp';
 import { useRelaunch } from '@/hooks/useDevice';
 import { useDataFailure } from '@/hooks/useFailures';
+import { useFinishTour } from '@/hooks/useLocation';
 import { useSetting } from '@/hooks/useSettings';
 import type { App } from '@/services/app';
 
@@ -56,12 +57,13 @@ function Launch({ starting }: Props): ReactNode {
 function Screens(): ReactNode {
   const relaunch = useRelaunch();
   const failure = useDataFailure();
+  const finishTour = useFinishTour();
   const [isTourSeen] = useSetting('tourSeen');
   if (failure) return <FailureScreen kind={failure} onRetry={relaunch} />;
   return (
     <>
       <AppNotices />
-      {isTourSeen ? <Navigation /> : <Tour />}
+      {isTourSeen ? <Navigation /> : <Tour onFinish={finishTour} />}
     </>
   );
 }

@@ -1,16 +1,18 @@
 import type { ReactNode } from 'react';
 
-import { Action } from '@/components/common/Action';
 import { Header } from '@/components/common/Header';
 import { Page } from '@/components/common/Page';
 import { Row } from '@/components/common/Row';
 import { Section } from '@/components/common/Section';
 import { SwitchRow } from '@/components/common/SwitchRow';
 import { Type } from '@/components/common/Type';
+import { OfflineSection } from '@/components/offline/OfflineSection';
+import { PrivacyPolicy } from '@/components/privacy/PrivacyPolicy';
 import { LanguageChoice } from '@/components/settings/LanguageChoice';
+import { ReplayTour } from '@/components/tour/ReplayTour';
 import { useCredits } from '@/hooks/useCredits';
 import { useAppVersion, useManifest } from '@/hooks/useDevice';
-import { useSetting, useStrings } from '@/hooks/useSettings';
+import { useStrings } from '@/hooks/useSettings';
 import { historyStrings } from '@/utils/strings/history';
 import { settingsStrings } from '@/utils/strings/settings';
 
@@ -20,7 +22,6 @@ export function SettingsScreen(): ReactNode {
   const appVersion = useAppVersion();
   const manifest = useManifest();
   const credits = useCredits();
-  const [, setTourSeen] = useSetting('tourSeen');
   return (
     <>
       <Header title={strings.title} />
@@ -32,7 +33,9 @@ export function SettingsScreen(): ReactNode {
             <Type>{strings.privacy}</Type>
           </Row>
         </Section>
-        <Action label={strings.replayTour} onPress={() => setTourSeen(false)} />
+        <OfflineSection />
+        <ReplayTour />
+        <PrivacyPolicy />
         <Section title={strings.about}>
           <Fact name={strings.appVersion} value={appVersion} />
           <Fact name={strings.dataVersion} value={manifest.version} />

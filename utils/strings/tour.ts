@@ -17,7 +17,7 @@ export const tourStrings = bilingual(
       },
       {
         title: 'No signal, no account, no tracking',
-        body: 'Everything is on your phone, and nothing leaves it. The app now asks for your location, which it uses only while it is open.',
+        body: 'Everything is on your phone, and nothing leaves it unless you share it. The app asks for your location, and uses it only while it is open or recording a walk that you started.',
       },
     ],
   },
@@ -36,8 +36,8 @@ export const tourStrings = bilingual(
         body: 'Ainmníonn an compás an baile fearainn ina bhfuil tú agus an ceann os do chomhair. Tá siad go léir ar an léarscáil, leis na paróistí, na barúntachtaí agus na contaetha.',
       },
       {
-        title: 'Gan comhartha, gan cuntas, gan rianú',
-        body: 'Tá gach rud ar d’fhón, agus ní fhágann aon rud é. Iarrfaidh an aip do shuíomh anois, agus ní úsáideann sí é ach fad atá sí ar oscailt.',
+        title: 'Gan chomhartha, gan chuntas, gan rianú',
+        body: 'Tá gach rud ar d’fhón, agus ní fhágann aon rud é mura roinneann tú féin é. Iarrann an aip do shuíomh, agus ní úsáideann sí é ach fad atá sí ar oscailt nó ag taifeadadh siúlóide a thosaigh tú.',
       },
     ],
   },

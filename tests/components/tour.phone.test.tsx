@@ -1,0 +1,54 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
+
+import { TYPE } from '@/components/theme/tokens';
+
+import { at } from '../support/district';
+import { pass, press, renderApp } from '../support/renderApp';
+import { withFakeClock } from '../support/runningApp';
+
+withFakeClock();
+
+async function openSettings() {
+  fireEvent.press(screen.getByLabelText('Settings'));
+  await pass();
+}
+
+test('the tour goes back, and changes language without losing its place', async () => {
+  await renderApp({ settings: { tourSeen: false } });
+  expect(screen.queryByRole('button', { name: 'Back' })).toBeNull();
+  for (const button of ['Next', 'Next', 'Back', 'Gaeilge']) await press(button);
+  expect(screen.getByText('2 as 3')).toBeOnTheScreen();
+  await press('English');
+  expect(screen.getByText('2 of 3')).toBeOnTheScreen();
+});
+
+test('a replay ends in Settings, and asks for nothing', async () => {
+  const { device } = await renderApp({ access: 'denied' });
+  await openSettings();
+  for (const button of ['Replay the tour', 'Next', 'Next', 'Continue']) await press(button);
+  expect(screen.queryByText('3 of 3')).toBeNull();
+  expect(screen.getByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
+  expect(device.positionSensor.requestAccess).not.toHaveBeenCalled();
+});
+
+test('the privacy policy can be read in Settings', async () => {
+  await renderApp();
+  await openSettings();
+  await press('Privacy policy');
+  expect(screen.getByText(/with the phone locked only during a walk/)).toBeOnTheScreen();
+});
+
+test('every line of Overpass is tall enough for a capital’s fada', async () => {
+  const { fix, turn } = await renderApp({ settings: { tourSeen: false } });
+  const styles = () =>
+    screen.UNSAFE_root.findAll(({ type }) => type === 'Text').map(({ props }) =>
+      StyleSheet.flatten(props.style),
+    );
+  const seen = [...Object.values(TYPE), ...styles()];
+  await press('Skip');
+  await fix(at(0, 0));
+  await turn(90);
+  seen.push(...styles());
+  expect(seen.filter(({ fontSize, lineHeight }) => lineHeight < 1.35 * fontSize)).toEqual([]);
+});
