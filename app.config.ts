@@ -4,6 +4,7 @@ import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
 
 import { description, version } from './package.json';
+import { withNoBackgroundFetch } from './services/configPlugins/withNoBackgroundFetch';
 import { withNoBackup } from './services/configPlugins/withNoBackup';
 import { withOfflineRelease } from './services/configPlugins/withOfflineRelease';
 
@@ -25,12 +26,14 @@ const purposeStrings = (prompt: string): Record<string, string> => ({
 // https://github.com/expo/expo/issues/49319
 const MOTION_STATEMENT = 'This app never reads your motion or fitness activity.';
 
+const androidPermission = (name: string): string => `android.permission.${name}`;
+
 const config: ExpoConfig = {
   name: 'Townland Compass',
   slug: 'offline-townland-compass',
   version,
   icon: './assets/icon.png',
-  // Both platforms give the heading of the phone's top edge, so the screen must stay upright.
+  // iOS gives the heading of the phone's top edge, so the screen must stay upright.
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   locales: {
@@ -46,13 +49,16 @@ const config: ExpoConfig = {
     package: APP_ID,
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: SIGN_GREEN },
+    // For a walk. Without the second, Android crashes at its first fix:
+    // https://github.com/expo/expo/issues/48935
+    permissions: ['POST_NOTIFICATIONS', 'RECEIVE_BOOT_COMPLETED'].map(androidPermission),
     // Libraries and the template ask for these, and the app uses none of them.
     blockedPermissions: [
       'ACTIVITY_RECOGNITION',
       'READ_EXTERNAL_STORAGE',
       'WRITE_EXTERNAL_STORAGE',
       'SYSTEM_ALERT_WINDOW',
-    ].map((name) => `android.permission.${name}`),
+    ].map(androidPermission),
   },
   web: {
     output: 'single',
@@ -83,9 +89,13 @@ const config: ExpoConfig = {
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: LOCATION_PROMPT.en,
         motionUsagePermission: MOTION_STATEMENT,
+        // A walk is started in view, so it needs no background-location permission.
+        isIosBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+        androidForegroundServiceIcon: './assets/notice.png',
       },
     ],
   ],
 };
 
-export default withOfflineRelease(withNoBackup(config));
+export default withOfflineRelease(withNoBackup(withNoBackgroundFetch(config)));

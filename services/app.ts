@@ -6,12 +6,13 @@ import { type DataFailure, dataFailureOf } from '@/services/database/dataFailure
 import { inKnownFormat } from '@/services/database/inKnownFormat';
 import { logError, logged } from '@/services/diagnostics/errorLog';
 import { createLocation, type LocationService } from '@/services/location/location';
-import type { HeadingSensor, PositionSensor, Stop } from '@/services/sensors/sensors';
+import type { HeadingSensor, Pocket, PositionSensor, Stop } from '@/services/sensors/sensors';
 import { createTownlands } from '@/services/townlands/townlands';
 import { loadSettings, type SettingsService } from '@/services/userData/settings';
 import { createUserData, type UserData, type UserFile } from '@/services/userData/userData';
 import { createVisitLog, type VisitLog } from '@/services/visits/visitLog';
 import { startVisitRecorder, type VisitRecorder } from '@/services/visits/visitRecorder';
+import { createWalk, type Walk } from '@/services/walk/walk';
 import type { DataManifest } from '@/utils/data/dataVersion';
 import { watchCrossings } from '@/utils/location/crossings';
 import type { SetLocation } from '@/utils/location/position';
@@ -27,6 +28,8 @@ export interface Device {
   userFile: UserFile;
   positionSensor: PositionSensor;
   headingSensor: HeadingSensor;
+  /** Null where there are no fixes with the screen off. */
+  pocket: Pocket | null;
   /** This and the next call back with the present state, and then on each change. */
   watchForeground(listener: (isForeground: boolean) => void): Stop;
   watchOnline(listener: (isOnline: boolean) => void): Stop;
@@ -35,6 +38,7 @@ export interface Device {
   newId(): string;
   relaunch(): void;
   tick(): void;
+  keepAwake(): Stop;
   announce(text: string): void;
   now(): number;
 }
@@ -48,6 +52,7 @@ export interface App {
   settings: SettingsService;
   location: LocationService;
   compass: Compass;
+  walk: Walk;
   visitLog: VisitLog;
   visitRecorder: VisitRecorder;
   /** Opens them on the first call. */
@@ -82,7 +87,19 @@ export async function startApp(device: Device): Promise<App> {
   const visitLog = createVisitLog(userData);
   const visitRecorder = await startVisitRecorder(userData, settings.store, visitLog, device.newId);
   location.onFix(visitRecorder.take);
-  location.onFix(watchCrossings(device.tick));
+  location.onFix(
+    watchCrossings(() =>
+      location.store.getState().isForeground ? device.tick() : device.pocket?.buzz(),
+    ),
+  );
+  const walk = createWalk({
+    pocket: device.pocket,
+    location,
+    settings,
+    followGps: () => chooseLocation(null).then(device.positionSensor.readAccess),
+    saveVisits: visitRecorder.flush,
+    now: device.now,
+  });
   let mapFiles: MapFiles | undefined;
 
   const stopWatching = device.watchForeground((isForeground) => {
@@ -96,6 +113,13 @@ export async function startApp(device: Device): Promise<App> {
     stopAsking();
     if (access === 'unasked' && settings.store.getState().tourSeen) void location.requestAccess();
   });
+
+  async function chooseLocation(simulatedLocation: SetLocation | null): Promise<void> {
+    stopAsking();
+    void settings.change({ simulatedLocation });
+    location.simulate(simulatedLocation);
+    if (!simulatedLocation) await location.requestAccess();
+  }
 
   function stopSensors(): void {
     stopWatching();
@@ -114,6 +138,7 @@ export async function startApp(device: Device): Promise<App> {
     settings,
     location,
     compass,
+    walk,
     visitLog,
     visitRecorder,
     mapFiles: async () => (mapFiles ??= await device.openMapFiles(device.manifest)),
@@ -122,14 +147,10 @@ export async function startApp(device: Device): Promise<App> {
       void settings.change({ tourSeen: true });
       void location.requestAccess();
     },
-    chooseLocation(simulatedLocation) {
-      stopAsking();
-      void settings.change({ simulatedLocation });
-      location.simulate(simulatedLocation);
-      if (!simulatedLocation) void location.requestAccess();
-    },
+    chooseLocation: (simulatedLocation) => void chooseLocation(simulatedLocation),
     async stop() {
       stopSensors();
+      await walk.cutShort();
       await visitRecorder.flush();
       await userData.close();
       await bundled.closeAsync().catch(logged('Closing the townland data'));

@@ -8,10 +8,12 @@ import { AppState } from 'react-native';
 import type { Device } from '@/services/app';
 import { openBundled } from '@/services/database/openBundled';
 import { announce, tick } from '@/services/feedback';
+import { keepAwake } from '@/services/keepAwake';
 import { openUrl } from '@/services/links';
 import { openMapFiles } from '@/services/map/mapFiles';
 import { watchOnline } from '@/services/online';
 import { headingSensor } from '@/services/sensors/heading';
+import { pocket } from '@/services/sensors/pocket';
 import { positionSensor } from '@/services/sensors/position';
 import { userFile } from '@/services/userData/userFile';
 
@@ -24,6 +26,7 @@ export const device: Device = {
   userFile,
   positionSensor,
   headingSensor,
+  pocket,
   watchForeground(listener) {
     // iOS is "inactive" under a prompt or Control Centre, with the app still in view.
     const report = (state: string): void => listener(state !== 'background');
@@ -37,6 +40,7 @@ export const device: Device = {
   newId: randomUUID,
   relaunch: () => void reloadAppAsync(),
   tick,
+  keepAwake,
   announce,
   now: () => Date.now(),
 };

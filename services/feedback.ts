@@ -1,9 +1,10 @@
 import * as Haptics from 'expo-haptics';
 import { AccessibilityInfo } from 'react-native';
 
+import { logged } from '@/services/diagnostics/errorLog';
+
 export function tick(): void {
-  // A phone with no vibration motor has nothing to report.
-  Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light).catch(() => undefined);
+  Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light).catch(logged('Giving a haptic tick'));
 }
 
 /** Speaks through the screen reader, after whatever it is saying. */

@@ -1,5 +1,7 @@
 import { Component, type ReactNode } from 'react';
 
+import { logScreenError } from '@/hooks/useDiagnostics';
+
 interface Props {
   children: ReactNode;
   fallback: (retry: () => void) => ReactNode;
@@ -10,6 +12,10 @@ export class ErrorBoundary extends Component<Props, { hasFailed: boolean }> {
 
   static getDerivedStateFromError(): { hasFailed: boolean } {
     return { hasFailed: true };
+  }
+
+  override componentDidCatch(error: unknown): void {
+    logScreenError(error);
   }
 
   override render(): ReactNode {

@@ -7,7 +7,7 @@ import { useColours } from '@/components/theme/tokens';
 import { useSetting } from '@/hooks/useSettings';
 
 interface Props {
-  setting: 'compassMode' | 'recordVisits';
+  setting: 'compassMode' | 'recordVisits' | 'keepAwake';
   label: string;
   help: string;
 }

@@ -14,10 +14,13 @@ import { Readout } from '@/components/compass/Readout';
 import { Sightings } from '@/components/compass/Sightings';
 import { Dial } from '@/components/dial/Dial';
 import { Banners } from '@/components/location/Banners';
+import { HeadingAccess } from '@/components/location/HeadingAccess';
 import { GUTTER } from '@/components/theme/tokens';
+import { WalkNotice } from '@/components/walk/WalkNotice';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useCompass, useDialShown } from '@/hooks/useCompass';
 import { useDialHeading } from '@/hooks/useDialHeading';
+import { useKeepAwake } from '@/hooks/useKeepAwake';
 import { useLocation } from '@/hooks/useLocation';
 import { useSetting, useStrings } from '@/hooks/useSettings';
 import { joinParts } from '@/utils/general/format';
@@ -35,7 +38,9 @@ export function CompassScreen(): ReactNode {
   const [isCompassMode] = useSetting('compassMode');
   const [sheet, setSheet] = useState<'menu' | 'help' | null>(null);
   const heading = useDialHeading();
-  useDialShown(useIsFocused());
+  const isFocused = useIsFocused();
+  useDialShown(isFocused);
+  useKeepAwake(isFocused);
 
   const { canFace, isHeadingPoor } = useCompass((state) => ({
     canFace: state.headingDeg !== null && !!state.dialPlace?.current,
@@ -80,6 +85,8 @@ export function CompassScreen(): ReactNode {
         onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
       >
         <Banners />
+        <WalkNotice />
+        <HeadingAccess />
         <CurrentCard />
         {height > 0 && (
           <Dial radius={Math.floor(dialSize / 2)} heading={heading} showsFacing={showsFacing} />

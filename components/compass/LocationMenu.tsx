@@ -5,6 +5,7 @@ import { Row } from '@/components/common/Row';
 import { Sheet } from '@/components/common/Sheet';
 import { SwitchRow } from '@/components/common/SwitchRow';
 import { Type } from '@/components/common/Type';
+import { WalkRow } from '@/components/walk/WalkRow';
 import { useGoTo } from '@/hooks/useGoTo';
 import { useChooseLocation } from '@/hooks/useLocation';
 import { useStrings } from '@/hooks/useSettings';
@@ -39,6 +40,7 @@ export function LocationMenu({ onClose }: { onClose: () => void }): ReactNode {
           <Type kind="strong">{label}</Type>
         </Row>
       ))}
+      <WalkRow onChosen={onClose} />
     </Sheet>
   );
 }

@@ -1,5 +1,5 @@
 import * as Location from 'expo-location';
-import { Accelerometer, Magnetometer } from 'expo-sensors';
+import { Accelerometer, DeviceMotion, Magnetometer } from 'expo-sensors';
 import { Platform } from 'react-native';
 
 import {
@@ -9,63 +9,104 @@ import {
   stoppable,
   type Subscription,
 } from '@/services/sensors/sensors';
-import { magneticHeadingDeg, normaliseDeg, type Vector } from '@/utils/compass/heading';
+import {
+  attitudeOfAngles,
+  attitudeOfField,
+  easeToward,
+  pointingDeg,
+  type Vector,
+} from '@/utils/compass/attitude';
 
-/** Accuracy runs from 0 to 3. On iOS, 2 means within 35°. */
+/** iOS's accuracy runs from 0 to 3, and 2 means within 35°. */
 const LEAST_GOOD_ACCURACY = 2;
-const RAW_INTERVAL_MS = 100;
+const INTERVAL_MS = 50;
+/** At that interval this takes most of a walker's stride out of the gravity, and lags by 0.5 s. */
+const RAW_EASING = 0.1;
 /** Anywhere on Earth the field lies between these. Outside them, metal or a magnet is near. */
 const FIELD_RANGE_MICROTESLA = [22, 67];
 
 type OnReading = (reading: HeadingReading) => void;
 
 export const headingSensor: HeadingSensor = {
+  requestAccess: null,
   watch: (onReading, onError) => stoppable(subscribe(onReading, onError), onError),
 };
 
 async function subscribe(onReading: OnReading, onError: OnError): Promise<Subscription> {
   if (!(await Magnetometer.isAvailableAsync())) throw new Error('No magnetometer');
-  Magnetometer.setUpdateInterval(RAW_INTERVAL_MS);
-  // Without location permission expo-location has no heading: iOS rejects and Android stays silent.
-  const { granted } = await Location.getForegroundPermissionsAsync();
-  const all = granted ? await watchSystemHeading(onReading, onError) : watchRawField(onReading);
-  return { remove: () => all.forEach((subscription) => subscription.remove()) };
-}
-
-async function watchSystemHeading(onReading: OnReading, onError: OnError): Promise<Subscription[]> {
-  // Android's accuracy may be the accelerometer's, so the field is checked as well.
-  let isFieldOdd = false;
-  return [
-    await Location.watchHeadingAsync(({ trueHeading, magHeading, accuracy }) => {
-      // Android adds the declination without wrapping, so true headings just west of north are negative.
-      const hasTrue = Platform.OS === 'android' ? trueHeading !== -1 : trueHeading >= 0;
-      onReading({
-        degrees: normaliseDeg(hasTrue ? trueHeading : magHeading),
-        north: hasTrue ? 'true' : 'magnetic',
-        isPoor: isFieldOdd || accuracy < LEAST_GOOD_ACCURACY,
-      });
-    }, onError),
-    watchField((_, isOdd) => (isFieldOdd = isOdd)),
-  ];
-}
-
-function watchRawField(onReading: OnReading): Subscription[] {
-  let gravity: Vector = { x: 0, y: 0, z: 1 };
-  Accelerometer.setUpdateInterval(RAW_INTERVAL_MS);
-  return [
-    Accelerometer.addListener((acceleration) => (gravity = acceleration)),
-    watchField((field, isPoor) => {
-      const degrees = magneticHeadingDeg(field, gravity);
-      if (!Number.isNaN(degrees)) onReading({ degrees, north: 'magnetic', isPoor });
-    }),
-  ];
-}
-
-function watchField(onField: (field: Vector, isOdd: boolean) => void): Subscription {
-  const [weakest, strongest] = FIELD_RANGE_MICROTESLA;
-  return Magnetometer.addListener((field) => {
-    const strength = Math.hypot(field.x, field.y, field.z);
+  let field: Vector | null = null;
+  const heading = await watchBestSource(
+    (reading) => onReading({ ...reading, isPoor: reading.isPoor || isDisturbed(field) }),
+    onError,
+    () => field,
+  );
+  Magnetometer.setUpdateInterval(INTERVAL_MS);
+  const magnetometer = Magnetometer.addListener((next) => {
     // iOS sends zeros until the sensor has calibrated.
-    if (strength > 0) onField(field, strength < weakest || strength > strongest);
+    if (next.x || next.y || next.z) field = next;
   });
+  return { remove: () => [heading, magnetometer].forEach((each) => each.remove()) };
+}
+
+async function watchBestSource(
+  onReading: OnReading,
+  onError: OnError,
+  readField: () => Vector | null,
+): Promise<Subscription> {
+  // On Android, expo-location's heading has no gyroscope behind it, and it reverses past upright.
+  if (Platform.OS === 'android' && (await DeviceMotion.isAvailableAsync())) {
+    return watchFusedAttitude(onReading);
+  }
+  // iOS's own heading is fused already, but it needs the location permission.
+  if (Platform.OS === 'ios' && (await Location.getForegroundPermissionsAsync()).granted) {
+    return watchSystemHeading(onReading, onError);
+  }
+  return watchRawSensors(onReading, readField);
+}
+
+function watchFusedAttitude(onReading: OnReading): Subscription {
+  let firstStamp: number | undefined;
+  DeviceMotion.setUpdateInterval(INTERVAL_MS);
+  return DeviceMotion.addListener(({ rotation, orientation }) => {
+    // Until the sensor answers, the module sends no rotation, or repeats the last watch's.
+    if (!rotation || rotation.timestamp === (firstStamp ??= rotation.timestamp)) return;
+    const attitude = attitudeOfAngles(rotation.alpha, rotation.beta, rotation.gamma);
+    onReading({ degrees: pointingDeg(attitude, orientation), north: 'magnetic', isPoor: false });
+  });
+}
+
+function watchSystemHeading(onReading: OnReading, onError: OnError): Promise<Subscription> {
+  return Location.watchHeadingAsync(({ trueHeading, magHeading, accuracy }) => {
+    const hasTrue = trueHeading >= 0;
+    onReading({
+      degrees: hasTrue ? trueHeading : magHeading,
+      north: hasTrue ? 'true' : 'magnetic',
+      isPoor: accuracy < LEAST_GOOD_ACCURACY,
+    });
+  }, onError);
+}
+
+function watchRawSensors(onReading: OnReading, readField: () => Vector | null): Subscription {
+  // Android's accelerometer points to the sky, and iOS's to the ground.
+  const sign = Platform.OS === 'android' ? 1 : -1;
+  let eased: { field: Vector; skyward: Vector } | undefined;
+  Accelerometer.setUpdateInterval(INTERVAL_MS);
+  return Accelerometer.addListener(({ x, y, z }) => {
+    const [field, skyward] = [readField(), { x: x * sign, y: y * sign, z: z * sign }];
+    if (!field) return;
+    // The field is eased alike, or a change of tilt would swing the heading while gravity caught up.
+    eased = {
+      field: easeToward(eased?.field ?? field, field, RAW_EASING),
+      skyward: easeToward(eased?.skyward ?? skyward, skyward, RAW_EASING),
+    };
+    const degrees = pointingDeg(attitudeOfField(eased.field, eased.skyward), 0);
+    onReading({ degrees, north: 'magnetic', isPoor: false });
+  });
+}
+
+function isDisturbed(field: Vector | null): boolean {
+  if (!field) return false;
+  const [weakest, strongest] = FIELD_RANGE_MICROTESLA;
+  const strength = Math.hypot(field.x, field.y, field.z);
+  return strength < weakest || strength > strongest;
 }

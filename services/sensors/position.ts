@@ -3,10 +3,11 @@ import * as Location from 'expo-location';
 import { Platform } from 'react-native';
 
 import { type PositionSensor, stoppable } from '@/services/sensors/sensors';
+import type { PositionReading } from '@/utils/location/position';
 
 const WATCH_OPTIONS: Location.LocationOptions = {
   accuracy: Location.Accuracy.Highest,
-  // Android waits for both the time and the distance, and iOS ignores the time. So the compass
+  // Android waits for both the time and the distance, and iOS ignores the time. So the app
   // applies "every 5 s or 10 m" itself.
   timeInterval: 1000,
   distanceInterval: 0,
@@ -40,16 +41,21 @@ export const positionSensor: PositionSensor = {
   },
 
   watch(onReading, onError) {
-    const onLocation = ({ coords, timestamp }: Location.LocationObject): void => {
-      // iOS marks an invalid position with a negative accuracy. Android gives 0 when it has none.
-      if ((coords.accuracy ?? 0) < 0) return;
-      onReading({
-        lat: coords.latitude,
-        lon: coords.longitude,
-        accuracyM: coords.accuracy || UNKNOWN_ACCURACY_M,
-        stampMs: timestamp,
-      });
+    const onLocation = (location: Location.LocationObject): void => {
+      const reading = readingOf(location);
+      if (reading) onReading(reading);
     };
     return stoppable(Location.watchPositionAsync(WATCH_OPTIONS, onLocation, onError), onError);
   },
 };
+
+export function readingOf({ coords, timestamp }: Location.LocationObject): PositionReading | null {
+  // iOS marks an invalid position with a negative accuracy. Android gives 0 when it has none.
+  if ((coords.accuracy ?? 0) < 0) return null;
+  return {
+    lat: coords.latitude,
+    lon: coords.longitude,
+    accuracyM: coords.accuracy || UNKNOWN_ACCURACY_M,
+    stampMs: timestamp,
+  };
+}

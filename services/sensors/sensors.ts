@@ -20,7 +20,21 @@ export interface HeadingReading {
 }
 
 export interface HeadingSensor {
+  /** Must be called from a tap, and gives whether it was allowed. Null where nothing need be asked. */
+  requestAccess: (() => Promise<boolean>) | null;
   watch(onReading: (reading: HeadingReading) => void, onError: OnError): Stop;
+}
+
+/** Fixes with the phone locked, under the while-in-use permission. */
+export interface Pocket {
+  /** Call it as the app's code loads, since the system may wake the app only to deliver a batch. */
+  listen(onBatch: (readings: PositionReading[]) => Promise<void>): void;
+  /** The app must be in view. Android shows the notice for as long as it runs. */
+  start(notice: { title: string; body: string }): Promise<void>;
+  /** Also stops what an earlier launch left running. */
+  stop(): Promise<void>;
+  /** Firm enough to feel through a pocket. */
+  buzz(): void;
 }
 
 export interface Subscription {

@@ -103,7 +103,7 @@ test.each(['light', 'dark'])(
     await face(90, 70);
     await check('The heading is unreliable');
     await press('Compass help');
-    await check('Hold the phone flat');
+    await check('Point the phone');
     await press('Close');
     await press('Location menu');
     await check('Compass mode');

@@ -55,7 +55,7 @@ test('a poor heading is stated, with help one tap away', async () => {
   await (await renderApp()).turn(90, { isPoor: true });
   expect(screen.getByText('The heading is unreliable')).toBeVisible();
   await press('Compass help');
-  expect(screen.getByText('Hold the phone flat')).toBeOnTheScreen();
+  expect(screen.getByText('Point the phone')).toBeOnTheScreen();
 });
 
 test('a set location on a lake shows both banners and the nearest townland', async () => {

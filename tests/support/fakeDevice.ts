@@ -40,6 +40,8 @@ export function fakeDevice({
   const controls = {
     access,
     isOnline: true,
+    isAwake: false,
+    isPocketOn: false,
     setForeground(_isForeground: boolean) {},
     async fix(point: LatLon, accuracyM = 5, lagMs = 0) {
       // Two fixes never share a stamp, although the fake clock may stand still between them.
@@ -59,7 +61,13 @@ export function fakeDevice({
       requestAccess: jest.fn(async () => {}),
       openSettings: jest.fn(async () => {}),
     },
-    headingSensor: headings,
+    headingSensor: { ...headings, requestAccess: null },
+    pocket: {
+      listen() {},
+      start: jest.fn(async () => void (controls.isPocketOn = true)),
+      stop: async () => void (controls.isPocketOn = false),
+      buzz: jest.fn(),
+    },
     watchForeground(listener) {
       controls.setForeground = listener;
       listener(true);
@@ -79,6 +87,10 @@ export function fakeDevice({
     newId: randomUUID,
     relaunch: jest.fn(),
     tick: jest.fn(),
+    keepAwake() {
+      controls.isAwake = true;
+      return () => (controls.isAwake = false);
+    },
     announce: jest.fn(),
     now: () => Date.now(),
   };

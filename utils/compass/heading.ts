@@ -22,24 +22,6 @@ export function compassPoint(headingDeg: number): number {
   return Math.round(normaliseDeg(headingDeg) / 45) % 8;
 }
 
-export interface Vector {
-  x: number;
-  y: number;
-  z: number;
-}
-
-/**
- * The magnetic heading of the phone's top edge, from its field and gravity in the phone's own axes.
- * The screen is taken to face the sky, which also hides that the platforms give gravity opposite signs.
- */
-export function magneticHeadingDeg(field: Vector, gravity: Vector): number {
-  const size = Math.hypot(gravity.x, gravity.y, gravity.z) * (gravity.z < 0 ? -1 : 1);
-  const up = { x: gravity.x / size, y: gravity.y / size, z: gravity.z / size };
-  const east = field.z * up.x - field.x * up.z;
-  const north = field.y - up.y * (field.x * up.x + field.y * up.y + field.z * up.z);
-  return normaliseDeg((Math.atan2(east, north) * 180) / Math.PI);
-}
-
 /**
  * The change of heading when a finger on the dial moves by (byX, byY) to (x, y), in screen points
  * from the centre. The ground follows the finger, so dragging clockwise turns the walker left.

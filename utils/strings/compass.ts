@@ -37,7 +37,7 @@ export const compassStrings = bilingual(
     help: 'Compass help',
     helpBriefly: 'Help',
     helpTopics: [
-      ['Hold the phone flat', 'Point its top edge the way you are looking.'],
+      ['Point the phone', 'Held flat, its top edge points the way. Raised, its back does.'],
       [
         'Calibrate it',
         'Move away from cars, gates and magnetic cases. Then sweep the phone in a figure of eight a few times.',
@@ -88,7 +88,10 @@ export const compassStrings = bilingual(
     help: 'Cabhair leis an gcompás',
     helpBriefly: 'Cabhair',
     helpTopics: [
-      ['Coinnigh an fón cothrom', 'Dírigh a bharr sa treo a bhfuil tú ag féachaint.'],
+      [
+        'Dírigh an fón',
+        'Agus é cothrom, is é a bharr a thugann an treo. Agus é ardaithe, is é a chúl.',
+      ],
       [
         'Calabraigh é',
         'Bog amach ó charranna, ó gheataí agus ó chásanna maighnéadacha. Ansin déan figiúr a hocht leis an bhfón cúpla uair.',

@@ -17,6 +17,11 @@ export const locationStrings = bilingual(
     openSettings: 'Open Settings',
     useMyLocation: 'Use my location',
     setLocation: 'Set location…',
+    headingAccess: {
+      needed: 'This browser asks before it shares the compass.',
+      allow: 'Turn on the compass',
+      refused: 'The compass was not allowed. Close and reopen the browser to be asked again.',
+    },
     noFix: 'No location yet',
     lastKnown: 'Last known',
     minutesAgo: (count: number): string => `${count} min ago`,
@@ -39,6 +44,12 @@ export const locationStrings = bilingual(
     openSettings: 'Oscail na Socruithe',
     useMyLocation: 'Úsáid mo shuíomh',
     setLocation: 'Socraigh suíomh…',
+    headingAccess: {
+      needed: 'Iarrann an brabhsálaí seo cead sula roinneann sé an compás.',
+      allow: 'Cuir an compás ar siúl',
+      refused:
+        'Níor ceadaíodh an compás. Dún an brabhsálaí agus oscail arís é chun go n-iarrfar cead athuair.',
+    },
     noFix: 'Níl suíomh ann fós',
     lastKnown: 'An suíomh is déanaí',
     minutesAgo: (count) => `${count} nóim ó shin`,

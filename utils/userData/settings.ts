@@ -1,5 +1,6 @@
 import type { SetLocation } from '@/utils/location/position';
 import type { Language } from '@/utils/strings/bilingual';
+import type { SavedWalk } from '@/utils/walk/walkStatus';
 
 export interface Settings {
   uiLanguage: Language;
@@ -9,6 +10,8 @@ export interface Settings {
   /** The id of the townland that the guide leads to. */
   guideTo: string | null;
   recordVisits: boolean;
+  keepAwake: boolean;
+  walk: SavedWalk | null;
   tourSeen: boolean;
   simulatedLocation: SetLocation | null;
 }
@@ -19,6 +22,8 @@ export const DEFAULT_SETTINGS: Settings = {
   showsView: false,
   guideTo: null,
   recordVisits: true,
+  keepAwake: true,
+  walk: null,
   tourSeen: false,
   simulatedLocation: null,
 };

@@ -10,6 +10,7 @@ const SOURCES = [
   'services/configPlugins',
   'assets/icon.png',
   'assets/mark.png',
+  'assets/notice.png',
 ];
 let project;
 const read = (name) => readFileSync(path.join(project, name), 'utf8');
@@ -48,11 +49,28 @@ test('Android asks for foreground location only, and a release has no INTERNET',
   expect(permissions('main').filter((name) => !name.startsWith('no '))).toEqual([
     'ACCESS_COARSE_LOCATION',
     'ACCESS_FINE_LOCATION',
+    'FOREGROUND_SERVICE',
+    'FOREGROUND_SERVICE_LOCATION',
     'INTERNET',
+    'POST_NOTIFICATIONS',
+    'RECEIVE_BOOT_COMPLETED',
     'VIBRATE',
   ]);
   expect(permissions('main')).toContain('no ACTIVITY_RECOGNITION');
   expect(permissions('release')).toEqual(['no INTERNET']);
+});
+
+test('Android has an icon for the notice of a walk', () => {
+  const [, name] = read('android/app/src/main/AndroidManifest.xml').match(
+    /foreground_service_icon" android:resource="@drawable\/(\w+)"/,
+  );
+  expect(read(`android/app/src/main/res/drawable-xhdpi/${name}.png`)).toContain('PNG');
+});
+
+test('iOS runs in the background for location and for nothing else', () => {
+  expect(read('ios/TownlandCompass/Info.plist')).toMatch(
+    /UIBackgroundModes<\/key>\s*<array>\s*<string>location<\/string>\s*<\/array>/,
+  );
 });
 
 test('iOS leaves the databases out of backups before the app starts', () => {

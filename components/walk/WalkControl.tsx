@@ -1,0 +1,10 @@
+import type { ReactNode } from 'react';
+
+import { WalkNotice } from '@/components/walk/WalkNotice';
+import { WalkRow } from '@/components/walk/WalkRow';
+import { useWalk } from '@/hooks/useWalk';
+
+/** The offer to record a walk or, once it is taken up, how the walk stands. */
+export function WalkControl(): ReactNode {
+  return useWalk().status === 'off' ? <WalkRow /> : <WalkNotice />;
+}
