@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
+import { Glyph } from '@/components/common/Glyph';
 import { Header } from '@/components/common/Header';
 import { Page } from '@/components/common/Page';
 import { Row } from '@/components/common/Row';
@@ -8,16 +9,22 @@ import { SwitchRow } from '@/components/common/SwitchRow';
 import { Type } from '@/components/common/Type';
 import { OfflineSection } from '@/components/offline/OfflineSection';
 import { PrivacyPolicy } from '@/components/privacy/PrivacyPolicy';
+import { Diagnostics } from '@/components/settings/Diagnostics';
 import { LanguageChoice } from '@/components/settings/LanguageChoice';
 import { ReplayTour } from '@/components/tour/ReplayTour';
 import { useCredits } from '@/hooks/useCredits';
 import { useAppVersion, useManifest } from '@/hooks/useDevice';
 import { useStrings } from '@/hooks/useSettings';
+import { commonStrings } from '@/utils/strings/common';
+import { diagnosticsStrings } from '@/utils/strings/diagnostics';
 import { historyStrings } from '@/utils/strings/history';
 import { settingsStrings } from '@/utils/strings/settings';
 
 export function SettingsScreen(): ReactNode {
   const strings = useStrings(settingsStrings);
+  const common = useStrings(commonStrings);
+  const diagnostics = useStrings(diagnosticsStrings);
+  const [isDiagnosing, setDiagnosing] = useState(false);
   const history = useStrings(historyStrings);
   const appVersion = useAppVersion();
   const manifest = useManifest();
@@ -27,6 +34,9 @@ export function SettingsScreen(): ReactNode {
       <Header title={strings.title} />
       <Page>
         <LanguageChoice />
+        <Section title={common.compass}>
+          <SwitchRow setting="keepAwake" label={strings.keepAwake} help={strings.keepAwakeHelp} />
+        </Section>
         <Section title={history.title}>
           <SwitchRow setting="recordVisits" label={history.record} help={history.whileOpen} />
           <Row>
@@ -39,6 +49,12 @@ export function SettingsScreen(): ReactNode {
         <Section title={strings.about}>
           <Fact name={strings.appVersion} value={appVersion} />
           <Fact name={strings.dataVersion} value={manifest.version} />
+          <Row
+            right={<Glyph name="chevron-right" tone="muted" />}
+            onPress={() => setDiagnosing(true)}
+          >
+            <Type kind="strong">{diagnostics.title}</Type>
+          </Row>
         </Section>
         <Section title={strings.sources}>
           {credits.map(({ name, full }) => (
@@ -46,6 +62,7 @@ export function SettingsScreen(): ReactNode {
           ))}
         </Section>
       </Page>
+      {isDiagnosing && <Diagnostics onClose={() => setDiagnosing(false)} />}
     </>
   );
 }

@@ -8,6 +8,8 @@ export const settingsStrings = bilingual(
     title: 'Settings',
     language: 'Interface language',
     privacy: 'Your history stays on this phone. It is not backed up, or copied to a new phone.',
+    keepAwake: 'Keep the screen on',
+    keepAwakeHelp: 'While the Compass is showing and following your location',
     replayTour: 'Replay the tour',
     about: 'About',
     appVersion: 'App version',
@@ -19,6 +21,8 @@ export const settingsStrings = bilingual(
     language: 'Teanga an chomhéadain',
     privacy:
       'Fanann do stair ar an bhfón seo. Ní dhéantar cúltaca di, ná í a chóipeáil chuig fón nua.',
+    keepAwake: 'Coinnigh an scáileán ar siúl',
+    keepAwakeHelp: 'Fad is atá an Compás ar taispeáint agus do shuíomh á leanúint aige',
     replayTour: 'Féach ar an turas arís',
     about: 'Eolas',
     appVersion: 'Leagan na haipe',
