@@ -4,12 +4,13 @@ import { parseArgs } from 'node:util';
 import { answer } from '@/services/cli/answer';
 import { openDataFolder } from '@/services/cli/nodeDatabase';
 import { runCommand } from '@/services/cli/runCommand';
-import { APP_DATA_FOLDER, needManifest } from '@/services/dataBuild/write/output';
+import { needSoundData } from '@/services/dataBuild/checkData';
+import { APP_DATA_FOLDER } from '@/services/dataBuild/write/output';
 import { messageOf } from '@/utils/general/errors';
 
 runCommand(async () => {
   const { values } = parseArgs({ options: { data: { type: 'string', default: APP_DATA_FOLDER } } });
-  needManifest(values.data);
+  needSoundData(values.data);
   const db = openDataFolder(values.data);
   for await (const line of createInterface({ input: process.stdin })) {
     const text = line.trim();

@@ -1,8 +1,8 @@
 import { parseArgs } from 'node:util';
 
 import { runCommand } from '@/services/cli/runCommand';
-import { buildData } from '@/services/dataBuild/buildData';
 import { BuildError } from '@/services/dataBuild/BuildError';
+import { buildApart } from '@/services/dataBuild/process/buildApart';
 import { chooseSources } from '@/services/dataBuild/read/chooseSources';
 import { APP_DATA_FOLDER } from '@/services/dataBuild/write/output';
 
@@ -11,6 +11,7 @@ runCommand(async () => {
     options: {
       sources: { type: 'string' },
       out: { type: 'string' },
+      'base-map': { type: 'string' },
       official: { type: 'string', multiple: true },
       'tailte-names': { type: 'boolean' },
     },
@@ -30,7 +31,7 @@ runCommand(async () => {
     hasTailteNames: values['tailte-names'],
     logainmKey: process.env.LOGAINM_API_KEY?.trim(),
   };
-  const log = console.log;
-  const sources = await chooseSources(values.sources, log);
-  await buildData({ sources, out: values.out ?? APP_DATA_FOLDER, official, log });
+  const sources = await chooseSources(values.sources, console.log);
+  const out = values.out ?? APP_DATA_FOLDER;
+  await buildApart({ sources, out, baseMap: values['base-map'], official });
 });

@@ -1,16 +1,20 @@
 import { runCommand, runExpo } from '@/services/cli/runCommand';
 import { BuildError } from '@/services/dataBuild/BuildError';
-import { APP_DATA_FOLDER, needManifest } from '@/services/dataBuild/write/output';
+import { needSoundData } from '@/services/dataBuild/checkData';
+import { APP_DATA_FOLDER } from '@/services/dataBuild/write/output';
 
 // Refuses data that is not fit for walkers. Then runs the Expo command given, if any.
 runCommand(async () => {
-  const { isSample, estimatedCount } = needManifest(APP_DATA_FOLDER);
-  const fault = isSample
-    ? 'is the sample island'
-    : estimatedCount > 0 && `has ${estimatedCount} estimated boundaries`;
-  if (fault && process.env.EAS_BUILD_PROFILE !== 'development') {
+  const { isSample, estimatedCount, hasTerrain, hasBaseMap } = needSoundData(APP_DATA_FOLDER);
+  const faults = [
+    isSample && 'is the sample island',
+    !isSample && estimatedCount > 0 && `has ${estimatedCount} estimated boundaries`,
+    !hasTerrain && 'has no terrain',
+    !hasBaseMap && 'has no base map',
+  ].filter(Boolean);
+  if (faults.length > 0 && process.env.EAS_BUILD_PROFILE !== 'development') {
     throw new BuildError(
-      `The data in ${APP_DATA_FOLDER} ${fault}, so it cannot be released. See docs/release-data.md.`,
+      `The data in ${APP_DATA_FOLDER} ${faults.join(' and ')}, so it cannot be released. See docs/release-data.md.`,
     );
   }
   const args = process.argv.slice(2);

@@ -1,13 +1,11 @@
 import { spawnSync } from 'node:child_process';
 
-import { BuildError } from '@/services/dataBuild/BuildError';
+import { explain } from '@/services/dataBuild/process/explain';
 
 /** Runs a command's body. A mistake of the user's is shown as one message, with a non-zero exit. */
 export function runCommand(body: () => Promise<void>): void {
-  body().catch((error: NodeJS.ErrnoException) => {
-    const isExplained =
-      error instanceof BuildError || error.syscall || error.code?.startsWith('ERR_PARSE_ARGS');
-    console.error(isExplained ? `Error: ${error.message}` : error);
+  body().catch((error: unknown) => {
+    console.error(`Error: ${explain(error)}`);
     process.exitCode = 1;
   });
 }

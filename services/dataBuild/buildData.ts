@@ -41,7 +41,7 @@ async function runStages(folder: string, options: BuildOptions): Promise<DataMan
 
   // Read
   const { heights, baseMap, credits: groundCredits } = await readGround(sources, baseMapFile, log);
-  const inputKey = inputKeyOf(sources);
+  const inputKey = inputKeyOf(sources, baseMapFile);
   const read = await readAreas(sources, official, log);
 
   // Shape

@@ -1,27 +1,25 @@
 import { createHash } from 'node:crypto';
-import { readdirSync, readFileSync, statSync } from 'node:fs';
+import { existsSync, readdirSync, statSync } from 'node:fs';
 import path from 'node:path';
+
+import { buildSync } from 'esbuild';
 
 import { SAMPLE } from '@/services/dataBuild/read/chooseSources';
 import { LEVEL_FILES } from '@/services/dataBuild/read/osmLevels';
 
-const BUILD_CODE = [
-  'services/dataBuild',
-  'utils/geometry',
-  'utils/map',
-  'utils/search/fold.ts',
-  'utils/general/format.ts',
-  'utils/general/groups.ts',
-];
+/** Of what the build reads in a source folder, zipped or not. */
+const SOURCE_NAMES = [...Object.values(LEVEL_FILES).map(stemOf), 'terrain', 'basemap'];
+/** A download in progress, SQLite's side files and Finder's notes. */
+const PASSING = /\.part-|-(wal|shm|journal)$|^\./;
 
-/** Changes when the base source's files or the code that builds from them change. */
-export function inputKeyOf(sources: string): string {
-  const files = (sources === SAMPLE ? [] : Object.values(LEVEL_FILES)).map((name) => {
-    const stats = statSync(path.join(sources, name), { throwIfNoEntry: false });
-    return `${name} ${stats?.size} ${stats?.mtimeMs}`;
-  });
-  const code = BUILD_CODE.flatMap(filesIn).map((file) => readFileSync(file));
-  return `${digestOf(files)}-${digestOf(code)}`;
+/** Changes when the source folder's files, the base map or the code that builds from them change. */
+export function inputKeyOf(sources: string, baseMapFile: string | null): string {
+  const names = sources !== SAMPLE && existsSync(sources) ? readdirSync(sources).sort() : [];
+  const files = names
+    .filter((name) => SOURCE_NAMES.includes(stemOf(name)))
+    .map((name) => path.join(sources, name));
+  const stamps = [...files, ...(baseMapFile ? [baseMapFile] : [])].flatMap(stampsOf);
+  return `${digestOf(stamps)}-${digestOf([buildCode()])}`;
 }
 
 export function haveSameFiles(a: string, b: string): boolean {
@@ -32,9 +30,30 @@ export function digestOf(pieces: (string | Buffer)[]): string {
   return pieces.reduce((hash, piece) => hash.update(piece), createHash('md5')).digest('hex');
 }
 
-function filesIn(entry: string): string[] {
-  if (!statSync(entry).isDirectory()) return [entry];
+function stemOf(name: string): string {
+  return path.parse(name).name;
+}
+
+function stampsOf(entry: string): string[] {
+  const name = path.basename(entry);
+  const stats = statSync(entry, { throwIfNoEntry: false });
+  if (!stats || PASSING.test(name)) return [];
+  if (!stats.isDirectory()) return [`${name} ${stats.size} ${stats.mtimeMs}`];
   return readdirSync(entry)
     .sort()
-    .flatMap((name) => filesIn(path.join(entry, name)));
+    .flatMap((each) => stampsOf(path.join(entry, each)));
+}
+
+/** All of the project's code that the build imports, with no comments. */
+function buildCode(): string {
+  const { outputFiles } = buildSync({
+    entryPoints: [path.join(__dirname, 'buildData.ts')],
+    bundle: true,
+    packages: 'external',
+    platform: 'node',
+    minify: true,
+    write: false,
+    logLevel: 'silent',
+  });
+  return outputFiles[0].text;
 }

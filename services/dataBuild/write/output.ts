@@ -1,22 +1,22 @@
-import { existsSync, readdirSync, readFileSync } from 'node:fs';
-import { mkdir, rename, rm } from 'node:fs/promises';
+import { existsSync, mkdirSync, readdirSync, readFileSync, renameSync } from 'node:fs';
 import path from 'node:path';
 
 import { BuildError } from '@/services/dataBuild/BuildError';
+import { withTemporaryPath } from '@/services/dataBuild/temporary';
 import { DATA_FILES, type DataManifest } from '@/utils/data/dataVersion';
 
 /** metro.config.js bundles from the same place. */
 export const APP_DATA_FOLDER = process.env.TOWNLAND_DATA ?? 'assets/generated';
 
+/** Null when there is none, or it is not JSON. */
 export function readManifest(folder: string): DataManifest | null {
-  const isWhole = Object.values(DATA_FILES).every((name) => existsSync(path.join(folder, name)));
-  return isWhole ? JSON.parse(readFileSync(path.join(folder, DATA_FILES.manifest), 'utf8')) : null;
-}
-
-export function needManifest(folder: string): DataManifest {
-  const manifest = readManifest(folder);
-  if (!manifest) throw new BuildError(`${folder} holds no built data. Run \`npm run data\` first.`);
-  return manifest;
+  const file = path.join(folder, DATA_FILES.manifest);
+  try {
+    return existsSync(file) ? JSON.parse(readFileSync(file, 'utf8')) : null;
+  } catch (error) {
+    if (error instanceof SyntaxError) return null;
+    throw error;
+  }
 }
 
 /** Has `fill` write into a folder beside `out`, which takes its place only when complete. */
@@ -35,15 +35,14 @@ export async function replaceFolder<T>(
     );
   }
 
-  const [fresh, old] = [`${target}.new`, `${target}.old`].map((name) => `${name}-${process.pid}`);
-  await mkdir(fresh, { recursive: true });
-  try {
+  return withTemporaryPath(target, async (fresh) => {
+    mkdirSync(fresh);
     const result = await fill(fresh);
-    if (existsSync(target)) await rename(target, old);
-    await rename(fresh, target);
-    await rm(old, { recursive: true, force: true });
+    await withTemporaryPath(target, async (old) => {
+      // With no pause between them, in which Ctrl-C could leave neither.
+      if (existsSync(target)) renameSync(target, old);
+      renameSync(fresh, target);
+    });
     return result;
-  } finally {
-    await rm(fresh, { recursive: true, force: true });
-  }
+  });
 }

@@ -115,7 +115,7 @@ test.each([
   });
 });
 
-test('starting the app calls no service, and keeps official data until its base changes', async () => {
+test('starting the app calls no service, and never replaces official data', async () => {
   const requests = [];
   const server = await listen((request, response) => response.end(String(requests.push(request))));
   const env = {
@@ -125,7 +125,8 @@ test('starting the app calls no service, and keeps official data until its base 
     TOWNLAND_TAILTE_URL: server.url,
     TOWNLAND_LOGAINM_URL: server.url,
   };
-  const start = () => command('withData', ['--version'], { env: { ...env, LOGAINM_API_KEY: 'k' } });
+  const start = (more) =>
+    command('withData', ['--version'], { env: { ...env, LOGAINM_API_KEY: 'k', ...more } });
   try {
     writeLevelZips(scratch('in'), districtLevels());
     await command('data', ['--official', writeRows(scratch('a.json'), [BALLYLAR])], { env });
@@ -136,8 +137,14 @@ test('starting the app calls no service, and keeps official data until its base 
     expect(readFileSync(file, 'utf8')).toBe(ofOlderCode);
 
     utimesSync(scratch('in', 'townlands.zip'), 1, 1);
-    expect((await start()).stdout).toContain('loses its official sources');
-    expect(readManifest(scratch('out')).sources).toHaveLength(1);
+    expect((await start()).stdout).toContain('though the source has changed');
+    expect((await start({ TOWNLAND_SOURCES: 'sample' })).stdout).toContain('Keeping the data');
+    expect(readFileSync(file, 'utf8')).toBe(ofOlderCode);
+
+    const { format, hasOfficialSources, ...ofFirstFormat } = JSON.parse(ofOlderCode);
+    writeFileSync(file, JSON.stringify(ofFirstFormat));
+    expect(await start()).toMatchObject({ code: 1, stderr: expect.stringContaining('format 1') });
+    expect(readManifest(scratch('out'))).toEqual(ofFirstFormat);
     expect(requests).toEqual([]);
   } finally {
     await server.close();

@@ -69,9 +69,10 @@ test('a clipped estimate stays an estimate, with the area that its source gives'
 describe('ground that an official outline gives up', () => {
   /** r1 is redrawn, beside the others. */
   function redraw(before, after, others, facts = {}) {
-    const { townlands } = clipTo([shapedArea('r1', 'A', after)], others);
     const former = [shapedArea('r1', 'A', before, facts)];
-    return rehomeGivenUpGround(former, townlands, new Set(['r1'])).townlands;
+    const all = [shapedArea('r1', 'A', after), ...others];
+    const [redrawn, ...rest] = rehomeGivenUpGround(former, all, new Set(['r1'])).townlands;
+    return clipTo([redrawn], rest).townlands;
   }
   const [WHOLE, NARROWER] = [rectangle(0, 0, 400, 400), rectangle(0, 0, 300, 400)];
 

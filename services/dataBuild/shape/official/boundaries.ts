@@ -39,11 +39,18 @@ export function applyBoundaries(
   const free = new Set(onFreeGround(unmatched, [...redrawn, ...others]));
   const added = joinRows([...free]);
 
-  const official = [...redrawn, ...added];
-  const { townlands, clippedCount, covered, tangled } = clipTo(official, others);
+  const officialIds = idsOf([...redrawn, ...added]);
   log('Finding townlands for the ground that they give up');
-  const rehomed = rehomeGivenUpGround([...byTownland.keys()], townlands, idsOf(official));
-  levels.townland = placeAreas(rehomed.townlands);
+  const rehomed = rehomeGivenUpGround(
+    [...byTownland.keys()],
+    [...redrawn, ...added, ...others],
+    officialIds,
+  );
+  const { townlands, clippedCount, covered, tangled } = clipTo(
+    rehomed.townlands.filter(({ id }) => officialIds.has(id)),
+    rehomed.townlands.filter(({ id }) => !officialIds.has(id)),
+  );
+  levels.townland = placeAreas(townlands);
   findParents(levels, idsOf(added));
 
   logCounts(log, {
