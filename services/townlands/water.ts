@@ -1,10 +1,9 @@
 import type { Database } from '@/services/database/Database';
 import { readTerrain } from '@/services/townlands/terrain';
-import { finish } from '@/utils/general/work';
 import { cellsOf } from '@/utils/geometry/areaCells';
 import { boxAround, type LatLon, type Shape, toVertex } from '@/utils/geometry/outline';
 import { createTownlandGrid } from '@/utils/geometry/townlandGrid';
-import { assembleTerrain, isAtSeaLevel } from '@/utils/terrain/terrain';
+import { createTerrain, isAtSeaLevel } from '@/utils/terrain/terrain';
 
 const WATER_REACH_M = 4000;
 
@@ -34,7 +33,7 @@ export async function loadWater(db: Database, centre: LatLon): Promise<Water> {
       [],
     ),
   ]);
-  const terrain = finish(assembleTerrain(box, pieces));
+  const terrain = createTerrain(box, pieces);
   const lakeGrid = createTownlandGrid(
     lakes.map((lake, i) => ({ ...lake, id: String(i), areaHa: 0 })),
     box,

@@ -10,6 +10,8 @@ export const PIECE_SIZE = 40;
 const ROW_STRIDE = 10_000;
 const BITS_PER_CHARACTER = 6;
 const FIRST_CHARACTER = 48;
+/** A piece starts with its greatest height, in this many bits, which can be read without the rest. */
+const TOP_BITS = 2 * BITS_PER_CHARACTER;
 /** Each row of a piece starts with its count of low bits, in this many bits. */
 const HEADER_BITS = 3;
 
@@ -24,9 +26,9 @@ export function pieceAt(column: number, row: number): number {
  * It is text because expo-sqlite garbles BLOBs on the web.
  */
 export function encodePiece(heights: Int16Array): string {
-  let bits = '';
   const binary = (value: number, length: number): string =>
     (value | (1 << length)).toString(2).slice(-length || Infinity);
+  let bits = binary(Math.max(0, ...heights), TOP_BITS);
   for (let row = 0; row < PIECE_SIZE; row++) {
     const misses = Array.from({ length: PIECE_SIZE }, (_, column) => {
       const rise = (i: number): number => heights[i] - (row ? heights[i - PIECE_SIZE] : 0);
@@ -46,13 +48,18 @@ export function encodePiece(heights: Int16Array): string {
   );
 }
 
+export function topOfPiece(text: string): number {
+  const part = (at: number): number => text.charCodeAt(at) - FIRST_CHARACTER;
+  return (part(0) << BITS_PER_CHARACTER) | part(1);
+}
+
 /** Writes a piece into a grid that is `width` samples wide, with its south-west corner at `start`. */
 export function decodePiece(text: string, into: Int16Array, start: number, width: number): void {
   const length = text.length;
   // The unread bits stand at the top of `bits`. Past the end they are ones, so no search is endless.
   let bits = 0;
   let count = 0;
-  let read = 0;
+  let read = TOP_BITS / BITS_PER_CHARACTER;
   for (let row = 0; row < PIECE_SIZE; row++) {
     const first = start + row * width;
     let low = -1;

@@ -1,6 +1,11 @@
-import type { Work } from '@/utils/general/work';
 import { type Box, UNITS_PER_DEG } from '@/utils/geometry/outline';
-import { decodePiece, PIECE_SIZE, pieceAt, SAMPLES_PER_DEG } from '@/utils/terrain/pieces';
+import {
+  decodePiece,
+  PIECE_SIZE,
+  pieceAt,
+  SAMPLES_PER_DEG,
+  topOfPiece,
+} from '@/utils/terrain/pieces';
 
 export const COLUMNS_PER_UNIT = SAMPLES_PER_DEG.lon / UNITS_PER_DEG;
 export const ROWS_PER_UNIT = SAMPLES_PER_DEG.lat / UNITS_PER_DEG;
@@ -10,12 +15,20 @@ export interface StoredPiece {
   heights: string;
 }
 
-/** The heights around a place, in rows from the south-west. They are 0 where there is no piece. */
+/**
+ * The heights around a place, in rows from the south-west. Columns and rows count from its own corner.
+ * Heights are 0 where there is no piece, and until they are unpacked.
+ */
 export interface Terrain {
   heights: Int16Array;
   width: number;
   firstColumn: number;
   firstRow: number;
+  /**
+   * Unpacks the ground within `reach` samples of a point, unless none of it can be higher than
+   * `aboveM`. It says which. From a valley, most pieces are never unpacked.
+   */
+  unpack(column: number, row: number, reach: number, aboveM: number): boolean;
 }
 
 /** The pieces that hold every sample needed within the box, in rows from the south-west. */
@@ -39,22 +52,41 @@ export function piecesOf(box: Box): number[] {
 }
 
 /** `stored` are those of `piecesOf(box)` that exist. */
-export function* assembleTerrain(box: Box, stored: StoredPiece[]): Work<Terrain> {
+export function createTerrain(box: Box, stored: StoredPiece[]): Terrain {
   const { rows, west, south } = layoutOf(box);
-  const texts = new Map(stored.map(({ piece, heights }) => [piece, heights]));
-  const width = rows[0].length * PIECE_SIZE;
-  const heights = new Int16Array(width * rows.length * PIECE_SIZE);
-  for (let j = 0; j < rows.length; j++) {
-    for (let i = 0; i < rows[j].length; i++) {
-      const text = texts.get(rows[j][i]);
-      if (text) decodePiece(text, heights, (j * width + i) * PIECE_SIZE, width);
-      yield;
+  const byNumber = new Map(stored.map(({ piece, heights }) => [piece, heights]));
+  const packed = rows.flat().map((piece) => byNumber.get(piece) ?? '');
+  const tops = Int16Array.from(packed, (text) => (text ? topOfPiece(text) : 0));
+  const [size, across, up] = [PIECE_SIZE, rows[0].length, rows.length];
+  const width = across * size;
+  const heights = new Int16Array(width * up * size);
+
+  function unpack(column: number, row: number, reach: number, aboveM: number): boolean {
+    const left = column > reach ? ((column - reach) / size) | 0 : 0;
+    const bottom = row > reach ? ((row - reach) / size) | 0 : 0;
+    const right = ((column + reach) / size) | 0;
+    const top = ((row + reach) / size) | 0;
+    let isHigher = false;
+    let isPacked = false;
+    for (let j = bottom; j <= top && j < up; j++) {
+      for (let i = left; i <= right && i < across; i++) {
+        if (tops[j * across + i] > aboveM) isHigher = true;
+        if (packed[j * across + i]) isPacked = true;
+      }
     }
+    for (let j = bottom; isHigher && isPacked && j <= top && j < up; j++) {
+      for (let i = left; i <= right && i < across; i++) {
+        const text = packed[j * across + i];
+        if (text) decodePiece(text, heights, (j * width + i) * size, width);
+        packed[j * across + i] = '';
+      }
+    }
+    return isHigher;
   }
-  return { heights, width, firstColumn: west * PIECE_SIZE, firstRow: south * PIECE_SIZE };
+  return { heights, width, firstColumn: west * size, firstRow: south * size, unpack };
 }
 
-/** Bilinear, at a column and row that count from the terrain's own corner. */
+/** Bilinear, on ground that has been unpacked. */
 export function heightAt(heights: Int16Array, width: number, column: number, row: number): number {
   const i = column | 0;
   const j = row | 0;
@@ -68,9 +100,10 @@ export function heightAt(heights: Int16Array, width: number, column: number, row
 
 /** The model's sea is at 0, so ground in no townland is sea if a sample beside it is that low. */
 export function isAtSeaLevel(terrain: Terrain, x: number, y: number): boolean {
-  const { heights, width, firstColumn, firstRow } = terrain;
-  const at =
-    Math.floor(y * ROWS_PER_UNIT - firstRow) * width +
-    Math.floor(x * COLUMNS_PER_UNIT - firstColumn);
+  const { heights, width } = terrain;
+  const column = Math.floor(x * COLUMNS_PER_UNIT - terrain.firstColumn);
+  const row = Math.floor(y * ROWS_PER_UNIT - terrain.firstRow);
+  terrain.unpack(column, row, 1, -Infinity);
+  const at = row * width + column;
   return Math.min(heights[at], heights[at + 1], heights[at + width], heights[at + width + 1]) <= 0;
 }

@@ -46,6 +46,13 @@ function bandsAlong(
   townlands: ViewTownland[],
 ): Band[] {
   const horizon = horizons[column];
+  const [steps, nearestM, slopeOf, distance, indexOf] = [
+    STEPS_M,
+    NEAREST_M,
+    slopeAt,
+    distanceOf,
+    shapeOf,
+  ];
   const crossings = new Int32Array(unsorted).sort();
   const bands: Band[] = [];
   const within: number[] = [];
@@ -54,7 +61,7 @@ function bandsAlong(
 
   /** Takes the ground from `nearM` out to what has been taken. */
   function take(nearM: number, townland: ViewTownland | null, isWater: boolean): void {
-    const nearSlope = nearM < NEAREST_M ? -Infinity : slopeAt(horizon, nearM);
+    const nearSlope = nearM < nearestM ? -Infinity : slopeOf(horizon, nearM);
     if (nearSlope < farSlope) {
       const last = bands[bands.length - 1];
       const isSame = last?.nearM === farM && last.townland === townland && last.isWater === isWater;
@@ -70,7 +77,8 @@ function bandsAlong(
     const { dx, dy, ddx, ddy } = sightLineOf(eye, column);
     let wasSea: boolean | null = null;
     for (let step = stepBefore(farM); ; step--) {
-      const d = step < 0 ? nearM : Math.max(nearM, STEPS_M[step]);
+      const d = step < 0 || steps[step] < nearM ? nearM : steps[step];
+      if (d > nearM && horizon[step] === horizon[step + 1]) continue;
       const isSea = isAtSeaLevel(terrain, eye.x + (dx + ddx * d) * d, eye.y + (dy + ddy * d) * d);
       if (wasSea !== null && isSea !== wasSea) take(d, null, wasSea);
       if (d === nearM) return take(d, null, isSea);
@@ -78,8 +86,8 @@ function bandsAlong(
     }
   }
 
-  for (let i = crossings.length - 1; farM >= NEAREST_M; i--) {
-    const nearM = i < 0 ? 0 : distanceOf(crossings[i]);
+  for (let i = crossings.length - 1; farM >= nearestM; i--) {
+    const nearM = i < 0 ? 0 : distance(crossings[i]);
     if (nearM < farM) {
       // Indexes put the smaller townland first, and lakes after every townland.
       let first = Infinity;
@@ -93,10 +101,11 @@ function bandsAlong(
       else if (farM - nearM > SLIVER_M) takeGap(nearM);
     }
     if (i < 0) break;
-    const shape = shapeOf(crossings[i]);
+    const shape = indexOf(crossings[i]);
     const at = within.indexOf(shape);
     if (at < 0) within.push(shape);
-    else within.splice(at, 1);
+    else if (at < within.length - 1) within[at] = within.pop()!;
+    else within.pop();
   }
   return bands.reverse();
 }

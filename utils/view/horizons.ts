@@ -17,6 +17,12 @@ const DROP = 0.87 / (2 * EARTH_RADIUS_M);
 
 const STEP_UNIT_M = 10;
 const LONGEST_STEP_M = 80;
+/** A line is cast in legs of this many steps, and a leg that cannot be seen is passed over. */
+const LEG_STEPS = 16;
+/** Between the model's samples, at Malin Head. */
+const LEAST_SPACING_M = 78;
+/** Shading looks to each side of a line, so that ground is unpacked with it. */
+const SAMPLES_BESIDE = 4;
 
 /** Where each line is sampled. Steps lengthen with distance, to about the spacing of the model. */
 export const STEPS_M = [NEAREST_M];
@@ -56,14 +62,30 @@ function castHorizon(eye: Viewpoint, terrain: Terrain, column: number, into: Hor
   const ddy = line.ddy * ROWS_PER_UNIT;
   // Hot loops would pay for each read of an import or export.
   const [height, steps] = [heightAt, STEPS_M];
+  terrain.unpack(x, y, 1, -Infinity);
   const eyeM = height(heights, width, x, y) + EYE_M;
   let steepest = -Infinity;
-  for (let step = 0; step < STEP_COUNT; step++) {
-    const d = steps[step];
-    const groundM = height(heights, width, x + (dx + ddx * d) * d, y + (dy + ddy * d) * d);
-    const slope = (groundM - eyeM) / d - DROP * d;
-    if (slope > steepest) steepest = slope;
-    into[step] = steepest;
+  for (let first = 0; first < STEP_COUNT; first += LEG_STEPS) {
+    const end = first + LEG_STEPS < STEP_COUNT ? first + LEG_STEPS : STEP_COUNT;
+    const nearM = steps[first];
+    const farM = steps[end - 1];
+    const midM = (nearM + farM) / 2;
+    // Ground on this leg must be at least so high to show over what is nearer.
+    const showsM = eyeM + steepest * (steepest > 0 ? nearM : farM) + DROP * nearM * nearM;
+    const reach = (farM - midM) / LEAST_SPACING_M + SAMPLES_BESIDE;
+    if (
+      !terrain.unpack(x + (dx + ddx * midM) * midM, y + (dy + ddy * midM) * midM, reach, showsM)
+    ) {
+      into.fill(steepest, first, end);
+      continue;
+    }
+    for (let step = first; step < end; step++) {
+      const d = steps[step];
+      const groundM = height(heights, width, x + (dx + ddx * d) * d, y + (dy + ddy * d) * d);
+      const slope = (groundM - eyeM) / d - DROP * d;
+      if (slope > steepest) steepest = slope;
+      into[step] = steepest;
+    }
   }
 }
 

@@ -1,6 +1,6 @@
 import type { Work } from '@/utils/general/work';
 import { type Box, boxAround, type LatLon, type Shape } from '@/utils/geometry/outline';
-import { assembleTerrain, type StoredPiece, type Terrain } from '@/utils/terrain/terrain';
+import { createTerrain, type StoredPiece, type Terrain } from '@/utils/terrain/terrain';
 import { type Band, findBands, type ViewTownland } from '@/utils/view/bands';
 import { castHorizons, distanceAt, type Horizon } from '@/utils/view/horizons';
 import { findInSight, type InSight } from '@/utils/view/inSight';
@@ -46,7 +46,7 @@ export function viewReachOf(point: LatLon): Box {
 export function* reliefAround(point: LatLon, pieces: StoredPiece[]): Work<Relief> {
   const eye = viewpointAt(point);
   const reach = viewReachOf(point);
-  const terrain = yield* assembleTerrain(reach, pieces);
+  const terrain = createTerrain(reach, pieces);
   const horizons = yield* castHorizons(eye, terrain);
   return { eye, terrain, horizons, inSight: yield* findInSight(eye, horizons, reach) };
 }

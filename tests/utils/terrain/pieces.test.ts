@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { decodePiece, encodePiece, PIECE_SIZE } from '@/utils/terrain/pieces';
+import { decodePiece, encodePiece, PIECE_SIZE, topOfPiece } from '@/utils/terrain/pieces';
 
 const COUNT = PIECE_SIZE ** 2;
 
@@ -15,6 +15,7 @@ test.each([
       const grid = new Int16Array(width * PIECE_SIZE);
       decodePiece(encodePiece(heights), grid, 7, width);
       expect(grid.filter((_, i) => i % width >= 7)).toEqual(heights);
+      expect(topOfPiece(encodePiece(heights))).toBe(Math.max(0, ...heights));
       expect(grid.some((height, i) => i % width < 7 && height !== 0)).toBe(false);
     }),
     { seed: 1, numRuns: 20 },
