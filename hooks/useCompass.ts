@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useApp } from '@/hooks/useApp';
+import { useLocation } from '@/hooks/useLocation';
 import type { CompassState } from '@/utils/compass/compassState';
 import type { Facing } from '@/utils/geometry/facing';
 
@@ -42,8 +43,18 @@ export function useTurnBy(): (turnDeg: number) => void {
   return useApp().compass.turnBy;
 }
 
-/** Gives the dial back to the sensor. Null unless it was turned by hand and there is a sensor. */
+/** Drags the View: see `Compass.lineUpBy`. */
+export function useLineUpBy(): (turnDeg: number) => void {
+  return useApp().compass.lineUpBy;
+}
+
+/** Gives the dial back to the sensor. Null unless it was turned or corrected, and there may be one. */
 export function useFollowSensor(): (() => void) | null {
   const { followSensor } = useApp().compass;
-  return useCompass((state) => state.isTurnedByHand && state.hasSensor) ? followSensor : null;
+  const isSimulated = useLocation(({ simulatedLocation }) => simulatedLocation !== null);
+  const canFollow = useCompass(
+    ({ correctionDeg, isTurnedByHand, hasSensor }) =>
+      correctionDeg !== 0 || (isTurnedByHand && (hasSensor || !isSimulated)),
+  );
+  return canFollow ? followSensor : null;
 }

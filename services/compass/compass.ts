@@ -7,7 +7,7 @@ import { createGuardedStore } from '@/services/diagnostics/guardedStore';
 import type { HeadingSensor, Stop } from '@/services/sensors/sensors';
 import type { Townlands } from '@/services/townlands/townlands';
 import { type CompassState, INITIAL_COMPASS } from '@/utils/compass/compassState';
-import { normaliseDeg } from '@/utils/compass/heading';
+import { normaliseDeg, turnDeg } from '@/utils/compass/heading';
 import { livePlaceOf, type LocationState } from '@/utils/location/locationState';
 import { hasMoved } from '@/utils/location/place';
 
@@ -19,7 +19,9 @@ export interface Compass {
   holdHeading(): Stop;
   /** Turns clockwise, taking over from the sensor. It needs a simulated location. */
   turnBy(turnDeg: number): void;
-  /** Gives the dial back to the sensor. */
+  /** Corrects the sensor by a turn. With a set location or no sensor, it looks around instead. */
+  lineUpBy(turnDeg: number): void;
+  /** Gives the dial back to the sensor, uncorrected. */
   followSensor(): void;
 }
 
@@ -33,13 +35,41 @@ export function createCompass(
   const store = createGuardedStore('compass', INITIAL_COMPASS);
   const facingOf = createFacingTracker();
   const neighboursAt = createNeighbourFinder(townlands);
-  const heading = createHeadingFeed(sensor, update, now);
+  const heading = createHeadingFeed(sensor, takeHeading, now);
   let isDialShown = false;
   let holders = 0;
 
   function update(change: Partial<CompassState>): void {
     const next = { ...store.getState(), ...change };
     store.setState(isDialShown ? { ...next, ...facingOf(next) } : next);
+  }
+
+  function takeHeading(change: Partial<CompassState>): void {
+    const { headingDeg } = change;
+    const { correctionDeg } = store.getState();
+    update(
+      typeof headingDeg === 'number' && correctionDeg !== 0
+        ? { ...change, headingDeg: normaliseDeg(headingDeg + correctionDeg) }
+        : change,
+    );
+  }
+
+  function correctBy(turn: number): void {
+    const { headingDeg, correctionDeg } = store.getState();
+    update({
+      correctionDeg: turnDeg(0, correctionDeg + turn),
+      headingDeg: headingDeg === null ? null : normaliseDeg(headingDeg + turn),
+    });
+  }
+
+  function turnByHand(turn: number): void {
+    heading.setRunning(false);
+    update({
+      headingDeg: normaliseDeg((store.getState().headingDeg ?? 0) + turn),
+      isHeadingLive: true,
+      isAtRest: true,
+      isTurnedByHand: true,
+    });
   }
 
   function runSensor(): void {
@@ -62,7 +92,9 @@ export function createCompass(
   }
 
   function followSensor(): void {
-    if (!store.getState().isTurnedByHand) return;
+    const { isTurnedByHand, correctionDeg } = store.getState();
+    if (correctionDeg !== 0) correctBy(-correctionDeg);
+    if (!isTurnedByHand) return;
     update({ isTurnedByHand: false, headingDeg: null, isHeadingLive: false });
     runSensor();
   }
@@ -92,15 +124,15 @@ export function createCompass(
         runSensor();
       };
     },
-    turnBy(turnDeg) {
-      if (!location.getState().simulatedLocation) return;
-      heading.setRunning(false);
-      update({
-        headingDeg: normaliseDeg((store.getState().headingDeg ?? 0) + turnDeg),
-        isHeadingLive: true,
-        isAtRest: true,
-        isTurnedByHand: true,
-      });
+    turnBy(turn) {
+      if (location.getState().simulatedLocation) turnByHand(turn);
+    },
+    lineUpBy(turn) {
+      const { headingDeg, isTurnedByHand } = store.getState();
+      const isLookingAround =
+        location.getState().simulatedLocation || isTurnedByHand || headingDeg === null;
+      if (isLookingAround) turnByHand(turn);
+      else correctBy(turn);
     },
     followSensor,
   };

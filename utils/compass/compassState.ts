@@ -11,6 +11,8 @@ export interface HeadingState {
   isAtRest: boolean;
   /** The user has turned the dial, which holds until they give it back or the location changes. */
   isTurnedByHand: boolean;
+  /** What is added to the sensor's heading, since the user lined the View up with the skyline. */
+  correctionDeg: number;
   /** The sensor has given a heading, so there is one to give the dial back to. */
   hasSensor: boolean;
 }
@@ -34,6 +36,7 @@ export const INITIAL_COMPASS: CompassState = {
   isHeadingPoor: false,
   isAtRest: true,
   isTurnedByHand: false,
+  correctionDeg: 0,
   hasSensor: false,
   dialPlace: null,
   neighbours: null,
