@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { useStore } from 'zustand';
 
 import { useApp } from '@/hooks/useApp';
@@ -21,5 +22,5 @@ export function useStrings<T>(table: Bilingual<T>): T {
 /** For the few places that have room for one name: the one in the interface language, if there is one. */
 export function useLocalName(): (names: Names) => string {
   const [language] = useSetting('uiLanguage');
-  return ({ nameEn, nameGa }) => (language === 'ga' && nameGa) || nameEn;
+  return useCallback(({ nameEn, nameGa }) => (language === 'ga' && nameGa) || nameEn, [language]);
 }

@@ -10,6 +10,7 @@ import type { HeadingSensor, Pocket, PositionSensor, Stop } from '@/services/sen
 import { createTownlands } from '@/services/townlands/townlands';
 import { loadSettings, type SettingsService } from '@/services/userData/settings';
 import { createUserData, type UserData, type UserFile } from '@/services/userData/userData';
+import { createViewService, type ViewService } from '@/services/view/view';
 import { createVisitLog, type VisitLog } from '@/services/visits/visitLog';
 import { startVisitRecorder, type VisitRecorder } from '@/services/visits/visitRecorder';
 import { createWalk, type Walk } from '@/services/walk/walk';
@@ -52,6 +53,7 @@ export interface App {
   settings: SettingsService;
   location: LocationService;
   compass: Compass;
+  landView: ViewService;
   walk: Walk;
   visitLog: VisitLog;
   visitRecorder: VisitRecorder;
@@ -138,6 +140,7 @@ export async function startApp(device: Device): Promise<App> {
     settings,
     location,
     compass,
+    landView: createViewService(bundled, () => compass.store.getState().headingDeg ?? 0),
     walk,
     visitLog,
     visitRecorder,

@@ -1,4 +1,5 @@
 import type { Names } from '@/utils/data/townland';
+import { joinParts } from '@/utils/general/format';
 import type { ViewTownland } from '@/utils/view/bands';
 import { type Horizon, slopeAt } from '@/utils/view/horizons';
 import { columnAt, eastOf, northOf, VIEW_REACH_M, type Viewpoint } from '@/utils/view/viewpoint';
@@ -39,4 +40,9 @@ export function summitsInSight(
     const townland = townlands.find(({ id }) => id === summit.townlandId) ?? null;
     return [{ ...summit, townland, column, distanceM, slope }];
   });
+}
+
+/** Such as "Djouce 725 m". */
+export function summitLabel(summit: Summit, nameOf: (names: Names) => string): string {
+  return joinParts([nameOf(summit), summit.heightM !== null && `${summit.heightM}\u00a0m`], ' ');
 }

@@ -6,7 +6,8 @@ export interface Rect {
 }
 
 interface FreeSpace {
-  isFree(rect: Rect, margin: number): boolean;
+  /** Whether a rectangle is free, for those that lie within `reach` of `x`. */
+  around(x: number, reach: number): (rect: Rect, margin: number) => boolean;
   take(rect: Rect): void;
 }
 
@@ -14,10 +15,14 @@ interface FreeSpace {
 export function createFreeSpace(roundWidth: number, top: number, bottom: number): FreeSpace {
   const taken: Rect[] = [];
   return {
-    isFree: (rect, margin) =>
-      rect.y >= top &&
-      rect.y + rect.height <= bottom &&
-      !taken.some((other) => rectsMeet(rect, other, margin, roundWidth)),
+    around(x, reach) {
+      const part = { x, y: top, width: 0, height: bottom };
+      const near = taken.filter((other) => rectsMeet(part, other, reach, roundWidth));
+      return (rect, margin) =>
+        rect.y >= top &&
+        rect.y + rect.height <= bottom &&
+        !near.some((other) => rectsMeet(rect, other, margin, roundWidth));
+    },
     take: (rect) => void taken.push(rect),
   };
 }

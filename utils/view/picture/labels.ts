@@ -1,3 +1,4 @@
+import { turnDeg } from '@/utils/compass/heading';
 import type { Names } from '@/utils/data/townland';
 import { linesOf, widestOf } from '@/utils/general/textWidth';
 import type { Work } from '@/utils/general/work';
@@ -5,8 +6,8 @@ import { type Canvas, TAPE_HEIGHT } from '@/utils/view/picture/canvas';
 import { createFreeSpace, type Rect } from '@/utils/view/picture/freeSpace';
 import { depthOf, type Patch, patchesOf, type Slice } from '@/utils/view/picture/patches';
 import { type Sight, sightOfSlice, sightOfSummit } from '@/utils/view/picture/sights';
-import type { Summit } from '@/utils/view/summits';
-import { COLUMN_COUNT, VIEW_REACH_M, wrapColumn } from '@/utils/view/viewpoint';
+import { type Summit, summitLabel } from '@/utils/view/summits';
+import { COLUMN_COUNT, COLUMN_DEG, VIEW_REACH_M, wrapColumn } from '@/utils/view/viewpoint';
 
 export const LABEL_SIZE = 14;
 export const LINE_HEIGHT = 19;
@@ -16,11 +17,11 @@ const WIDEST = 150;
 /** A townland that runs a long way round is named again in each such stretch. */
 const SECTOR_COLUMNS = 90;
 /** In square points. Less ground than this is named only by a tap. */
-const LEAST_AREA = 45;
+const LEAST_AREA = 60;
 const LEAST_DEPTH_INSIDE = 11;
 const LEADER = { shortest: 9, step: 10, longest: 72, longestForSummit: 52 };
 /** Names on leaders keep this far from others, so that the land still shows between them. */
-const AIR = 7;
+const AIR = 12;
 
 export interface Label extends Rect {
   lines: string[];
@@ -56,16 +57,24 @@ export function* placeLabels(
     deep.sort((a, b) => Math.abs(a.column - middle) - Math.abs(b.column - middle));
     return deep.some((slice) => {
       const [x, y] = [slice.column * columnWidth, (slice.top + slice.bottom) / 2];
-      const rect = { ...draft, x: x - draft.width / 2, y: y - draft.height / 2 };
-      const fits = [-0.36, -0.18, 0.18, 0.36].every((share) => isOwn(x + share * draft.width, y));
-      if (!fits || !space.isFree(rect, 1)) return false;
+      const { width, height } = draft;
+      if (![-0.36, 0.36, -0.18, 0.18].every((share) => isOwn(x + share * width, y))) return false;
+      const rect = { x: x - width / 2, y: y - height / 2, width, height };
+      if (!space.around(x, width)(rect, 1)) return false;
       space.take(rect);
-      return labels.push({ ...rect, sight: sightOfSlice(canvas, slice), hasLeader: false });
+      return labels.push({
+        ...draft,
+        ...rect,
+        sight: sightOfSlice(canvas, slice),
+        hasLeader: false,
+      });
     });
   }
 
-  /** Upward a name must clear the skyline if that is near, where it is easiest to read. */
+  /** `ways` are −1 for up and 1 for down. The shortest leader that has room wins. */
   function placeOnLeader(sight: Sight, draft: Draft, ways: number[], longest: number): boolean {
+    const { width, height } = draft;
+    const isFree = space.around(sight.x, width + AIR);
     for (let length = LEADER.shortest; length <= longest; length += LEADER.step) {
       for (const way of ways) {
         const leader = {
@@ -74,14 +83,14 @@ export function* placeLabels(
           width: 2,
           height: length,
         };
-        if (!space.isFree(leader, 0)) continue;
+        if (!isFree(leader, 0)) continue;
         for (const share of [0.5, 0.12, 0.88]) {
-          const y = way < 0 ? leader.y - draft.height : sight.y + length;
-          const rect = { ...draft, x: sight.x - draft.width * share, y };
-          if (!space.isFree(rect, AIR) || straddlesSkyline(rect)) continue;
+          const y = way < 0 ? leader.y - height : sight.y + length;
+          const rect = { x: sight.x - width * share, y, width, height };
+          if (!isFree(rect, AIR) || straddlesSkyline(rect)) continue;
           space.take(rect);
           space.take(leader);
-          return labels.push({ ...rect, sight, hasLeader: true }) > 0;
+          return labels.push({ ...draft, ...rect, sight, hasLeader: true }) > 0;
         }
       }
     }
@@ -98,8 +107,7 @@ export function* placeLabels(
   }
 
   for (const summit of [...panorama.summits].sort((a, b) => noteOf(b) - noteOf(a))) {
-    const height = summit.heightM === null ? '' : ` ${summit.heightM}\u00a0m`;
-    const draft = draftOf(nameOf(summit) + height);
+    const draft = draftOf(summitLabel(summit, nameOf));
     placeOnLeader(sightOfSummit(canvas, summit), draft, [-1], LEADER.longestForSummit);
     yield;
   }
@@ -115,8 +123,7 @@ export function* placeLabels(
     labels.some(
       ({ sight }) =>
         sight.townland === townland &&
-        Math.abs(wrapColumn(columnOf(sight.x) - column + COLUMN_COUNT / 2) - COLUMN_COUNT / 2) <
-          SECTOR_COLUMNS,
+        Math.abs(turnDeg(sight.bearingDeg, column * COLUMN_DEG)) < SECTOR_COLUMNS * COLUMN_DEG,
     );
   const onLeader = (patch: Patch, draft: Draft): boolean =>
     placeOnLeader(sightOfSlice(canvas, patch.slices[0]), draft, [-1, 1], LEADER.longest);

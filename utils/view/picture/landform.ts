@@ -5,8 +5,11 @@ import { COSINES, sightLineOf, SINES, VIEW_REACH_M } from '@/utils/view/viewpoin
 
 /** Ground is shaded once for each of these gradients at which it falls away to the right. */
 export const SHADE_GRADIENTS = [0.025, 0.09, 0.2];
+const LEVEL_BOUNDS = [-Infinity, ...SHADE_GRADIENTS, Infinity];
 /** The gradient is taken this far to each side, and further with distance, where detail is noise. */
-const SIDE = { leastM: 70, mostM: 200, perM: 0.025 };
+const SIDE = { leastM: 80, perM: 0.007 };
+/** Shade comes in over this distance, since the model knows little of the ground underfoot. */
+const FADE_IN_M = 700;
 
 /** The stretches that lie hidden behind a ridge, if they are long beside the ridge's own distance. */
 export function hiddenStretches(horizon: Horizon, leastShare: number): number[] {
@@ -30,28 +33,25 @@ export function shadedStretches({ eye, terrain, horizons }: Relief, column: numb
   const { dx, dy, ddx, ddy } = sightLineOf(eye, column);
   const rightX = (COSINES[column] / eye.xM) * COLUMNS_PER_UNIT;
   const rightY = (-SINES[column] / eye.yM) * ROWS_PER_UNIT;
-  const [horizon, steps, height, gradients] = [
-    horizons[column],
-    STEPS_M,
-    heightAt,
-    SHADE_GRADIENTS,
-  ];
-  const stretches = gradients.map((): number[] => []);
+  const [horizon, steps, height] = [horizons[column], STEPS_M, heightAt];
+  const [perX, perY] = [COLUMNS_PER_UNIT, ROWS_PER_UNIT];
+  const stretches = SHADE_GRADIENTS.map((): number[] => []);
   let lastM = 0;
   let lastFall = 0;
   let level = 0;
   for (let step = 0, count = steps.length; step < count; step++) {
     if (step > 0 && horizon[step] === horizon[step - 1]) continue;
     const d = steps[step];
-    const x = (eye.x + (dx + ddx * d) * d) * COLUMNS_PER_UNIT - firstColumn;
-    const y = (eye.y + (dy + ddy * d) * d) * ROWS_PER_UNIT - firstRow;
-    const sideM = Math.min(SIDE.mostM, SIDE.leastM + d * SIDE.perM);
+    const x = (eye.x + (dx + ddx * d) * d) * perX - firstColumn;
+    const y = (eye.y + (dy + ddy * d) * d) * perY - firstRow;
+    const sideM = SIDE.leastM + d * SIDE.perM;
     const leftM = height(heights, width, x - rightX * sideM, y - rightY * sideM);
+    const rightM = height(heights, width, x + rightX * sideM, y + rightY * sideM);
     const fall =
-      (leftM - height(heights, width, x + rightX * sideM, y + rightY * sideM)) / (2 * sideM);
-    while (fall > gradients[level] || fall <= gradients[level - 1]) {
+      ((leftM - rightM) / (2 * sideM)) * (d < FADE_IN_M ? (d - steps[0]) / FADE_IN_M : 1);
+    while (fall > LEVEL_BOUNDS[level + 1] || fall <= LEVEL_BOUNDS[level]) {
       const passed = fall > lastFall ? level++ : --level;
-      const share = step === 0 ? 0 : (gradients[passed] - lastFall) / (fall - lastFall);
+      const share = (LEVEL_BOUNDS[passed + 1] - lastFall) / (fall - lastFall);
       stretches[passed].push(lastM + (d - lastM) * share);
     }
     lastM = d;

@@ -2,7 +2,7 @@ import { NEAREST_M, skylineOf, slopeAt } from '@/utils/view/horizons';
 import type { Panorama } from '@/utils/view/panorama';
 
 /** Ground beyond this is what a walker looks at. What is nearer is squeezed in at the foot. */
-const FOREGROUND_M = 250;
+const FOREGROUND_M = 400;
 /** Low country is drawn up to this many times as tall as it looks. */
 const MOST_STRETCH = 9;
 const LEAST_SPREAD = 0.012;
@@ -33,10 +33,10 @@ export function stretchOf({ horizons, bands }: Panorama, room: Room): Stretch {
     for (const { farM } of bands[column]) if (farM > NEAREST_M) edges.push(slopeAt(horizon, farM));
   });
   const [low, middle, high] = quantiles(edges, [0.1, 0.6, 0.9]);
-  const spread = Math.max(LEAST_SPREAD, (high - low) * 0.8);
+  const spread = Math.max(LEAST_SPREAD, (high - low) * 0.65);
   const bent = (slope: number): number => Math.asinh((slope - middle) / spread);
 
-  const [top, foot] = [bent(highest), bent(Math.min(low - spread, quantiles(feet, [0.1])[0]))];
+  const [top, foot] = [bent(highest), bent(Math.min(low - spread / 2, quantiles(feet, [0.3])[0]))];
   const height = room.bottom - room.top;
   const scale = Math.min(height / (top - foot), MOST_STRETCH * room.pointsPerRadian * spread);
   // Room that is left over is shared between the sky and the foreground.

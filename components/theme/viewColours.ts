@@ -1,0 +1,40 @@
+import { useColours } from '@/components/theme/tokens';
+
+const DAY = {
+  sky: '#F8F5E8',
+  haze: '#CCDFE9',
+  /** Townlands take one each, so that neighbours mostly differ. */
+  fields: ['#C5DBA3', '#DFE5AE', '#B2D5A4', '#E6DDB0', '#C3DCC0', '#D2D9A0'],
+  here: '#8FD0A6',
+  named: '#FFD21F',
+  bare: '#D6D8D0',
+  water: '#7DB8DC',
+  boundary: '#55695A',
+  ridge: '#1B3328',
+  shade: '#17402F',
+  shadeOpacity: 0.085,
+  /** The brown of the signs that point to sights. */
+  summit: '#6E3510',
+  halo: '#F8F5E8B8',
+};
+
+const NIGHT: typeof DAY = {
+  sky: '#0A1420',
+  haze: '#2A4258',
+  fields: ['#1F3A29', '#2D4027', '#1B3F33', '#3A4027', '#24372F', '#2A4631'],
+  here: '#17603F',
+  named: '#8F7300',
+  bare: '#2A2F30',
+  water: '#134A70',
+  boundary: '#7C9486',
+  ridge: '#C4D9CC',
+  shade: '#000000',
+  shadeOpacity: 0.17,
+  summit: '#FFD2A1',
+  halo: '#0A1420B0',
+};
+
+/** The View's own colours: an engraved panel by day, and the same by moonlight. */
+export function useViewColours(): typeof DAY {
+  return useColours().isDark ? NIGHT : DAY;
+}

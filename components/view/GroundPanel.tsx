@@ -1,0 +1,58 @@
+import { memo, type ReactNode } from 'react';
+import { G, Path, Rect } from 'react-native-svg';
+
+import { useViewColours } from '@/components/theme/viewColours';
+import { PanelArt } from '@/components/view/PanelArt';
+import { groupBy } from '@/utils/general/groups';
+import { type Panel, PATH_SCALE } from '@/utils/view/picture/panel';
+
+const VEIL_OPACITY = 0.08;
+const LINES = { boundary: 0.6, fineRidge: 0.7, boldRidge: 1.3 };
+
+interface Props {
+  panel: Panel;
+  slot: number;
+  panelWidth: number;
+  height: number;
+  currentId?: string;
+}
+
+export const GroundPanel = memo(function GroundPanel({
+  panel,
+  currentId,
+  ...frame
+}: Props): ReactNode {
+  const colours = useViewColours();
+  // By id, so that a townland keeps its colour as the walker moves.
+  const fillOf = (id: string): string =>
+    id === currentId
+      ? colours.here
+      : colours.fields[
+          [...id].reduce((sum, c) => sum + c.charCodeAt(0), 0) % colours.fields.length
+        ];
+  const line = (stroke: string, width: number): object => ({
+    stroke,
+    strokeWidth: width * PATH_SCALE,
+  });
+  const outlined = line(colours.boundary, LINES.boundary);
+  return (
+    <PanelArt {...frame}>
+      <Rect width="100%" height="100%" fill={colours.bare} />
+      <G fillRule="evenodd" strokeLinejoin="round">
+        {[...groupBy([...panel.townlands], ([id]) => fillOf(id))].map(([fill, paths]) => (
+          <Path key={fill} d={paths.map(([, path]) => path).join('')} fill={fill} {...outlined} />
+        ))}
+        {panel.shades.map((path, i) => (
+          <Path key={i} d={path} fill={colours.shade} fillOpacity={colours.shadeOpacity} />
+        ))}
+        <Path d={panel.water} fill={colours.water} {...outlined} />
+        <Path d={panel.fineRidges} fill="none" {...line(colours.ridge, LINES.fineRidge)} />
+        <Path d={panel.boldRidges} fill="none" {...line(colours.ridge, LINES.boldRidge)} />
+        {panel.veils.map((path, i) => (
+          <Path key={i} d={path} fill={colours.haze} fillOpacity={VEIL_OPACITY} />
+        ))}
+        <Path d={panel.sky} fill={colours.sky} {...line(colours.ridge, LINES.boldRidge)} />
+      </G>
+    </PanelArt>
+  );
+});

@@ -1,0 +1,80 @@
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { IconAction } from '@/components/common/Action';
+import { BothNames } from '@/components/common/BothNames';
+import { Type } from '@/components/common/Type';
+import { RADIUS, useColours } from '@/components/theme/tokens';
+import { useCompass } from '@/hooks/useCompass';
+import { useGoTo } from '@/hooks/useGoTo';
+import { useNamedSight, useViewActions } from '@/hooks/useLandView';
+import { useLocalName, useStrings } from '@/hooks/useSettings';
+import { formatDistance } from '@/utils/general/format';
+import { viewStrings } from '@/utils/strings/view';
+import { summitLabel } from '@/utils/view/summits';
+
+/** Names the hillside on the sight line, or whatever was tapped. */
+export function HillsideCard(): ReactNode {
+  const strings = useStrings(viewStrings);
+  const { ahead } = useColours();
+  const nameOf = useLocalName();
+  const goTo = useGoTo();
+  const { clearTap } = useViewActions();
+  const { currentId, isApproximate } = useCompass(({ dialPlace }) => ({
+    currentId: dialPlace?.current?.id,
+    isApproximate: dialPlace?.position.isApproximate,
+  }));
+  const named = useNamedSight(({ townland, summit, isWater, distanceM }, isTapped) => ({
+    townland,
+    summit,
+    isWater,
+    isTapped,
+    distance: formatDistance(distanceM),
+  }));
+  if (!named) return null;
+
+  const { townland, summit, isWater, isTapped, distance } = named;
+  const isOwn = !isTapped && (!townland || townland.id === currentId);
+  const lead = isTapped ? strings.tapped : isOwn ? strings.ownGround : strings.lookingAt;
+  return (
+    <View style={[styles.card, { backgroundColor: ahead }]}>
+      <Pressable
+        role="button"
+        testID="hillside-card"
+        disabled={!townland}
+        onPress={() => townland && goTo.detail(townland.id)}
+        style={({ pressed }) => [styles.words, pressed && styles.pressed]}
+      >
+        <View style={styles.top}>
+          <Type kind="label" tone="onAhead" style={styles.lead}>
+            {summit ? summitLabel(summit, nameOf) : lead}
+          </Type>
+          {!isOwn && !isApproximate && (
+            <Type kind="strong" tone="onAhead" style={styles.distance}>
+              {distance}
+            </Type>
+          )}
+        </View>
+        {townland ? (
+          <BothNames {...townland} size="medium" tone="onAhead" />
+        ) : (
+          <Type kind="title" tone="onAhead">
+            {isWater ? strings.water : strings.noTownland}
+          </Type>
+        )}
+      </Pressable>
+      {isTapped && (
+        <IconAction icon="close" tone="onAhead" label={strings.backToLine} onPress={clearTap} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', borderRadius: RADIUS.plate },
+  words: { flex: 1, paddingHorizontal: 14, paddingVertical: 6 },
+  top: { flexDirection: 'row', alignItems: 'center', columnGap: 8 },
+  lead: { flex: 1 },
+  distance: { fontVariant: ['tabular-nums'] },
+  pressed: { opacity: 0.7 },
+});

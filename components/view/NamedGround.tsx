@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { Path } from 'react-native-svg';
+
+import { useColours } from '@/components/theme/tokens';
+import { useViewColours } from '@/components/theme/viewColours';
+import { PanelArt } from '@/components/view/PanelArt';
+import { useLandView, useNamedSight } from '@/hooks/useLandView';
+import { panelAtSlot, SLOTS } from '@/utils/view/picture/canvas';
+import { PATH_SCALE } from '@/utils/view/picture/panel';
+
+interface Props {
+  panelWidth: number;
+  height: number;
+  currentId?: string;
+}
+
+/** The townland that the card names, in yellow. Apart from the rest, so that turning redraws only it. */
+export function NamedGround({ currentId, ...frame }: Props): ReactNode {
+  const { named } = useViewColours();
+  const { ink, ahead, isDark } = useColours();
+  const id = useNamedSight(({ townland }) => townland?.id);
+  const panels = useLandView((state) => state.panels);
+  if (!id || id === currentId) return null;
+  return SLOTS.map((slot) => {
+    const path = panels[panelAtSlot(slot)]?.townlands.get(id);
+    return path ? (
+      <PanelArt key={slot} slot={slot} {...frame}>
+        <Path
+          testID="view-named"
+          d={path}
+          fill={named}
+          fillOpacity={0.78}
+          fillRule="evenodd"
+          stroke={isDark ? ahead : ink}
+          strokeWidth={PATH_SCALE}
+          strokeLinejoin="round"
+        />
+      </PanelArt>
+    ) : null;
+  });
+}

@@ -1,0 +1,65 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
+import { useApp } from '@/hooks/useApp';
+import { useCompass } from '@/hooks/useCompass';
+import { useLocation } from '@/hooks/useLocation';
+import { useLocalName } from '@/hooks/useSettings';
+import type { ViewState } from '@/services/view/view';
+import type { Size } from '@/utils/view/picture/canvas';
+import { namedSight, sightsInView, sightTapped } from '@/utils/view/picture/picture';
+import type { Sight } from '@/utils/view/picture/sights';
+
+export function useLandView<T>(select: (state: ViewState) => T): T {
+  return useStore(useApp().landView.store, useShallow(select));
+}
+
+/** Keeps the picture drawn from where the walker is, but only while it can be seen. */
+export function useDrawnView({ width, height }: Size): void {
+  const { landView } = useApp();
+  const place = useCompass(({ dialPlace }) => dialPlace);
+  const isForeground = useLocation((state) => state.isForeground);
+  const isShowing = useIsFocused() && isForeground;
+  const nameOf = useLocalName();
+  useEffect(() => {
+    const subject = place && { from: place.standpoint, currentId: place.current?.id ?? null };
+    landView.show(isShowing && subject ? { ...subject, width, height, nameOf } : null);
+  }, [landView, isShowing, place, width, height, nameOf]);
+  useEffect(() => () => landView.show(null), [landView]);
+}
+
+/** Selects from what the View names, so that turning renders only when that selection changes. */
+export function useNamedSight<T>(select: (sight: Sight, isTapped: boolean) => T): T | null {
+  const { picture, tapped } = useLandView(({ picture, tapped }) => ({ picture, tapped }));
+  return useCompass(({ headingDeg, dialPlace }) => {
+    if (!picture || !dialPlace) return null;
+    const sight = namedSight(picture, tapped, headingDeg ?? 0);
+    return select(sight, sight === tapped);
+  });
+}
+
+interface ViewActions {
+  /** Names what is at a point, with x counted from the sight line. */
+  tapAt(x: number, y: number): void;
+  clearTap(): void;
+  listInView(): Sight[];
+}
+
+export function useViewActions(): ViewActions {
+  const { landView, compass } = useApp();
+  const headingDeg = (): number => compass.store.getState().headingDeg ?? 0;
+  return {
+    tapAt(x, y) {
+      const { picture } = landView.store.getState();
+      if (!picture) return;
+      landView.tap(sightTapped(picture, (picture.canvas.roundWidth * headingDeg()) / 360 + x, y));
+    },
+    clearTap: () => landView.tap(null),
+    listInView() {
+      const { picture } = landView.store.getState();
+      return picture ? sightsInView(picture, headingDeg()) : [];
+    },
+  };
+}

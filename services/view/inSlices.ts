@@ -1,0 +1,31 @@
+import type { Work } from '@/utils/general/work';
+
+/** Short enough that a frame, a tap or a fix never waits long. */
+const SLICE_MS = 14;
+
+export type Run = <T>(work: Work<T>) => Promise<T>;
+
+/** Runs works a slice at a time, one after another. Once stopped, none of them ever settles. */
+export function startSlicing(): { run: Run; stop(): void } {
+  let isStopped = false;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const pause = (): Promise<void> =>
+    new Promise((resolve) => {
+      if (!isStopped) timer = setTimeout(resolve, 0);
+    });
+  return {
+    async run(work) {
+      for (;;) {
+        await pause();
+        for (const untilMs = Date.now() + SLICE_MS; Date.now() < untilMs;) {
+          const step = work.next();
+          if (step.done) return step.value;
+        }
+      }
+    },
+    stop() {
+      isStopped = true;
+      clearTimeout(timer);
+    },
+  };
+}

@@ -1,0 +1,36 @@
+import { bilingual } from '@/utils/strings/bilingual';
+
+export const viewStrings = bilingual(
+  {
+    view: 'The land ahead',
+    drawing: 'Drawing the view…',
+    needsPlace: 'The view needs your location.',
+    failed: 'The view could not be drawn here.',
+    lookingAt: 'Looking at',
+    tapped: 'You tapped',
+    ownGround: 'No other townland in sight',
+    water: 'Open water',
+    noTownland: 'Ground in no townland',
+    backToLine: 'Back to the sight line',
+    list: 'List what is in view',
+    inView: 'In view',
+    noneInView: 'No townland is in view this way.',
+    summit: 'Summit',
+  },
+  {
+    view: 'An talamh romhat',
+    drawing: 'An radharc á tharraingt…',
+    needsPlace: 'Teastaíonn do shuíomh chun an radharc a tharraingt.',
+    failed: 'Níorbh fhéidir an radharc a tharraingt anseo.',
+    lookingAt: 'I do radharc',
+    tapped: 'Do rogha',
+    ownGround: 'Níl baile eile le feiceáil',
+    water: 'Uisce',
+    noTownland: 'Talamh gan bhaile fearainn',
+    backToLine: 'Ar ais chuig líne an radhairc',
+    list: 'Liostaigh a bhfuil le feiceáil',
+    inView: 'Le feiceáil',
+    noneInView: 'Níl baile fearainn ar bith le feiceáil sa treo seo.',
+    summit: 'Mullach',
+  },
+);
