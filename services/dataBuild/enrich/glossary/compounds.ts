@@ -1,6 +1,6 @@
 import { entryOf } from '@/services/dataBuild/enrich/glossary/lexicon';
-import { unmutated } from '@/services/dataBuild/enrich/glossary/mutations';
 import type { GlossaryEntry } from '@/utils/data/glossary';
+import { unmutated } from '@/utils/irish/mutations';
 
 const CORR: GlossaryEntry = {
   elementGa: 'corr',

@@ -1,9 +1,9 @@
 import { halvesOf } from '@/services/dataBuild/enrich/glossary/compounds';
 import { entryOf } from '@/services/dataBuild/enrich/glossary/lexicon';
-import { unmutated } from '@/services/dataBuild/enrich/glossary/mutations';
 import { withoutPersonalNames } from '@/services/dataBuild/enrich/glossary/personalNames';
 import { namesIn, type Word } from '@/services/dataBuild/enrich/glossary/words';
 import type { GlossaryEntry } from '@/utils/data/glossary';
+import { unmutated } from '@/utils/irish/mutations';
 
 /** The known elements of an Irish name, in the name's order and each once. */
 export function glossOf(nameGa: string): GlossaryEntry[] {

@@ -1,5 +1,5 @@
-import { unmutated } from '@/services/dataBuild/enrich/glossary/mutations';
 import type { Word } from '@/services/dataBuild/enrich/glossary/words';
+import { unmutated } from '@/utils/irish/mutations';
 
 const setOf = (words: string): Set<string> => new Set(words.split(' '));
 

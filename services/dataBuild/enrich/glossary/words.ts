@@ -1,6 +1,6 @@
 import { halvesOf } from '@/services/dataBuild/enrich/glossary/compounds';
 import type { Place } from '@/services/dataBuild/enrich/glossary/lexicon';
-import { unmutated, withoutMarkedPrefixes } from '@/services/dataBuild/enrich/glossary/mutations';
+import { unmutated, withoutMarkedPrefixes } from '@/utils/irish/mutations';
 
 export interface Word {
   /** Lower case, with any lenition or eclipsis still on it. */
