@@ -6,6 +6,8 @@ const TOKEN = new RegExp(String.raw`${NUMBER}|LAT(?:ITUDE)?|LNG|LON(?:GITUDE|G)?
 const AMOUNT = String.raw`([-+] )?([\d.]+) (?:° )?(?:([\d.]+) (?:' )?(?:([\d.]+) (?:" )?)?)?`;
 /** One coordinate, as tokens that are each followed by a space. */
 const COORDINATE = new RegExp(`^(?:(L[A-Z]+) )?(?:([NSEW]) )?${AMOUNT}(?:([NSEW]) )?(?:[,;/"] )*$`);
+/** Far more than two coordinates can have. */
+const MAX_TOKENS = 40;
 
 interface Coordinate {
   degrees: number;
@@ -16,9 +18,8 @@ interface Coordinate {
 
 /** Every way to read the text as two coordinates, the likeliest first. */
 export function readDegrees(text: string): Reading[] {
-  const tokens = (text.replace(/^GEO /, '').match(TOKEN) ?? []).map(
-    (token) => `${token.replace(/(\d),/, '$1.')} `,
-  );
+  const tokens = (text.match(TOKEN) ?? []).map((token) => `${token.replace(/(\d),/, '$1.')} `);
+  if (tokens.length > MAX_TOKENS) return [];
   const pairs = tokens.flatMap((_, cut) => {
     const first = readCoordinate(tokens.slice(0, cut));
     const second = readCoordinate(tokens.slice(cut));

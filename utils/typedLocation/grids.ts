@@ -2,21 +2,31 @@ import { gridSquareCentre } from '@/utils/coordinates/irishGrid';
 import { type Metres, projectionOf, unproject } from '@/utils/coordinates/projections';
 import type { Reading } from '@/utils/typedLocation/reading';
 
-const GRID_NAME = /\b(ITM|IG|IRISH GRID|GRID( REF(ERENCE)?)?)(?![A-Z])|["']$/g;
+const GRID_NAME = /\b(ITM|IG|(IRISH )?GRID( REF(ERENCE)?)?)(?![A-Z])|["']$/g;
+/** GPS units and Geograph put an I before the square's letter. "IG" is also the grid's name. */
+const SQUARE_PREFIX = /^I(?=[A-Z] ?(\d{2,5}[ ,/]+\d{2,5}|\d{4,10})$)/;
+/** No reference starts with a figure, so a spare zero is the letter O. */
+const ZERO_FOR_O = /^0(?=(\d{6}|\d{8}|\d{10})$| ?(\d{3} \d{3}|\d{4} \d{4}|\d{5} \d{5})$| [\d ]+$)/;
 const REFERENCE = /^([A-Z]) ?(\d+)(?:[ ,/]+(\d+))?$/;
+const FIGURES_ALONE = /^(\d{3,5}[ ,/]+\d{3,5}|\d{6}|\d{8}|\d{10})$/;
 /** Metres, perhaps with a thousands separator, a fraction and a unit. */
-const LENGTH = String.raw`(\d{3}[ ,]?\d{3}|\d{5})(\.\d+|,\d{1,2}(?!\d))? ?M?`;
+const lengthOf = (whole: string): string => String.raw`(${whole})(\.\d+|,\d{1,2}(?!\d))? ?M?`;
+const LENGTH = lengthOf(String.raw`\d{3}[ ,]?\d{3}|\d{5}`);
+/** Only its axis tells "62,052" from degrees with a decimal comma. */
+const AXIS_LENGTH = lengthOf(String.raw`\d{2,3}[ ,]?\d{3}`);
 const AXIS = '([ENXY])';
 const GAP = '[ ,;/]';
 const METRES = [
   new RegExp(`^()${LENGTH}${GAP}+()${LENGTH}$`),
-  new RegExp(`^${AXIS} ?${LENGTH}${GAP}*${AXIS} ?${LENGTH}$`),
+  new RegExp(`^${AXIS} ?${AXIS_LENGTH}${GAP}*${AXIS} ?${AXIS_LENGTH}$`),
 ];
 const AXIS_AFTER = new RegExp(`^(\\d[\\d ,.M]*?) ?${AXIS}${GAP}*(\\d[\\d ,.M]*?) ?${AXIS}$`);
 
 /** "T 123 967". Null when the text is not of this form. */
 export function readGridReference(text: string): Reading | null {
-  const match = REFERENCE.exec(withoutGridName(text));
+  const reference = withoutGridName(text.replace(SQUARE_PREFIX, '')).replace(ZERO_FOR_O, 'O');
+  if (FIGURES_ALONE.test(reference)) return { refusal: 'gridNoLetter' };
+  const match = REFERENCE.exec(reference);
   if (!match) return null;
   const [, letter, first, second] = match;
   const easting = second ? first : first.slice(0, first.length / 2);
