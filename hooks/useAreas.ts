@@ -10,7 +10,6 @@ import {
   readPresets,
   townlandAt,
 } from '@/services/townlands/areas';
-import { searchAreas, type SearchResult } from '@/services/townlands/search';
 import type { Level, Townland } from '@/utils/data/townland';
 import type { LatLon } from '@/utils/geometry/outline';
 
@@ -36,16 +35,5 @@ export function useArea(choice: AreaChoice | null): Query<AreaDetail | null> {
         'areaId' in choice ? choice.areaId : await areaIdAt(bundled, choice.level, choice.point);
       return id ? readArea(bundled, id) : null;
     }, [bundled, choice]),
-  );
-}
-
-/** Null while there is nothing to search for. */
-export function useSearch(text: string, isTownlandsOnly: boolean): Query<SearchResult | null> {
-  const { bundled } = useApp();
-  return useQuery(
-    useCallback(
-      async () => (text.trim() ? searchAreas(bundled, text, isTownlandsOnly) : null),
-      [bundled, text, isTownlandsOnly],
-    ),
   );
 }

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Notice, type NoticeProps } from '@/components/common/Notice';
 import { useGoTo } from '@/hooks/useGoTo';
 import { useChooseLocation, useLocation, useOpenLocationSettings } from '@/hooks/useLocation';
-import { useStrings } from '@/hooks/useSettings';
+import { useLocalName, useStrings } from '@/hooks/useSettings';
 import { type Banner, bannersOf } from '@/utils/location/locationState';
 import { locationStrings } from '@/utils/strings/location';
 
@@ -12,11 +12,15 @@ export function Banners(): ReactNode {
   const chooseLocation = useChooseLocation();
   const strings = useStrings(locationStrings);
   const banners = useLocation(bannersOf);
-  const { access, label, isLongWait } = useLocation((state) => ({
+  const { access, simulated, isLongWait } = useLocation((state) => ({
     access: state.access,
-    label: state.simulatedLocation?.label,
+    simulated: state.simulatedLocation,
     isLongWait: state.isLongWait,
   }));
+  const nameOf = useLocalName();
+  const label = simulated
+    ? nameOf({ nameEn: simulated.label, nameGa: simulated.labelGa ?? null })
+    : undefined;
 
   const openSettings = useOpenLocationSettings();
   const setLocation = {

@@ -8,14 +8,13 @@ import { Section } from '@/components/common/Section';
 import { TypedLocation } from '@/components/setLocation/TypedLocation';
 import { usePresets } from '@/hooks/useAreas';
 import { useGoTo } from '@/hooks/useGoTo';
-import { useLocalName, useStrings } from '@/hooks/useSettings';
+import { useStrings } from '@/hooks/useSettings';
 import { commonStrings } from '@/utils/strings/common';
 import { setLocationStrings } from '@/utils/strings/setLocation';
 
 export function SetLocationScreen(): ReactNode {
   const strings = useStrings(setLocationStrings);
   const { county } = useStrings(commonStrings);
-  const nameOf = useLocalName();
   const goTo = useGoTo();
   return (
     <Page>
@@ -32,7 +31,7 @@ export function SetLocationScreen(): ReactNode {
                     key={id}
                     names={names}
                     caption={county(counties)}
-                    onPress={() => goTo.location({ lat, lon, label: nameOf(names) })}
+                    onPress={() => goTo.location({ lat, lon, label: labelEn, labelGa })}
                   />
                 );
               })}

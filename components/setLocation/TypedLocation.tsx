@@ -1,19 +1,21 @@
 import { type ReactNode, useState } from 'react';
 
 import { Action } from '@/components/common/Action';
-import { BothNames } from '@/components/common/BothNames';
 import { Field } from '@/components/common/Field';
 import { Loaded } from '@/components/common/Loaded';
-import { Plate } from '@/components/common/Plate';
 import { Type } from '@/components/common/Type';
+import { PointPlate } from '@/components/setLocation/PointPlate';
 import { useTownlandAt } from '@/hooks/useAreas';
 import { useStrings } from '@/hooks/useSettings';
+import { formatDegrees } from '@/utils/coordinates/degrees';
 import type { LatLon } from '@/utils/geometry/outline';
 import type { SetLocation } from '@/utils/location/position';
-import { commonStrings } from '@/utils/strings/common';
 import { refusalStrings } from '@/utils/strings/refusals';
 import { setLocationStrings } from '@/utils/strings/setLocation';
 import { readTypedLocation } from '@/utils/typedLocation/readTypedLocation';
+
+/** Longer text, such as a link, would crowd the Compass's banner. */
+const MAX_LABEL_LENGTH = 40;
 
 export function TypedLocation({
   onChoose,
@@ -29,8 +31,12 @@ export function TypedLocation({
   const refusal = 'refusal' in reading && text === refusedText ? refusals[reading.refusal] : null;
 
   function save(): void {
-    if ('refusal' in reading) setRefusedText(text);
-    else onChoose({ ...reading, label: text.trim().replace(/\s+/g, ' ') });
+    if ('refusal' in reading) return setRefusedText(text);
+    const typed = text.trim().replace(/\s+/g, ' ');
+    onChoose({
+      ...reading,
+      label: typed.length > MAX_LABEL_LENGTH ? formatDegrees(reading) : typed,
+    });
   }
 
   return (
@@ -58,25 +64,7 @@ export function TypedLocation({
 }
 
 function Preview(point: LatLon): ReactNode {
-  const strings = useStrings(setLocationStrings);
-  const { county } = useStrings(commonStrings);
   return (
-    <Loaded query={useTownlandAt(point)}>
-      {(townland) => (
-        <Plate kind="plate" testID="preview">
-          {townland ? (
-            <>
-              <Type kind="label" tone="muted">
-                {strings.pointIsIn}
-              </Type>
-              <BothNames {...townland} size="medium" />
-              <Type tone="muted">{county(townland)}</Type>
-            </>
-          ) : (
-            <Type>{strings.pointIsOutside}</Type>
-          )}
-        </Plate>
-      )}
-    </Loaded>
+    <Loaded query={useTownlandAt(point)}>{(townland) => <PointPlate townland={townland} />}</Loaded>
   );
 }

@@ -1,8 +1,7 @@
 import type { Database } from '@/services/database/Database';
 import { readArea } from '@/services/townlands/areas';
-import { searchAreas } from '@/services/townlands/search';
+import { searchFor, type SearchOutcome } from '@/services/townlands/search';
 import { createTownlands } from '@/services/townlands/townlands';
-import { MAX_SEARCH_LENGTH } from '@/utils/search/searchTerms';
 import { refusalStrings } from '@/utils/strings/refusals';
 import { searchStrings } from '@/utils/strings/search';
 import { readTypedLocation } from '@/utils/typedLocation/readTypedLocation';
@@ -13,10 +12,7 @@ const toDecimetre = (distanceM: number): number => Math.round(distanceM * 10) / 
 export async function answer(db: Database, question: Record<string, unknown>): Promise<object> {
   const { lat, lon, heading, area, typed, search } = question;
 
-  if (typeof search === 'string') {
-    if (search.length > MAX_SEARCH_LENGTH) return { error: searchStrings.en.tooLong };
-    return { ids: (await searchAreas(db, search)).matches.map(({ id }) => id) };
-  }
+  if (typeof search === 'string') return answerSearch(await searchFor(db, search));
 
   if (typeof typed === 'string') {
     const reading = readTypedLocation(typed);
@@ -53,4 +49,17 @@ export async function answer(db: Database, question: Record<string, unknown>): P
   }
 
   return { error: 'Give the numbers lat, lon and heading, or the text area, typed or search' };
+}
+
+function answerSearch(outcome: SearchOutcome): object {
+  switch (outcome.kind) {
+    case 'names':
+      return { ids: outcome.areas.map(({ id }) => id) };
+    case 'point':
+      return { ids: outcome.townland ? [outcome.townland.id] : [] };
+    case 'refused':
+      return { ids: [], error: refusalStrings.en[outcome.refusal] };
+    case 'tooLong':
+      return { ids: [], error: searchStrings.en.tooLong };
+  }
 }

@@ -1,71 +1,56 @@
 import type { Database } from '@/services/database/Database';
-import type { AreaLink } from '@/services/townlands/areas';
-import type { CountyNames } from '@/utils/data/townland';
-import { type LatLon, UNITS_PER_DEG } from '@/utils/geometry/outline';
-import { type CountyName, MAX_MATCHES, searchTermsOf } from '@/utils/search/searchTerms';
+import { townlandAt } from '@/services/townlands/areas';
+import { searchByName } from '@/services/townlands/searchByName';
+import type { Townland } from '@/utils/data/townland';
+import type { LatLon } from '@/utils/geometry/outline';
+import { type FoundAreas, MAX_SEARCH_LENGTH } from '@/utils/search/results';
+import { withoutPostalCode } from '@/utils/typedLocation/codes';
+import { LINK, nameInLink } from '@/utils/typedLocation/links';
+import type { Refusal } from '@/utils/typedLocation/reading';
+import { isMeantAsLocation, readTypedLocation } from '@/utils/typedLocation/readTypedLocation';
 
-/** Its point lies inside it. */
-export interface Match extends AreaLink, CountyNames, LatLon {
-  parishEn: string | null;
-  parishGa: string | null;
-}
+export type SearchOutcome =
+  | ({ kind: 'names' } & FoundAreas)
+  | { kind: 'point'; point: LatLon; townland: Townland | null }
+  | { kind: 'refused'; refusal: Refusal }
+  | { kind: 'tooLong' };
 
-export interface SearchResult {
-  matches: Match[];
-  /** There were more than the list holds. */
-  isCut: boolean;
-}
-
-/** Exact, prefix, substring. Only the last scans. Folded names hold nothing that sorts after "~". */
-const TIERS: [condition: string, params: (folded: string) => string[]][] = [
-  ['foldedName = ?', (folded) => [folded]],
-  ['foldedName > ? AND foldedName < ?', (folded) => [folded, `${folded}~`]],
-  ['foldedName GLOB ?', (folded) => [`*${folded}*`]],
-];
-
-/** Within a tier, matches are in alphabetical order, with the highest level first. */
-export async function searchAreas(
+/** Takes a name, an address or anything that Set location can read. */
+export async function searchFor(
   db: Database,
   text: string,
   isTownlandsOnly = false,
-): Promise<SearchResult> {
-  const terms = searchTermsOf(
-    text,
-    await db.getAllAsync<CountyName>('SELECT * FROM CountyName', []),
-  );
-  // Townlands have the highest keys.
-  const levelFilter = isTownlandsOnly
-    ? "AND areaKey > (SELECT count(*) FROM Area WHERE level <> 'townland')"
-    : '';
-  const keys = new Set<number>();
-  for (const [condition, paramsOf] of TIERS) {
-    for (const { folded, countyKeys } of terms) {
-      if (keys.size > MAX_MATCHES) break;
-      const countyFilter = countyKeys ? `AND +countyKey IN (${countyKeys.map(() => '?')})` : '';
-      const rows = await db.getAllAsync<{ areaKey: number }>(
-        `SELECT DISTINCT areaKey FROM SearchIndex WHERE ${condition} ${countyFilter} ${levelFilter}
-        ORDER BY foldedName, areaKey LIMIT ?`,
-        [...paramsOf(folded), ...(countyKeys ?? []), keys.size + MAX_MATCHES + 1],
-      );
-      for (const { areaKey } of rows) keys.add(areaKey);
-    }
+): Promise<SearchOutcome> {
+  const reading = readTypedLocation(text);
+  if ('lat' in reading) {
+    return { kind: 'point', point: reading, townland: await townlandAt(db, reading) };
   }
-  return {
-    matches: await readMatches(db, [...keys].slice(0, MAX_MATCHES)),
-    isCut: keys.size > MAX_MATCHES,
-  };
+  const refused = isMeantAsLocation(reading) ? ({ kind: 'refused', ...reading } as const) : null;
+  if (reading.refusal === 'tooLong') return { kind: 'refused', ...reading };
+  // A link with no coordinates, or an address with an Eircode, may still have a name in it.
+  const link = LINK.exec(text)?.[0];
+  const name = withoutPostalCode(link ? nameInLink(link) : text);
+  if (name.length > MAX_SEARCH_LENGTH) return refused ?? { kind: 'tooLong' };
+  const found = await searchByName(db, name, isTownlandsOnly);
+  return refused && found.areas.length === 0 ? refused : { kind: 'names', ...found };
 }
 
-export function readMatches(db: Database, keys: number[]): Promise<Match[]> {
-  return db.getAllAsync<Match>(
-    `SELECT a.id, a.level, a.nameEn, a.nameGa,
-      a.insideY / ${UNITS_PER_DEG} AS lat, a.insideX / ${UNITS_PER_DEG} AS lon,
-      county.nameEn AS countyEn, county.nameGa AS countyGa,
-      parish.nameEn AS parishEn, parish.nameGa AS parishGa
-    FROM json_each(?) wanted JOIN Area a ON a.key = wanted.value
-    LEFT JOIN Area county ON county.key = a.countyKey
-    LEFT JOIN Area parish ON parish.key = a.parishKey
-    ORDER BY wanted.key`,
-    [JSON.stringify(keys)],
-  );
+/**
+ * Searches as the user types. One search runs at a time, so a fix never waits behind more than one
+ * query. Text that is typed over while it waits is skipped, and gives null.
+ */
+export function createSearcher(
+  db: Database,
+  isTownlandsOnly: boolean,
+): (text: string) => Promise<SearchOutcome | null> {
+  let running: Promise<unknown> = Promise.resolve();
+  let latest = 0;
+  return (text) => {
+    const turn = ++latest;
+    const run = (): Promise<SearchOutcome> | null =>
+      turn === latest && text.trim() ? searchFor(db, text, isTownlandsOnly) : null;
+    const outcome = running.then(run, run);
+    running = outcome;
+    return outcome;
+  };
 }

@@ -25,7 +25,9 @@ export interface Position extends Fix {
 
 /** A location that the user set. */
 export interface SetLocation extends LatLon {
+  /** Its English name, or what was typed. */
   label: string;
+  labelGa?: string | null;
 }
 
 /**

@@ -4,7 +4,7 @@ export const setLocationStrings = bilingual(
   {
     title: 'Set location',
     field: 'Coordinates or grid reference',
-    hint: 'Such as 53.0104, -6.3275 or 53°0′37″N 6°19′39″W, an Irish Grid reference such as T 123 968, or ITM.',
+    hint: 'Such as 53.0104, -6.3275 or 53°0′37″N 6°19′39″W, an Irish Grid reference such as T 123 968, ITM, a plus code or a map link.',
     pointIsIn: 'This point is in',
     pointIsOutside: 'This point is in no townland.',
     save: 'Save',
@@ -14,7 +14,7 @@ export const setLocationStrings = bilingual(
   {
     title: 'Socraigh suíomh',
     field: 'Comhordanáidí nó tagairt eangaí',
-    hint: 'Mar shampla 53.0104, -6.3275 nó 53°0′37″N 6°19′39″W, tagairt eangaí ar nós T 123 968, nó ITM.',
+    hint: 'Mar shampla 53.0104, -6.3275 nó 53°0′37″N 6°19′39″W, tagairt eangaí ar nós T 123 968, ITM, pluschód nó nasc léarscáile.',
     pointIsIn: 'Seo an áit a bhfuil an pointe',
     pointIsOutside: 'Níl an pointe seo in aon bhaile fearainn.',
     save: 'Sábháil',

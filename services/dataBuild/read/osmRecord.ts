@@ -3,7 +3,7 @@ import { type AreaFacts, DEFAULT_ACCURACY_M } from '@/services/dataBuild/shape/a
 import type { Level } from '@/utils/data/townland';
 
 /** A fada or an Irish article, which no anglicised name has. */
-const PLAINLY_IRISH = /[áéíóúÁÉÍÓÚ]|^(An|Na) | (an|na) [a-z]*[A-Z]/;
+export const PLAINLY_IRISH = /[áéíóúÁÉÍÓÚ]|^(An|Na) | (an|na) [a-z]*[A-Z]/;
 /** Dublin's divisions are mapped with their kind and a census year, as in "Swords ED 1901". */
 const DIVISION_SUFFIX = / ED( \(?\d{4}\)?)?$/;
 

@@ -1,3 +1,5 @@
+import { SEARCH_SCHEMA } from '@/services/dataBuild/enrich/search/searchTables';
+
 /** The bundled database. docs/data.md describes each table. */
 export const SCHEMA = `
 CREATE TABLE Area (
@@ -52,16 +54,7 @@ CREATE TABLE GlossaryItem (
   wordKey INTEGER NOT NULL,
   PRIMARY KEY (areaKey, position)
 ) WITHOUT ROWID;
-CREATE TABLE SearchIndex (
-  foldedName TEXT,
-  areaKey INTEGER,
-  countyKey INTEGER,
-  PRIMARY KEY (foldedName, areaKey, countyKey)
-) WITHOUT ROWID;
-CREATE TABLE CountyName (
-  foldedName TEXT NOT NULL,
-  countyKey INTEGER NOT NULL
-);
+${SEARCH_SCHEMA}
 CREATE TABLE Preset (
   countyKey INTEGER PRIMARY KEY,
   labelEn TEXT NOT NULL,

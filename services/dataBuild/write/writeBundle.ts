@@ -54,7 +54,12 @@ export async function writeBundle(
     tilesMd5,
     extent: extentOf(areas),
     start: isSample
-      ? { lat: presets[0].lat, lon: presets[0].lon, label: presets[0].labelEn }
+      ? {
+          lat: presets[0].lat,
+          lon: presets[0].lon,
+          label: presets[0].labelEn,
+          labelGa: presets[0].labelGa,
+        }
       : null,
     inputKey,
     estimatedCount: areas.filter((area) => area.level === 'townland' && isEstimated(area)).length,

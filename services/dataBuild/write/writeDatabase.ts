@@ -1,6 +1,6 @@
 import { glossaryTablesOf } from '@/services/dataBuild/enrich/glossary/glossaryTables';
 import { glossOf } from '@/services/dataBuild/enrich/glossary/glossOf';
-import { searchNamesOf } from '@/services/dataBuild/enrich/searchNames';
+import { searchTablesOf } from '@/services/dataBuild/enrich/search/searchTables';
 import type { Area } from '@/services/dataBuild/shape/area';
 import type { Contents } from '@/services/dataBuild/write/contents';
 import { SCHEMA } from '@/services/dataBuild/write/schema';
@@ -15,17 +15,25 @@ export function writeDatabase(file: string, contents: Contents, dataVersion: Dat
   const keys = new Map<string | null, number>(areas.map(({ id }, i) => [id, i + 1]));
   const keyOf = (id: string | null): number | null => keys.get(id) ?? null;
 
+  const areaRows = areas.map((area, i) => ({
+    ...area,
+    key: i + 1,
+    parishKey: keyOf(area.parishId),
+    baronyKey: keyOf(area.baronyId),
+    countyKey: keyOf(area.countyId),
+    countyKeys: area.countyIds.flatMap((id) => keyOf(id) ?? []),
+    provinceKey: keyOf(area.provinceId),
+    insideX: area.inside[0],
+    insideY: area.inside[1],
+  }));
+  const landmarkRows = contents.landmarks.map((landmark, i) => ({
+    ...landmark,
+    key: i + 1,
+    townlandKey: keyOf(landmark.townlandId),
+  }));
+
   const tables = {
-    Area: areas.map((area) => ({
-      ...area,
-      key: keyOf(area.id),
-      parishKey: keyOf(area.parishId),
-      baronyKey: keyOf(area.baronyId),
-      countyKey: keyOf(area.countyId),
-      provinceKey: keyOf(area.provinceId),
-      insideX: area.inside[0],
-      insideY: area.inside[1],
-    })),
+    Area: areaRows,
     AreaCell: areas
       .filter(({ level }) => level === 'townland')
       .flatMap((area) => cellsOf(area).map((cell) => ({ cell, areaKey: keyOf(area.id) }))),
@@ -48,32 +56,14 @@ export function writeDatabase(file: string, contents: Contents, dataVersion: Dat
       areas.map(({ nameGa }) => (nameGa ? glossOf(nameGa) : [])),
       contents.meanings,
     ),
-    SearchIndex: areas.flatMap((area) =>
-      searchNamesOf(area).flatMap((foldedName) =>
-        // A parish that spans counties is found under each, and a county or province under itself.
-        (area.countyIds.length ? area.countyIds : [area.id]).map((countyId) => ({
-          foldedName,
-          areaKey: keyOf(area.id),
-          countyKey: keyOf(countyId),
-        })),
-      ),
-    ),
-    CountyName: areas
-      .filter(({ level }) => level === 'county')
-      .flatMap((area) =>
-        searchNamesOf(area).map((foldedName) => ({ foldedName, countyKey: keyOf(area.id) })),
-      ),
+    ...searchTablesOf(areaRows, landmarkRows),
     Preset: contents.presets.map((preset) => ({ ...preset, countyKey: keyOf(preset.countyId) })),
     Terrain: contents.terrain,
     Lake: contents.lakes.map((lake, i) => ({ ...lake, key: i + 1 })),
     LakeCell: contents.lakes.flatMap((lake, i) =>
       cellsOf(lake).map((cell) => ({ cell, lakeKey: i + 1 })),
     ),
-    Landmark: contents.landmarks.map((landmark, i) => ({
-      ...landmark,
-      key: i + 1,
-      townlandKey: keyOf(landmark.townlandId),
-    })),
+    Landmark: landmarkRows,
     DataVersion: [
       {
         ...dataVersion,
