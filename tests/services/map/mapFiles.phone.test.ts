@@ -1,4 +1,4 @@
-import { existsSync } from 'node:fs';
+import { cpSync, existsSync, readdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 
@@ -9,7 +9,7 @@ import { openMapFiles } from '@/services/map/mapFiles';
 
 import { FOLDERS } from '../../support/folders';
 import { addressSentFor, nativeModule } from '../../support/mapLibreRequests';
-import { withEmptyPhone } from '../../support/phoneFiles';
+import { CACHE_FOLDER, withEmptyPhone } from '../../support/phoneFiles';
 
 jest.mock(
   'expo-file-system/legacy',
@@ -31,11 +31,11 @@ jest.mock('@maplibre/maplibre-react-native', () =>
 );
 withEmptyPhone();
 
-function open(folder) {
+function open(folder, prefix = '') {
   jest
     .spyOn(Asset, 'loadAsync')
     .mockImplementation(async (name) => [
-      { localUri: pathToFileURL(path.join(folder, name)).href },
+      { localUri: pathToFileURL(path.join(folder, prefix + name)).href },
     ]);
   return openMapFiles(readManifest(FOLDERS.district));
 }
@@ -62,4 +62,15 @@ test.each([
   ['wrong', FOLDERS.sample],
 ])('%s tiles never reach MapLibre', async (_, folder) => {
   await expect(open(folder)).rejects.toThrow('damaged');
+});
+
+test('tiles that Android unpacked for an earlier version go, and those in use stay', async () => {
+  const names = ['bold.pbf', 'irish.pbf', 'tiles.mbtiles'];
+  const unpacked = (name) => path.join(CACHE_FOLDER, `ExponentAsset-${name}`);
+  names.forEach((name) => cpSync(path.join(FOLDERS.district, name), unpacked(name)));
+  writeFileSync(unpacked('old.mbtiles'), '');
+  await open(CACHE_FOLDER, 'ExponentAsset-');
+  expect(readdirSync(CACHE_FOLDER).filter((name) => name.endsWith('.mbtiles'))).toEqual([
+    'ExponentAsset-tiles.mbtiles',
+  ]);
 });
