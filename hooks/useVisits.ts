@@ -4,7 +4,6 @@ import { useStore } from 'zustand';
 import { useApp } from '@/hooks/useApp';
 import { type Query, useQuery } from '@/hooks/useQuery';
 import { PAGE_SIZE } from '@/services/visits/visitLog';
-import type { VisitRecorder } from '@/services/visits/visitRecorder';
 import type { Visit } from '@/utils/userData/visit';
 
 function orFail<T>(answer: T | null): T {
@@ -25,8 +24,4 @@ export function useVisitDates(townlandId: string): Query<string[]> {
   const { visitLog } = useApp();
   const load = useCallback(() => visitLog.datesIn(townlandId).then(orFail), [visitLog, townlandId]);
   return useQuery(load, useStore(visitLog.revision));
-}
-
-export function useVisitRemoval(): VisitRecorder {
-  return useApp().visitRecorder;
 }

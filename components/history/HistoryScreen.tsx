@@ -1,80 +1,103 @@
 import { type ReactNode, useState } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 
-import { Action } from '@/components/common/Action';
+import { Action, IconAction } from '@/components/common/Action';
 import { Header } from '@/components/common/Header';
 import { Loaded } from '@/components/common/Loaded';
-import { Sheet } from '@/components/common/Sheet';
-import { SwitchRow } from '@/components/common/SwitchRow';
+import { Notice } from '@/components/common/Notice';
 import { Type } from '@/components/common/Type';
+import { ConfirmClear } from '@/components/history/ConfirmClear';
+import { CopySheet } from '@/components/history/CopySheet';
+import { DayHeader } from '@/components/history/DayHeader';
+import { RecordingSwitch } from '@/components/history/RecordingSwitch';
 import { VisitRow } from '@/components/history/VisitRow';
 import { COLUMN, GUTTER } from '@/components/theme/tokens';
-import { useSetting, useStrings } from '@/hooks/useSettings';
-import { useHistory, useVisitRemoval } from '@/hooks/useVisits';
-import { formatDate } from '@/utils/general/format';
+import { WalkControl } from '@/components/walk/WalkControl';
+import { useHistoryCopy } from '@/hooks/useHistoryCopy';
+import { useLocalName, useStrings } from '@/hooks/useSettings';
+import { useShareDay } from '@/hooks/useShareDay';
+import { useVisitDeletion } from '@/hooks/useVisitDeletion';
+import { useHistory } from '@/hooks/useVisits';
 import { historyStrings } from '@/utils/strings/history';
+import { copyStrings } from '@/utils/strings/historyCopy';
 import { groupByDate } from '@/utils/userData/visit';
 
 export function HistoryScreen(): ReactNode {
   const strings = useStrings(historyStrings);
-  const [language] = useSetting('uiLanguage');
+  const { title: copyTitle, restoreCopy } = useStrings(copyStrings);
+  const localName = useLocalName();
   const [history, showMore] = useHistory();
-  const [isConfirming, setConfirming] = useState(false);
+  const { remove, isSettling, deleted, undo, clear } = useVisitDeletion();
+  const [shareDay, shareFeedback] = useShareDay();
+  const copy = useHistoryCopy();
+  const [sheet, setSheet] = useState<'clear' | 'copy' | null>(null);
+
+  function closeSheet(): void {
+    copy.dismiss();
+    setSheet(null);
+  }
+
+  const empty = (): ReactNode => (
+    <>
+      <Type>{strings.empty}</Type>
+      <Type tone="muted">{strings.rule}</Type>
+      <Action label={restoreCopy} onPress={() => setSheet('copy')} />
+    </>
+  );
   return (
     <>
-      {/* Offered even with no visits, since it also erases a damaged history that was set aside. */}
       <Header title={strings.title}>
+        {/* Offered even with no visits, since it also erases a damaged history that was set aside. */}
         <View style={styles.clear}>
-          <Action label={strings.clearAll} onPress={() => setConfirming(true)} />
+          <Action label={strings.clearAll} onPress={() => setSheet('clear')} />
         </View>
+        <IconAction icon="dots-vertical" label={copyTitle} onPress={() => setSheet('copy')} />
       </Header>
-      <SectionList
-        contentContainerStyle={styles.list}
-        sections={groupByDate(history.data ?? [])}
-        stickySectionHeadersEnabled={false}
-        onEndReached={showMore}
-        ListHeaderComponent={
-          <SwitchRow setting="recordVisits" label={strings.record} help={strings.whileOpen} />
-        }
-        ListEmptyComponent={
-          <View style={styles.padded}>
-            <Loaded query={history}>{() => <Type tone="muted">{strings.empty}</Type>}</Loaded>
+      <View style={styles.body} pointerEvents={isSettling ? 'none' : 'auto'}>
+        <SectionList
+          contentContainerStyle={styles.list}
+          sections={groupByDate(history.data ?? [])}
+          stickySectionHeadersEnabled={false}
+          onEndReached={showMore}
+          ListHeaderComponent={
+            <>
+              <RecordingSwitch />
+              <WalkControl />
+            </>
+          }
+          ListEmptyComponent={
+            <View style={styles.empty}>
+              <Loaded query={history}>{empty}</Loaded>
+            </View>
+          }
+          renderSectionHeader={({ section: { key } }) => (
+            <DayHeader localDate={key} onShare={() => void shareDay(key)} />
+          )}
+          renderItem={({ item }) => <VisitRow {...item} onRemove={remove} />}
+        />
+        {(deleted || shareFeedback) && (
+          <View style={styles.notices}>
+            {shareFeedback && <Notice icon="information-outline" text={shareFeedback} />}
+            {deleted && (
+              <Notice
+                icon="delete-outline"
+                text={strings.deleted(localName(deleted))}
+                actions={[{ label: strings.undo, onPress: undo }]}
+              />
+            )}
           </View>
-        }
-        renderSectionHeader={({ section }) => (
-          <Type kind="strong" tone="muted" role="heading" style={styles.date}>
-            {formatDate(section.key, language)}
-          </Type>
         )}
-        renderItem={({ item }) => <VisitRow {...item} />}
-      />
-      {isConfirming && <ConfirmClear onClose={() => setConfirming(false)} />}
+      </View>
+      {sheet === 'clear' && <ConfirmClear clear={clear} onClose={closeSheet} />}
+      {sheet === 'copy' && <CopySheet copy={copy} onClose={closeSheet} />}
     </>
   );
 }
 
-function ConfirmClear({ onClose }: { onClose: () => void }): ReactNode {
-  const strings = useStrings(historyStrings);
-  const visitRecorder = useVisitRemoval();
-  return (
-    <Sheet title={strings.confirmTitle} onClose={onClose}>
-      <View style={styles.padded}>
-        <Type>{strings.confirmBody}</Type>
-        <Action
-          isMain
-          tone="error"
-          label={strings.clearAll}
-          onPress={() => void visitRecorder.clear().then(onClose)}
-        />
-        <Action label={strings.cancel} onPress={onClose} />
-      </View>
-    </Sheet>
-  );
-}
-
 const styles = StyleSheet.create({
-  clear: { flexShrink: 1, marginRight: 8 },
+  clear: { flexShrink: 1, marginRight: 4 },
+  body: { flex: 1 },
   list: { ...COLUMN, paddingVertical: 8 },
-  padded: { gap: 12, padding: GUTTER },
-  date: { paddingHorizontal: GUTTER, paddingTop: GUTTER, paddingBottom: 6 },
+  empty: { gap: 12, padding: GUTTER },
+  notices: { ...COLUMN, gap: 8, padding: 8 },
 });

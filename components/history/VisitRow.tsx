@@ -7,21 +7,25 @@ import { AreaRow } from '@/components/common/AreaRow';
 import { Type } from '@/components/common/Type';
 import { GUTTER, useColours } from '@/components/theme/tokens';
 import { useGoTo } from '@/hooks/useGoTo';
-import { useStrings } from '@/hooks/useSettings';
+import { useLocalName, useStrings } from '@/hooks/useSettings';
 import { useSwipeToDelete } from '@/hooks/useSwipeToDelete';
-import { useVisitRemoval } from '@/hooks/useVisits';
 import { joinParts } from '@/utils/general/format';
 import { commonStrings } from '@/utils/strings/common';
 import { historyStrings } from '@/utils/strings/history';
 import { type Visit, walkersClock } from '@/utils/userData/visit';
 
-export const VisitRow = memo(function VisitRow(visit: Visit): ReactNode {
+/** The visit is spread, so that a row renders again only when it has changed. */
+interface Props extends Visit {
+  onRemove: (visit: Visit) => Promise<boolean>;
+}
+
+export const VisitRow = memo(function VisitRow({ onRemove, ...visit }: Props): ReactNode {
   const strings = useStrings(historyStrings);
   const { county } = useStrings(commonStrings);
   const { plate, error, rule } = useColours();
-  const visitRecorder = useVisitRemoval();
+  const localName = useLocalName();
   const goTo = useGoTo();
-  const remove = (): Promise<boolean> => visitRecorder.remove(visit);
+  const remove = (): Promise<boolean> => onRemove(visit);
   const { swipeProps, unlessSwiping } = useSwipeToDelete(remove);
   return (
     <Swipeable
@@ -46,7 +50,7 @@ export const VisitRow = memo(function VisitRow(visit: Visit): ReactNode {
           <IconAction
             icon="delete-outline"
             tone="muted"
-            label={strings.deleteVisit(visit.nameEn)}
+            label={strings.deleteVisit(localName(visit))}
             onPress={unlessSwiping(remove)}
           />
         </View>

@@ -7,6 +7,7 @@ import { Row } from '@/components/common/Row';
 import { Section } from '@/components/common/Section';
 import { SwitchRow } from '@/components/common/SwitchRow';
 import { Type } from '@/components/common/Type';
+import { RecordingSwitch } from '@/components/history/RecordingSwitch';
 import { OfflineSection } from '@/components/offline/OfflineSection';
 import { PrivacyPolicy } from '@/components/privacy/PrivacyPolicy';
 import { Diagnostics } from '@/components/settings/Diagnostics';
@@ -38,7 +39,7 @@ export function SettingsScreen(): ReactNode {
           <SwitchRow setting="keepAwake" label={strings.keepAwake} help={strings.keepAwakeHelp} />
         </Section>
         <Section title={history.title}>
-          <SwitchRow setting="recordVisits" label={history.record} help={history.whileOpen} />
+          <RecordingSwitch />
           <Row>
             <Type>{strings.privacy}</Type>
           </Row>

@@ -36,3 +36,13 @@ export function memoryUserFile() {
   };
   return file;
 }
+
+/** SQL that adds a history of that many visits, twelve a day. */
+export const manyVisitsSql = (count: number) => `
+  WITH RECURSIVE n(i) AS (SELECT 1 UNION ALL SELECT i + 1 FROM n WHERE i < ${count}),
+    seen AS (SELECT i, datetime('1980-01-01', (i * 2) || ' hours') AS at FROM n)
+  INSERT INTO Visit
+  SELECT printf('%08x-0000-4000-8000-000000000000', i), 'r' || (4000000 + i % 60000), date(at),
+    strftime('%FT%T', at) || printf('.%03dZ', i % 1000), strftime('%FT%T.000Z', at, '+9 minutes'), 'gps',
+    'Secretfield ' || i, iif(i % 9, 'Gort an Rúin Íochtarach', NULL), 'Wicklow', 'Cill Mhantáin', i % 2 * 60
+  FROM seen`;

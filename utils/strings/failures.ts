@@ -29,10 +29,11 @@ export const failureStrings = bilingual(
       },
     },
     storage: {
-      corrupt: 'Your saved history was damaged. It has been set aside and a new one started.',
+      corrupt:
+        'Your saved history was damaged. It has been set aside, and what could be read was kept. Recording may now be off: see History.',
       locked: 'History and settings are in use elsewhere, so changes are not being saved.',
       newer: 'History and settings were saved by a newer version. Update the app to use them.',
-      full: 'The storage is full, so the last change was not saved. What was saved before is safe.',
+      full: 'The storage is full. What was saved is safe, and new visits and settings will be saved once there is room.',
       failed: 'History or settings could not be read or saved.',
     },
   },
@@ -64,12 +65,13 @@ export const failureStrings = bilingual(
       },
     },
     storage: {
-      corrupt: 'Bhí damáiste déanta do do stair. Cuireadh ar leataobh í agus tosaíodh ceann nua.',
+      corrupt:
+        'Bhí damáiste déanta do do stair. Cuireadh ar leataobh í, agus coinníodh ar féidir a léamh di. B’fhéidir go bhfuil an taifeadadh múchta anois: féach Stair.',
       locked:
         'Tá an stair agus na socruithe in úsáid in áit eile, mar sin níl athruithe á sábháil.',
       newer:
         'Shábháil leagan níos nuaí an stair agus na socruithe. Nuashonraigh an aip chun iad a úsáid.',
-      full: 'Tá an stóras lán, mar sin níor sábháladh an t-athrú deireanach. Tá gach rud roimhe sin slán.',
+      full: 'Tá an stóras lán. Tá gach ar sábháladh slán, agus sábhálfar cuairteanna agus socruithe nua nuair a bheidh spás ann.',
       failed: 'Níorbh fhéidir an stair nó na socruithe a léamh nó a shábháil.',
     },
   },

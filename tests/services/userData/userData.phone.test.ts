@@ -1,5 +1,7 @@
-import { mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { copyFileSync, mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+
+import Sqlite from 'better-sqlite3';
 
 import { loadSettings } from '@/services/userData/settings';
 import { createUserData } from '@/services/userData/userData';
@@ -7,7 +9,7 @@ import { userFile } from '@/services/userData/userFile';
 import { createVisitLog } from '@/services/visits/visitLog';
 
 import { sqlite, SQLITE_FOLDER, withEmptyPhone } from '../../support/phoneFiles';
-import { visitNumber } from '../../support/userDatabase';
+import { manyVisitsSql, visitNumber } from '../../support/userDatabase';
 
 jest.mock(
   'expo-file-system/legacy',
@@ -72,6 +74,100 @@ test('damage found later, in the visits, keeps the settings', async () => {
   expect([await second.log.latest(9), second.problem()]).toEqual([[], 'corrupt']);
   await second.close();
   expect((await launch()).settings.store.getState().recordVisits).toBe(false);
+});
+
+describe('a damaged database', () => {
+  async function damaged(damage, settings = { recordVisits: false, uiLanguage: 'ga' }) {
+    const first = await launch();
+    await first.userData.run((db) => db.execAsync(manyVisitsSql(2000)));
+    await first.settings.change(settings);
+    await first.close();
+    writeFileSync(FILE, damage(readFileSync(FILE)));
+  }
+  const pageOf = (bytes, text) => Math.floor(bytes.indexOf(text) / 4096) * 4096;
+  const onePage = (bytes) => {
+    const at = pageOf(bytes, 'Secretfield 1500');
+    return bytes.fill(0xff, at, at + 4096);
+  };
+  const namesIn = async (log) => (await log.latest(9999)).map(({ nameEn }) => nameEn);
+
+  test('with nothing readable leaves recording off, at later launches too', async () => {
+    await damaged((bytes) => bytes.fill(0, 0, 100));
+    const first = await launch();
+    expect([first.problem(), first.settings.store.getState().recordVisits]).toEqual([
+      'corrupt',
+      false,
+    ]);
+    await first.close();
+    expect((await launch()).settings.store.getState().recordVisits).toBe(false);
+  });
+
+  test('with one bad page loses only that page’s visits, and recording stays on', async () => {
+    await damaged(onePage, { uiLanguage: 'ga' });
+    const { log, problem, settings } = await launch();
+    const names = await namesIn(log);
+    expect(names.length).toBeGreaterThan(2000 - 30);
+    expect([problem(), names[0], names.includes('Secretfield 1500')]).toEqual([
+      'corrupt',
+      'Secretfield 2000',
+      false,
+    ]);
+    expect(settings.store.getState()).toMatchObject({ recordVisits: true, uiLanguage: 'ga' });
+  });
+
+  test('that was cut short gives up what is left', async () => {
+    await damaged((bytes) => bytes.subarray(0, pageOf(bytes, 'Secretfield 1500')));
+    // better-sqlite3 turns on SQLite's defensive mode, which expo-sqlite does not.
+    const { exec } = Sqlite.prototype;
+    const spy = jest.spyOn(Sqlite.prototype, 'exec').mockImplementation(function (sql) {
+      return exec.call(this.unsafeMode(), sql);
+    });
+    const { log, settings } = await launch();
+    spy.mockRestore();
+    expect((await namesIn(log)).length).toBeGreaterThan(1500 - 30);
+    expect(settings.store.getState()).toMatchObject({ recordVisits: false, uiLanguage: 'ga' });
+  });
+
+  test('is carried over at the next launch, if the app was killed just after setting it aside', async () => {
+    await damaged(onePage);
+    await userFile.setAside();
+    const { log, settings } = await launch();
+    expect((await namesIn(log)).length).toBeGreaterThan(2000 - 30);
+    expect(settings.store.getState()).toMatchObject({ recordVisits: false, uiLanguage: 'ga' });
+  });
+
+  test('of format 1 is carried over too', async () => {
+    mkdirSync(SQLITE_FOLDER, { recursive: true });
+    copyFileSync('tests/fixtures/user-format-1.db', FILE);
+    await userFile.setAside();
+    expect(await namesIn((await launch()).log)).toEqual([
+      'Derryatober',
+      'Derryatober',
+      'Gortnashee',
+    ]);
+  });
+
+  test('is not assumed from “malformed JSON”, and a garbled choice to record is taken as off', async () => {
+    const { userData, log, problem, close } = await launch(2);
+    await userData.run((db) =>
+      db.execAsync("INSERT INTO Setting VALUES ('recordVisits', 'fal?e')"),
+    );
+    await userData.run((db) => db.getAllAsync('SELECT json(json) FROM Setting', []));
+    expect([problem(), readdirSync(SQLITE_FOLDER), (await log.latest(9)).length]).toEqual([
+      'failed',
+      ['user.db'],
+      2,
+    ]);
+    await close();
+    expect((await launch()).settings.store.getState().recordVisits).toBe(false);
+  });
+});
+
+test('closing lets earlier writes finish, and opens nothing again', async () => {
+  const { log, close } = await launch();
+  const [wasAdded] = await Promise.all([log.add(visitNumber(1)), close()]);
+  expect([wasAdded, await log.add(visitNumber(2))]).toEqual([true, false]);
+  expect(await (await launch()).log.latest(9)).toHaveLength(1);
 });
 
 test.each([

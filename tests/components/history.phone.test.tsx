@@ -1,0 +1,96 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Share } from 'react-native';
+
+import { copyFiles } from '@/services/share/copyFiles';
+import { createUserData } from '@/services/userData/userData';
+import { createVisitLog } from '@/services/visits/visitLog';
+
+import { at } from '../support/district';
+import { pass, press, renderApp } from '../support/renderApp';
+import { withFakeClock } from '../support/runningApp';
+import { visitNumber } from '../support/userDatabase';
+
+withFakeClock();
+afterEach(() => jest.restoreAllMocks());
+
+async function openHistory(visitCount = 0, options = {}) {
+  const phone = await renderApp(options);
+  const log = createVisitLog(createUserData(phone.device.userFile));
+  for (let i = 0; i < visitCount; i++) await log.add(visitNumber(i, Date.now() + i * 60_000));
+  fireEvent.press(screen.getByLabelText('History'));
+  await pass();
+  return phone;
+}
+const rowCount = () => screen.queryAllByTestId('visit').length;
+const expectText = (text) => expect(screen.getByText(text)).toBeOnTheScreen();
+
+test('a double tap on a bin deletes one visit, and Undo brings it back', async () => {
+  await openHistory(3);
+  for (let tap = 0; tap < 2; tap++) {
+    fireEvent.press(screen.getAllByLabelText(/^Delete the visit/)[0]);
+    await pass(200);
+  }
+  await pass(1000);
+  expect(rowCount()).toBe(2);
+  expectText('Deleted: Secretfield 2');
+  await press('Undo');
+  expect([rowCount(), screen.queryByText('Undo')]).toEqual([3, null]);
+});
+
+test('one line says what the recorder is doing, and why', async () => {
+  jest.spyOn(copyFiles, 'erase').mockResolvedValue();
+  const { device, fix } = await openHistory();
+  expectText(/A visit counts after 30 seconds/);
+  expectText('Not recording until there is a GPS fix');
+  await fix(at(0, 0), 150);
+  expectText(/^Not recording.*only approximate/);
+  await pass(1000);
+  await fix(at(0, 0));
+  expectText('Recording while the app is open');
+
+  await press('Clear all');
+  await press('Clear all');
+  expect(copyFiles.erase).toHaveBeenCalled();
+  expectText(/^Not recording here/);
+  await pass(1000);
+  await fix(at(750, 0));
+  expectText(/in no townland/);
+
+  device.userFile.isFull = true;
+  await pass(1000);
+  await fix(at(-500, 0));
+  await pass();
+  expectText(/nothing can be saved/);
+
+  device.access = 'off';
+  await pass(6000);
+  expectText('Not recording, as location is off');
+  await act(async () => fireEvent(screen.getByLabelText('Record visits'), 'valueChange', false));
+  expectText('Not recording, as this is switched off');
+});
+
+test('it says so while a location is set', async () => {
+  await openHistory(0, { settings: { simulatedLocation: { ...at(0, 0), label: 'Here' } } });
+  expectText('Not recording while a location is set');
+});
+
+test('a day is shared as text, in the order walked', async () => {
+  jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  await openHistory(2);
+  await press('Share the townlands of Sunday 20 June 2027');
+  expect(Share.share).toHaveBeenCalledWith({
+    message:
+      'Townlands visited on Sunday 20 June 2027\n11:00 Secretfield 0, Co. Laois\n11:01 Secretfield 1, Co. Laois',
+  });
+});
+
+test('a copy that cannot be written says so, and a cancelled picker says nothing', async () => {
+  jest.spyOn(copyFiles, 'offer').mockRejectedValue(new Error('ENOSPC'));
+  jest.spyOn(copyFiles, 'pick').mockResolvedValue(null);
+  await openHistory(1);
+  await press('Save or restore');
+  await press('Restore');
+  expectText(/is in no backup/);
+  await press('Save a copy');
+  expectText(/The copy could not be made/);
+});
