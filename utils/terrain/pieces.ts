@@ -30,8 +30,8 @@ export function encodePiece(heights: Int16Array): string {
     (value | (1 << length)).toString(2).slice(-length || Infinity);
   let bits = binary(Math.max(0, ...heights), TOP_BITS);
   for (let row = 0; row < PIECE_SIZE; row++) {
+    const rise = (i: number): number => heights[i] - (row ? heights[i - PIECE_SIZE] : 0);
     const misses = Array.from({ length: PIECE_SIZE }, (_, column) => {
-      const rise = (i: number): number => heights[i] - (row ? heights[i - PIECE_SIZE] : 0);
       const at = row * PIECE_SIZE + column;
       const miss = rise(at) - (column ? rise(at - 1) : 0);
       return miss < 0 ? -2 * miss - 1 : 2 * miss;
