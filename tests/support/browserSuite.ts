@@ -14,21 +14,21 @@ export function browserSuite(folder = FOLDERS.districtWeb) {
     [browser, server] = await Promise.all([launchChromium(), serveFolder(folder)]);
   });
   afterEach(async () => {
-    for (const { context, errors, requests } of phones.splice(0)) {
+    for (const { context, errors, requests, origin } of phones.splice(0)) {
       await context.close();
       expect(errors).toEqual([]);
       expect(
-        requests.filter((url) => !url.startsWith('data:') && new URL(url).origin !== server.url),
+        requests.filter((url) => !url.startsWith('data:') && new URL(url).origin !== origin),
       ).toEqual([]);
     }
   });
   afterAll(() => Promise.all([browser.close(), server.close()]));
 
-  return async ({ prepare, isFirstLaunch, ...options } = {}) => {
+  return async ({ prepare, isFirstLaunch, url = server.url, ...options } = {}) => {
     const phone = await openPhone(browser, options);
-    phones.push(phone);
+    phones.push({ ...phone, origin: new URL(url).origin });
     await prepare?.(phone);
-    await phone.page.goto(server.url);
+    await phone.page.goto(url);
     if (!isFirstLaunch) await phone.press('Skip');
     return phone;
   };
