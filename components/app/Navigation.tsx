@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 
+import { LINKING } from '@/components/app/linking';
 import type { StackRoutes } from '@/components/app/routes';
 import { StackHeader } from '@/components/app/StackHeader';
 import { Tabs } from '@/components/app/Tabs';
@@ -26,6 +27,7 @@ export function Navigation(): ReactNode {
   return (
     // The page's title stays the app's name, so that a browser's history holds no places.
     <NavigationContainer
+      linking={LINKING}
       theme={navigationTheme(useColours())}
       documentTitle={{ formatter: () => common.appName }}
     >

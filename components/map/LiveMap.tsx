@@ -50,8 +50,8 @@ export function LiveMap({ camera, walker, chosen, marked, onPress }: Props): Rea
     [files, colours, language],
   );
   const layers = useMemo(
-    () => overlayLayers(colours, { isDim: isDim && !!townland, durationMs }, isLive),
-    [colours, isDim, townland, durationMs, isLive],
+    () => overlayLayers(colours, { isDim, durationMs }, isLive),
+    [colours, isDim, durationMs, isLive],
   );
   const overlays = {
     chosen: useMemo(() => areaData(chosen), [chosen]),

@@ -12,6 +12,7 @@ import { WalkerStatus } from '@/components/map/WalkerStatus';
 import { type AreaChoice, useArea } from '@/hooks/useAreas';
 import { useGoTo } from '@/hooks/useGoTo';
 import { useMapCamera } from '@/hooks/useMapCamera';
+import { WAKES_PULSE } from '@/hooks/usePulse';
 import { useStrings } from '@/hooks/useSettings';
 import { useWalker } from '@/hooks/useWalker';
 import type { AreaDetail } from '@/services/townlands/areas';
@@ -59,7 +60,7 @@ export function MapPage({ Header, area, marked = null, isBuried }: Props): React
       </Header>
       <WalkerStatus isAsked={isLocating} onDismiss={() => setLocating(false)} />
       <View
-        testID="map-frame"
+        {...WAKES_PULSE}
         style={styles.map}
         // A browser gives a covered screen no size.
         onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setView(layout)}

@@ -61,6 +61,21 @@ test('a family historian abroad goes from an address to a shared line, typing on
   expect(await page.getByRole('textbox').inputValue()).toBe('Westfield, Kiltest, Laois');
 });
 
+test('the browser’s Back goes back a screen, and its addresses hold no places', async () => {
+  const { page, press, sees } = await open({ at: at(0, 0) });
+  const start = page.url();
+  await page.getByTestId('current-card').click();
+  await shown(page, 'breadcrumb').first().click();
+  await sees('Kiltest', shown(page, 'area-sheet'));
+  expect(page.url()).toBe(`${start}?step=2`);
+  await page.goBack();
+  await sees('Ballylar', shown(page, 'area'));
+  await press('All townlands in the parish');
+  await press('Return to the main screen');
+  await page.waitForURL(start);
+  await sees('Ballylar', page.getByTestId('current-card'));
+});
+
 test('a double tap on Skip presses no tab, and one on a result picks nothing on the map', async () => {
   const { page, press, sees } = await open({ isFirstLaunch: true, at: at(0, 0) });
   await doubleTap(page.getByRole('button', { name: 'Skip' }));
