@@ -1,4 +1,5 @@
 import type { AreaDetail, AreaLink } from '@/services/townlands/areas';
+import { formatDegrees } from '@/utils/coordinates/degrees';
 import type { Names } from '@/utils/data/townland';
 import { joinParts } from '@/utils/general/format';
 import { groupBy } from '@/utils/general/groups';
@@ -25,6 +26,5 @@ export function shareLineOf(
     cited(joinParts([name, otherName && `(${otherName})`], ' '), area.level),
     ...levels.map((links) => links.map(cite).join(` ${and} `)),
   ];
-  const { lat, lon } = area.inside;
-  return `${address.join(', ')}: ${lat.toFixed(5)}, ${lon.toFixed(5)}`;
+  return `${address.join(', ')}: ${formatDegrees(area.inside)}`;
 }
