@@ -1,7 +1,9 @@
+import { writeGround } from '@/services/dataBuild/sample/writeGround';
 import { writeLevelZips } from '@/services/dataBuild/sample/writeShapefile';
 
 import { command } from '../../support/commands';
 import { districtLevels } from '../../support/district';
+import { districtGround } from '../../support/districtGround';
 import { FOLDERS, scratchFolder } from '../../support/folders';
 
 const scratch = scratchFolder();
@@ -20,13 +22,18 @@ test.each([
   });
 });
 
-test('surveyed boundaries go ahead, and so does any data in a development build', async () => {
+test('surveyed boundaries go ahead with terrain and a base map, and so does any data in a development build', async () => {
   const levels = districtLevels();
   writeLevelZips(scratch('in'), {
     ...levels,
     townland: levels.townland.filter(({ fields }) => !fields.ACCURACY_M),
   });
-  await command('data', ['--sources', scratch('in'), '--out', scratch('out')]);
+  const build = () => command('data', ['--sources', scratch('in'), '--out', scratch('out')]);
+  await build();
+  expect((await release(scratch('out'))).stderr).toContain('has no terrain and has no base map');
+
+  writeGround(scratch('in'), districtGround());
+  await build();
   const handedToExpo = { code: 0, stdout: expect.stringMatching(/^\d+\.\d+/) };
   expect(await release(scratch('out'))).toMatchObject(handedToExpo);
   expect(await release(FOLDERS.sample, { EAS_BUILD_PROFILE: 'development' })).toMatchObject(

@@ -71,9 +71,11 @@ test('official outlines replace, clip and add townlands, and the build says whic
   expect(readManifest(scratch('out'))).toMatchObject({
     estimatedCount: 0,
     sources: [
-      { name: expect.stringContaining('OpenStreetMap') },
+      { source: 'townlands' },
       { date: '2024-05-06', credit: expect.stringContaining('© Tailte Éireann') },
       { credit: expect.stringMatching(/Crown copyright and database right \(20\d\d\)/) },
+      { source: 'baseMap' },
+      { source: 'terrain' },
     ],
   });
 });
