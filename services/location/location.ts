@@ -26,6 +26,9 @@ import {
 } from '@/utils/location/position';
 import type { FixListener } from '@/utils/location/timedFix';
 
+/** A sensor that has been silent for longer than this is taken to be at rest. */
+const AT_REST_MS = 5000;
+
 export interface LocationService {
   store: StoreApi<LocationState>;
   /** The watch and its timer stop in the background. */
@@ -99,7 +102,7 @@ export function createLocation(
       return update({ access, place: null, trouble: null });
     }
     update(isGranted(before) ? { access } : { access, watchedSinceMs: now() });
-    tellIfLive();
+    if (now() - (real.latest()?.position.atMs ?? 0) > AT_REST_MS) tellIfLive();
   }
 
   function onReading(reading: PositionReading, isFirst: boolean): void {

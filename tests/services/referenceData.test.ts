@@ -12,6 +12,7 @@ import { ask, command } from '../support/commands';
 import { looseSpellings } from '../support/looseSpellings';
 import { NOISES } from '../support/noise';
 import { readRoute } from '../support/route';
+import { describeInTheField } from './location/inTheField';
 
 const SHARED = '../shared';
 const hasShared = existsSync(`${SHARED}/cases`);
@@ -153,4 +154,6 @@ async function wrongAnswers(set, file, isRight) {
       expect([...entered].filter((id) => !shown.has(id))).toEqual([]);
     },
   );
+
+  describeInTheField(folderOf('island'));
 });

@@ -21,7 +21,19 @@ export const NOISES = {
   'normal, 10 m on each axis': (seed) => normal(seed, 10),
 };
 
-function normal(seed, sigmaM) {
+/** Errors of 68% within 10 m that persist for about 40 s, as a real receiver's do. */
+export function drifting(seed, stepS) {
+  const kept = Math.exp(-stepS / 40);
+  const kick = normal(seed, (10 / 1.51) * Math.sqrt(1 - kept * kept));
+  let error = { lat: 0, lon: 0 };
+  return (point) => {
+    const fix = kick({ lat: point.lat + error.lat * kept, lon: point.lon + error.lon * kept });
+    error = { lat: fix.lat - point.lat, lon: fix.lon - point.lon };
+    return fix;
+  };
+}
+
+export function normal(seed, sigmaM) {
   const random = seededRandom(seed);
   return (point) => {
     const [awayM, angle] = [

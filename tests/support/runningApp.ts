@@ -15,6 +15,13 @@ export async function runningApp(options) {
     app,
     device,
     state,
+    /** A fix a second, each as `fixAt(second)` gives its point and accuracy. */
+    async follow(seconds, fixAt) {
+      for (let second = 0; second < seconds; second++) {
+        await device.fix(...fixAt(second));
+        await wait(1000);
+      }
+    },
     current: () => state().place?.current?.nameEn,
     faced: () => state().facing?.townland.nameEn,
     visits: () => app.visitLog.latest(1000),

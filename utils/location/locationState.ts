@@ -45,7 +45,9 @@ export const INITIAL_LOCATION: LocationState = {
 
 /** The state with the parts that depend on the time brought up to date. */
 export function aged(state: LocationState, nowMs: number): LocationState {
-  const { place, access, watchedSinceMs } = state;
+  const { place, access } = state;
+  // The clock may have been put back.
+  const watchedSinceMs = Math.min(state.watchedSinceMs, nowMs);
   const { freshMs, staleMs } = access === 'approximate' ? APPROXIMATE_AGES : PRECISE_AGES;
   const atMs = place?.position.atMs ?? -Infinity;
   const isStale =
@@ -53,6 +55,7 @@ export function aged(state: LocationState, nowMs: number): LocationState {
     (Math.abs(nowMs - atMs) >= staleMs || watchedSinceMs - atMs > freshMs);
   return {
     ...state,
+    watchedSinceMs,
     staleMinutes: isStale ? Math.max(0, Math.floor((nowMs - atMs) / MINUTE_MS)) : null,
     isLongWait: nowMs - Math.max(watchedSinceMs, atMs) >= ADVISE_AFTER_MS,
   };

@@ -137,3 +137,56 @@ test('heading stops off the Compass tab, and every sensor and timer stops in the
   await wait(0);
   expect(running()).toEqual([1, 1]);
 });
+
+test('a heading that is not a number is ignored', async () => {
+  const { device, faced } = await runningApp();
+  await device.fix(at(0, 0));
+  device.turn(90);
+  device.turn(NaN);
+  await wait(500);
+  device.turn(270);
+  await wait(1500);
+  expect(faced()).toBe('Westfield');
+});
+
+test('back at the Compass, the heading is the last known until the sensor answers', async () => {
+  const { app, device, state } = await runningApp();
+  device.turn(90);
+  app.compass.setDialShown(false);
+  app.compass.setDialShown(true);
+  await wait(10_000);
+  expect(state()).toMatchObject({ headingDeg: 90, isHeadingLive: false });
+  device.turn(200);
+  expect(state()).toMatchObject({ headingDeg: 200, isHeadingLive: true });
+});
+
+test('a dial at rest ignores a tremor', async () => {
+  const { app, device } = await runningApp();
+  device.turn(90);
+  const listener = jest.fn();
+  app.compass.store.subscribe(listener);
+  device.turn(90.3);
+  await wait(500);
+  expect(listener).not.toHaveBeenCalled();
+});
+
+test('the dial can be given back to the sensor', async () => {
+  const { app, device, state } = await runningApp();
+  app.chooseLocation({ ...at(0, 0), label: 'Here' });
+  app.compass.turnBy(45);
+  app.compass.followSensor();
+  device.turn(200);
+  expect(state()).toMatchObject({ headingDeg: 200, isTurnedByHand: false });
+});
+
+test('other screens share the heading, and nothing is worked out for a hidden dial', async () => {
+  const { app, device, state } = await runningApp();
+  app.compass.setDialShown(false);
+  const releases = [app.compass.holdHeading(), app.compass.holdHeading()];
+  await device.fix(at(0, 0));
+  releases.pop()();
+  device.turn(90);
+  expect(state()).toMatchObject({ headingDeg: 90, facing: null, neighbours: null });
+  releases.pop()();
+  expect(device.headingSensor.watches.size).toBe(0);
+});

@@ -1,5 +1,5 @@
 import * as Location from 'expo-location';
-import { Accelerometer, Magnetometer } from 'expo-sensors';
+import { Accelerometer, DeviceMotion, Magnetometer } from 'expo-sensors';
 import { Platform } from 'react-native';
 
 import { headingSensor } from '@/services/sensors/heading';
@@ -18,7 +18,7 @@ jest.mock('expo-sensors', () => {
     setUpdateInterval: jest.fn(),
     addListener: jest.fn(),
   });
-  return { Accelerometer: sensor(), Magnetometer: sensor() };
+  return { Accelerometer: sensor(), DeviceMotion: sensor(), Magnetometer: sensor() };
 });
 
 const isAndroid = Platform.OS === 'android';
@@ -40,7 +40,8 @@ beforeEach(() => {
   Location.watchPositionAsync.mockResolvedValue({ remove });
   Location.watchHeadingAsync.mockResolvedValue({ remove });
   Magnetometer.isAvailableAsync.mockResolvedValue(true);
-  for (const sensor of [Accelerometer, Magnetometer])
+  DeviceMotion.isAvailableAsync.mockResolvedValue(true);
+  for (const sensor of [Accelerometer, DeviceMotion, Magnetometer])
     sensor.addListener.mockReturnValue({ remove });
 });
 
@@ -89,48 +90,79 @@ describe('position', () => {
 });
 
 describe('heading', () => {
-  const MAGNETIC = { degrees: 1, north: 'magnetic' };
-
-  test.each([
-    [{ trueHeading: 90 }, { degrees: 90, north: 'true', isPoor: false }],
-    [{ trueHeading: -2.5 }, isAndroid ? { degrees: 357.5, north: 'true' } : MAGNETIC],
-    [{ trueHeading: -1 }, MAGNETIC],
-    [{ trueHeading: 90, accuracy: 1 }, { isPoor: true }],
-  ])('%j is read as %j', async (event, reading) => {
-    headingSensor.watch(onValue, onError);
-    await settle();
-    Location.watchHeadingAsync.mock.calls[0][0]({ magHeading: 1, accuracy: 2, ...event });
-    expect(onValue).toHaveBeenCalledWith(expect.objectContaining(reading));
+  const emit = (sensor, value) => sensor.addListener.mock.calls[0][0](value);
+  const readings = () => onValue.mock.calls.flat();
+  const magnetic = (degrees, isPoor = false) => ({
+    degrees: expect.closeTo(degrees),
+    north: 'magnetic',
+    isPoor,
   });
-
-  test('a disturbed field is poor, whatever accuracy the system gives', async () => {
-    headingSensor.watch(onValue, onError);
+  async function watch() {
+    const stop = headingSensor.watch(onValue, onError);
     await settle();
-    Magnetometer.addListener.mock.calls[0][0]({ x: 0, y: 300, z: -46 });
-    Location.watchHeadingAsync.mock.calls[0][0]({ trueHeading: 9, magHeading: 9, accuracy: 3 });
-    expect(onValue.mock.lastCall[0].isPoor).toBe(true);
-  });
+    return stop;
+  }
+
+  if (isAndroid) {
+    // As DeviceMotionModule.kt sends getOrientation's angles. Past upright, azimuth and roll flip.
+    const motion = (timestamp, [azimuth, pitch, roll], orientation = 0) => {
+      const [alpha, beta, gamma] = [-azimuth, -pitch, roll].map((deg) => (deg * Math.PI) / 180);
+      emit(DeviceMotion, { rotation: { alpha, beta, gamma, timestamp }, orientation });
+    };
+
+    test('comes from the fused attitude: flat, raised, past upright and in landscape', async () => {
+      await watch();
+      emit(DeviceMotion, { orientation: 0 });
+      motion(1, [10, 0, 0]);
+      motion(1, [10, 0, 0]);
+      motion(2, [70, 0, 0]);
+      motion(3, [70, -85, 0]);
+      motion(4, [-110, -70, 180]);
+      motion(5, [-20, 0, -60], 90);
+      expect(readings()).toEqual(Array(4).fill(magnetic(70)));
+      expect(DeviceMotion.setUpdateInterval).toHaveBeenCalledWith(50);
+      expect(Location.watchHeadingAsync).not.toHaveBeenCalled();
+    });
+
+    test('is poor in a disturbed field', async () => {
+      await watch();
+      emit(Magnetometer, { x: 0, y: 300, z: -46 });
+      motion(1, [9, 0, 0]);
+      motion(2, [9, 0, 0]);
+      expect(readings()).toEqual([magnetic(9, true)]);
+    });
+  } else {
+    test.each([
+      [{ trueHeading: 90 }, { degrees: 90, north: 'true', isPoor: false }],
+      [{ trueHeading: -1 }, magnetic(1)],
+      [{ trueHeading: -1, accuracy: 1 }, magnetic(1, true)],
+    ])('the system’s %j is read', async (event, reading) => {
+      await watch();
+      Location.watchHeadingAsync.mock.calls[0][0]({ magHeading: 1, accuracy: 2, ...event });
+      expect(readings()).toEqual([reading]);
+    });
+  }
 
   test('no magnetometer is an error, though Android would stay silent', async () => {
     Magnetometer.isAvailableAsync.mockResolvedValue(false);
-    headingSensor.watch(onValue, onError);
-    await settle();
+    await watch();
     expect(onError).toHaveBeenCalledTimes(1);
   });
 
-  test('with no location permission, the raw field gives the heading', async () => {
+  test('with no gyroscope or permission, the raw sensors give it, steadied against a stride', async () => {
     Location.getForegroundPermissionsAsync.mockResolvedValue(DENIED);
-    const stop = headingSensor.watch(onValue, onError);
-    await settle();
-    Accelerometer.addListener.mock.calls[0][0]({ x: 0, y: 0, z: isAndroid ? 1 : -1 });
-    const [emit] = Magnetometer.addListener.mock.calls[0];
-    emit({ x: 0, y: 0, z: 0 });
-    emit({ x: -18, y: 0, z: -46 });
-    emit({ x: 0, y: 300, z: -46 });
-    expect(onValue.mock.calls.flat()).toEqual([
-      { degrees: 90, north: 'magnetic', isPoor: false },
-      { degrees: 0, north: 'magnetic', isPoor: true },
-    ]);
+    DeviceMotion.isAvailableAsync.mockResolvedValue(false);
+    const stop = await watch();
+    const up = isAndroid ? 1 : -1;
+    emit(Magnetometer, { x: 0, y: 0, z: 0 });
+    emit(Accelerometer, { x: 0, y: up, z: 0 });
+    // Upright, with its back to the east, and shaken by a fifth of a g twice a second.
+    emit(Magnetometer, { x: -18, y: -46, z: 0 });
+    for (let i = 0; i < 100; i++) {
+      emit(Accelerometer, { x: 0, y: up, z: 0.2 * Math.sin((i * Math.PI) / 5) });
+    }
+    expect([readings().length, readings()[0]]).toEqual([100, magnetic(90)]);
+    expect(Math.max(...readings().map(({ degrees }) => Math.abs(degrees - 90)))).toBeLessThan(10);
     stop();
     await settle();
     expect(remove).toHaveBeenCalledTimes(2);

@@ -43,7 +43,7 @@ test('coming back that day extends the visit, and a brief crossing makes none', 
 
 test('a wobble over the boundary does not reset the 30 s', async () => {
   const { device, visits } = await runningApp();
-  for (const eastM of [195, 205, 195, 205, 195, 205]) await stay(device, at(eastM, 0), 5, 10);
+  for (const eastM of [195, 205, 195, 205, 195, 205, 195]) await stay(device, at(eastM, 0), 5, 10);
   expect(await visits()).toMatchObject([{ nameEn: 'Ballylar' }]);
 });
 
