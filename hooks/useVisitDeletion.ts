@@ -6,13 +6,8 @@ import { logged } from '@/services/diagnostics/errorLog';
 import { copyFiles } from '@/services/share/copyFiles';
 import type { Visit } from '@/utils/userData/visit';
 
-/** Longer than the gap in a double tap. */
-const SETTLE_MS = 600;
-
 interface VisitDeletion {
   remove(visit: Visit): Promise<boolean>;
-  /** True for a moment after `remove`, while the next row slides under the finger. */
-  isSettling: boolean;
   /** The last visit removed, which can be put back until the user leaves the screen. */
   deleted: Visit | null;
   undo(): void;
@@ -22,15 +17,12 @@ interface VisitDeletion {
 export function useVisitDeletion(): VisitDeletion {
   const { visitRecorder } = useApp();
   const [deleted, setDeleted] = useState<Visit | null>(null);
-  const [isSettling, setSettling] = useState(false);
   useFocusEffect(useCallback(() => () => setDeleted(null), []));
 
   const remove = useCallback(
     async (visit: Visit) => {
-      setSettling(true);
       const isGone = await visitRecorder.remove(visit);
       if (isGone) setDeleted(visit);
-      setTimeout(() => setSettling(false), SETTLE_MS);
       return isGone;
     },
     [visitRecorder],
@@ -38,7 +30,6 @@ export function useVisitDeletion(): VisitDeletion {
 
   return {
     remove,
-    isSettling,
     deleted,
     undo() {
       if (deleted)

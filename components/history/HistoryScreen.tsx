@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 
+import { TapGuard } from '@/components/app/TapGuard';
 import { Action, IconAction } from '@/components/common/Action';
 import { Header } from '@/components/common/Header';
 import { Loaded } from '@/components/common/Loaded';
@@ -27,7 +28,7 @@ export function HistoryScreen(): ReactNode {
   const { title: copyTitle, restoreCopy } = useStrings(copyStrings);
   const localName = useLocalName();
   const [history, showMore] = useHistory();
-  const { remove, isSettling, deleted, undo, clear } = useVisitDeletion();
+  const { remove, deleted, undo, clear } = useVisitDeletion();
   const [shareDay, shareFeedback] = useShareDay();
   const copy = useHistoryCopy();
   const [sheet, setSheet] = useState<'clear' | 'copy' | null>(null);
@@ -53,41 +54,41 @@ export function HistoryScreen(): ReactNode {
         </View>
         <IconAction icon="dots-vertical" label={copyTitle} onPress={() => setSheet('copy')} />
       </Header>
-      <View style={styles.body} pointerEvents={isSettling ? 'none' : 'auto'}>
-        <SectionList
-          contentContainerStyle={styles.list}
-          sections={groupByDate(history.data ?? [])}
-          stickySectionHeadersEnabled={false}
-          onEndReached={showMore}
-          ListHeaderComponent={
-            <>
-              <RecordingSwitch />
-              <WalkControl />
-            </>
-          }
-          ListEmptyComponent={
-            <View style={styles.empty}>
-              <Loaded query={history}>{empty}</Loaded>
-            </View>
-          }
-          renderSectionHeader={({ section: { key } }) => (
-            <DayHeader localDate={key} onShare={() => void shareDay(key)} />
-          )}
-          renderItem={({ item }) => <VisitRow {...item} onRemove={remove} />}
-        />
-        {(deleted || shareFeedback) && (
-          <View style={styles.notices}>
-            {shareFeedback && <Notice icon="information-outline" text={shareFeedback} />}
-            {deleted && (
-              <Notice
-                icon="delete-outline"
-                text={strings.deleted(localName(deleted))}
-                actions={[{ label: strings.undo, onPress: undo }]}
-              />
-            )}
+      <SectionList
+        contentContainerStyle={styles.list}
+        sections={groupByDate(history.data ?? [])}
+        stickySectionHeadersEnabled={false}
+        onEndReached={showMore}
+        ListHeaderComponent={
+          <>
+            <RecordingSwitch />
+            <WalkControl />
+          </>
+        }
+        ListEmptyComponent={
+          <View style={styles.empty}>
+            <Loaded query={history}>{empty}</Loaded>
           </View>
+        }
+        renderSectionHeader={({ section: { key } }) => (
+          <DayHeader localDate={key} onShare={() => void shareDay(key)} />
         )}
-      </View>
+        renderItem={({ item }) => <VisitRow {...item} onRemove={remove} />}
+      />
+      {(deleted || shareFeedback) && (
+        <View style={styles.notices}>
+          {shareFeedback && <Notice icon="information-outline" text={shareFeedback} />}
+          {deleted && (
+            <Notice
+              icon="delete-outline"
+              text={strings.deleted(localName(deleted))}
+              actions={[{ label: strings.undo, onPress: undo }]}
+            />
+          )}
+        </View>
+      )}
+      {/* The next row's bin has just moved under the finger. */}
+      {deleted && <TapGuard key={deleted.id} />}
       {sheet === 'clear' && <ConfirmClear clear={clear} onClose={closeSheet} />}
       {sheet === 'copy' && <CopySheet copy={copy} onClose={closeSheet} />}
     </>
@@ -96,7 +97,6 @@ export function HistoryScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   clear: { flexShrink: 1, marginRight: 4 },
-  body: { flex: 1 },
   list: { ...COLUMN, paddingVertical: 8 },
   empty: { gap: 12, padding: GUTTER },
   notices: { ...COLUMN, gap: 8, padding: 8 },

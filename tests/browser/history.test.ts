@@ -59,6 +59,7 @@ test('a copy is restored, saved again byte for byte, and a bad one changes nothi
 test('in New York, an Irish walk keeps its times, is shared, and a double tap deletes one visit', async () => {
   const { page, press, sees, inSheet, restore } = await openHistory({
     timezoneId: 'America/New_York',
+    prepare: (phone) => phone.page.clock.install(),
     permissions: ['clipboard-read', 'clipboard-write'],
   });
   await restore(copyOf(4));
@@ -72,9 +73,12 @@ test('in New York, an Irish walk keeps its times, is shared, and a double tap de
   );
 
   const { x, y } = await page.getByLabel('Delete the visit to Secretfield 3').boundingBox();
+  // The second tap comes once the next bin is in place. The clock stands still, however slow the machine.
+  await page.clock.pauseAt(Date.now() + 60_000);
   await page.mouse.click(x + 20, y + 20);
   await page.getByText('Secretfield 3', { exact: true }).waitFor({ state: 'detached' });
   await page.mouse.click(x + 20, y + 20);
+  await page.clock.resume();
   await page.waitForTimeout(1000);
   expect(await page.getByTestId('visit').count()).toBe(3);
   expect(await seriousViolations(page)).toEqual([]);

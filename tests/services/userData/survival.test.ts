@@ -1,4 +1,5 @@
 import { spawn } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { copyFileSync } from 'node:fs';
 
@@ -7,7 +8,9 @@ import { migrate, MIGRATIONS } from '@/services/userData/migrations';
 import { loadSettings } from '@/services/userData/settings';
 import { createUserData } from '@/services/userData/userData';
 import { createVisitLog } from '@/services/visits/visitLog';
+import { startVisitRecorder } from '@/services/visits/visitRecorder';
 import { DEFAULT_SETTINGS } from '@/utils/userData/settings';
+import { walkersClock } from '@/utils/userData/visit';
 
 import { scratchFolder } from '../../support/folders';
 import { seededRandom } from '../../support/random';
@@ -100,6 +103,33 @@ test('a user database of format 1 opens whole', async () => {
       countyEn: 'Hy-Brasil',
       countyGa: 'Uí Bhreasail',
     },
+  ]);
+});
+
+test('a user database of format 2 opens whole, and its last stay goes on', async () => {
+  copyFileSync('tests/fixtures/user-format-2.db', scratch('user.db'));
+  const userData = openUserData();
+  const { store } = await loadSettings(userData);
+  expect(store.getState()).toMatchObject({
+    uiLanguage: 'ga',
+    compassMode: false,
+    recordVisits: true,
+  });
+  const log = createVisitLog(userData);
+  const recorder = await startVisitRecorder(userData, store, log, randomUUID);
+  const townland = { id: 'r990000052', nameEn: 'Drumnaveagh' };
+  await recorder.take({ townland, atMs: Date.parse('2027-06-20T23:05Z'), isGood: true });
+  const lines = (await log.latest(10)).map((visit) =>
+    [visit.localDate, walkersClock(visit).time, visit.lastSeenAt, visit.nameEn].join(' '),
+  );
+  expect(lines).toEqual([
+    '2027-06-21 00:01 2027-06-20T23:05:00.000Z Drumnaveagh',
+    '2027-06-21 00:00 2027-06-20T23:01:00.000Z Glenbeg',
+    '2027-06-20 23:59 2027-06-20T22:59:59.000Z Glenbeg',
+    '2027-06-20 23:57 2027-06-20T22:59:00.000Z Gortnashee',
+    '2027-01-06 00:00 2027-01-06T00:01:00.000Z Derryatober',
+    '2027-01-05 23:59 2027-01-05T23:59:59.999Z Derryatober',
+    '2027-01-05 23:58 2027-01-05T23:59:00.000Z Gortnashee',
   ]);
 });
 
