@@ -48,6 +48,9 @@ const config: ExpoConfig = {
   android: {
     package: APP_ID,
     allowBackup: false,
+    intentFilters: [
+      { action: 'VIEW', category: ['DEFAULT', 'BROWSABLE'], data: { scheme: 'geo' } },
+    ],
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: SIGN_GREEN },
     // For a walk. Without the second, Android crashes at its first fix:
     // https://github.com/expo/expo/issues/48935

@@ -12,6 +12,7 @@ import { HistoryScreen } from '@/components/history/HistoryScreen';
 import { MapScreen } from '@/components/map/MapScreen';
 import { SettingsScreen } from '@/components/settings/SettingsScreen';
 import { useColours } from '@/components/theme/tokens';
+import { useGeoLinks } from '@/hooks/useGeoLinks';
 import { useStrings } from '@/hooks/useSettings';
 import { commonStrings } from '@/utils/strings/common';
 import { historyStrings } from '@/utils/strings/history';
@@ -22,6 +23,7 @@ const TAB_BAR_HEIGHT = 57;
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 export function Tabs(): ReactNode {
+  useGeoLinks();
   const common = useStrings(commonStrings);
   const { muted } = useColours();
   const { bottom } = useSafeAreaInsets();

@@ -10,7 +10,7 @@ export type TabRoutes = {
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes>;
   SetLocation: undefined;
-  Search: { purpose: 'map' | 'location' };
+  Search: { purpose: 'map' | 'location'; text?: string };
   Detail: { areaId: string };
   /** The map of one area. `markedId` is a smaller one that stays marked inside it. */
   AreaMap: { areaId: string; markedId?: string };

@@ -12,7 +12,7 @@ import { searchStrings } from '@/utils/strings/search';
 
 export function SearchScreen({ route }: NativeStackScreenProps<StackRoutes, 'Search'>): ReactNode {
   const strings = useStrings(searchStrings);
-  const [text, setText] = useState('');
+  const [text, setText] = useState(route.params.text ?? '');
   const isForLocation = route.params.purpose === 'location';
   const search = useSearch(text, isForLocation);
   // Fifty rows are drawn in the background, so that a key or a fix can interrupt them.
@@ -21,7 +21,7 @@ export function SearchScreen({ route }: NativeStackScreenProps<StackRoutes, 'Sea
   return (
     <Page>
       <Field
-        autoFocus
+        autoFocus={!route.params.text}
         label={strings.field}
         error={outcome?.kind === 'tooLong' ? strings.tooLong : null}
         value={text}

@@ -1,4 +1,5 @@
 import { writeDatabase } from '@/services/dataBuild/write/writeDatabase';
+import { DATA_FORMAT } from '@/utils/data/dataVersion';
 import { toShape } from '@/utils/geometry/outline';
 
 /** Invented places, as level, name, parish and counties. Each one's id is its name and its row. */
@@ -50,6 +51,12 @@ export function writeNamesData(file) {
     ...{ x: -785_900, y: 5_300_100, heightM: null },
   }));
   const nothing = { neighbours: [], presets: [], meanings: new Map(), terrain: [], lakes: [] };
-  const version = { format: 0, version: 'names', builtAt: '', isSample: true, sources: [] };
+  const version = {
+    format: DATA_FORMAT,
+    version: 'names',
+    builtAt: '',
+    isSample: true,
+    sources: [],
+  };
   writeDatabase(file, { ...nothing, areas, landmarks }, version);
 }

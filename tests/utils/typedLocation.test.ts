@@ -35,6 +35,7 @@ test.each([
   '53.5, -7.25 (house 2)',
   'Granny’s house: 53.5, -7.25',
   'Site 12: 53.5, -7.25',
+  'Lat/Long (WGS84): 53.5, -7.25',
   'Kilbeg North (53.5, -7.25)',
   'Kilbeg North, 53.5, -7.25',
   'Kilbeg East 53.5, -7.25',

@@ -12,6 +12,8 @@ import { MAX_TYPED_LENGTH, type Reading, type Refusal } from '@/utils/typedLocat
 const SAME_PLACE_M = 100;
 /** What any text with a stray figure in it gets, so that it need not be a location at all. */
 const VAGUE: Refusal[] = ['empty', 'unreadable', 'oneNumber'];
+/** These head a pair of coordinates, and are no part of either. */
+const HEADINGS = /\bWGS[ -]?84\b|\bLAT(ITUDE)?[ ,/&]+(AND )?(LNG|LON(GITUDE|G)?)\b/g;
 
 /** Reads degrees, a grid reference, metres, a plus code or a map link, as people type and paste them. */
 export function readTypedLocation(typed: string): Reading {
@@ -77,6 +79,7 @@ function tidy(typed: string): string {
     .replace(/[\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g, '')
     .toUpperCase()
     .replace(/\s+/g, ' ')
+    .replace(HEADINGS, '')
     .replace(/(\d) ?DEG(REES?)?\b/g, '$1°');
 }
 

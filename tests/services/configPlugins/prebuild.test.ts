@@ -73,6 +73,15 @@ test('iOS runs in the background for location and for nothing else', () => {
   );
 });
 
+test('Android offers the app for geo: links, and gives them to its one running activity', () => {
+  const manifest = read('android/app/src/main/AndroidManifest.xml');
+  const filter = manifest.split('<intent-filter').find((each) => each.includes('scheme="geo"'));
+  for (const name of ['action.VIEW', 'category.DEFAULT', 'category.BROWSABLE']) {
+    expect(filter).toContain(`android.intent.${name}`);
+  }
+  expect(manifest).toContain('android:launchMode="singleTask"');
+});
+
 test('iOS leaves the databases out of backups before the app starts', () => {
   expect(read('ios/TownlandCompass/AppDelegate.swift')).toMatch(
     /didFinishLaunchingWithOptions[^]*"SQLite"[^]*isExcludedFromBackup = true[^]*setResourceValues[^]*reactNativeFactory = factory/,
