@@ -5,7 +5,6 @@ import { useShallow } from 'zustand/react/shallow';
 import { useApp } from '@/hooks/useApp';
 import { useLocation } from '@/hooks/useLocation';
 import type { CompassState } from '@/utils/compass/compassState';
-import type { Facing } from '@/utils/geometry/facing';
 
 /** Renders again only when the selection, or one of its members, changes. */
 export function useCompass<T>(select: (state: CompassState) => T): T {
@@ -25,17 +24,6 @@ export function useDialShown(isShown: boolean): void {
     compass.setDialShown(isShown);
     return () => compass.setDialShown(false);
   }, [compass, isShown]);
-}
-
-/** Calls `follow`, which must be stable, with Facing now and on each change, with no render. */
-export function useFacingEffect(follow: (facing: Facing | null) => void): void {
-  const { store } = useApp().compass;
-  useEffect(() => {
-    follow(store.getState().facing);
-    return store.subscribe((state, previous) => {
-      if (state.facing !== previous.facing) follow(state.facing);
-    });
-  }, [store, follow]);
 }
 
 /** Turns the dial clockwise by hand, which needs a set location. */

@@ -1,12 +1,14 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { type Compass, createCompass } from '@/services/compass/compass';
+import { createGuide, type Guide } from '@/services/compass/guide';
 import { type Database, whenOpen } from '@/services/database/Database';
 import { type DataFailure, dataFailureOf } from '@/services/database/dataFailure';
 import { inKnownFormat } from '@/services/database/inKnownFormat';
 import { logError, logged } from '@/services/diagnostics/errorLog';
 import { createLocation, type LocationService } from '@/services/location/location';
 import type { HeadingSensor, Pocket, PositionSensor, Stop } from '@/services/sensors/sensors';
+import { readArea } from '@/services/townlands/areas';
 import { createTownlands } from '@/services/townlands/townlands';
 import { loadSettings, type SettingsService } from '@/services/userData/settings';
 import { createUserData, type UserData, type UserFile } from '@/services/userData/userData';
@@ -53,6 +55,7 @@ export interface App {
   settings: SettingsService;
   location: LocationService;
   compass: Compass;
+  guide: Guide;
   landView: ViewService;
   walk: Walk;
   visitLog: VisitLog;
@@ -89,11 +92,10 @@ export async function startApp(device: Device): Promise<App> {
   const visitLog = createVisitLog(userData);
   const visitRecorder = await startVisitRecorder(userData, settings.store, visitLog, device.newId);
   location.onFix(visitRecorder.take);
-  location.onFix(
-    watchCrossings(() =>
-      location.store.getState().isForeground ? device.tick() : device.pocket?.buzz(),
-    ),
-  );
+  const tick = (): void =>
+    location.store.getState().isForeground ? device.tick() : device.pocket?.buzz();
+  location.onFix(watchCrossings(tick));
+  const guide = createGuide(location.store, settings, (id) => readArea(bundled, id), tick);
   const walk = createWalk({
     pocket: device.pocket,
     location,
@@ -140,6 +142,7 @@ export async function startApp(device: Device): Promise<App> {
     settings,
     location,
     compass,
+    guide,
     landView: createViewService(bundled, () => compass.store.getState().headingDeg ?? 0),
     walk,
     visitLog,

@@ -50,10 +50,15 @@ export function CurrentCard(): ReactNode {
         </Type>
       </View>
       <BothNames {...current} size="large" tone={isLive ? 'onSign' : 'muted'} />
-      {/* Always one line, so that nothing moves as a doubt comes or goes. */}
-      <Type kind="label" tone={isLive ? 'ahead' : 'muted'} numberOfLines={1}>
-        {doubts || '\u00a0'}
-      </Type>
+      {/* With the GPS there is always one line, so that nothing moves as a doubt comes or goes. */}
+      {(doubts || fix.status !== 'simulated') && (
+        <Type kind="small" tone={isLive ? 'onSignMuted' : 'muted'} numberOfLines={1}>
+          <Type kind="label" tone={isLive ? 'ahead' : 'muted'}>
+            {doubts}
+          </Type>
+          {fix.status === 'good' && !near ? `${doubts && ' • '}${fix.text}` : '\u00a0'}
+        </Type>
+      )}
     </Plate>
   );
 }
@@ -71,7 +76,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'space-between',
     columnGap: 12,
-    marginBottom: 2,
   },
   glow: {
     position: 'absolute',

@@ -7,30 +7,43 @@ import { Type } from '@/components/common/Type';
 import { useColours } from '@/components/theme/tokens';
 import { useCompass } from '@/hooks/useCompass';
 import { useGoTo } from '@/hooks/useGoTo';
-import { useStrings } from '@/hooks/useSettings';
+import { useLocalName, useStrings } from '@/hooks/useSettings';
+import { useWater } from '@/hooks/useWater';
+import { edgeAhead } from '@/utils/compass/noTownland';
 import { formatDistance } from '@/utils/general/format';
 import { compassStrings } from '@/utils/strings/compass';
 
 export function FacingCard(): ReactNode {
   const strings = useStrings(compassStrings);
   const goTo = useGoTo();
+  const nameOf = useLocalName();
   const { ahead } = useColours();
-  const { townland, distance, isAcrossGap, isApproximate, isHeadingLive } = useCompass(
-    ({ facing, dialPlace, isHeadingLive }) => ({
-      isHeadingLive,
-      isApproximate: dialPlace?.position.isApproximate,
+  const water = useWater(useCompass(({ dialPlace }) => dialPlace?.surroundings.centre));
+  const { label, townland, distance, note } = useCompass((state) => {
+    const { dialPlace, facing, facingDeg } = state;
+    const card = {
+      label: state.isHeadingLive ? strings.facing : strings.facingLastKnown,
       townland: facing?.townland,
-      distance: facing && formatDistance(facing.distanceM),
-      isAcrossGap: facing?.isAcrossGap,
-    }),
-  );
+      distance: null,
+    };
+    if (!dialPlace?.current || facingDeg === null) return { ...card, note: null };
+    if (dialPlace.position.isApproximate) return { ...card, note: strings.noDistances };
+    if (facing) {
+      const note = facing.isAcrossGap ? strings.acrossGap : null;
+      return { ...card, distance: formatDistance(facing.distanceM), note };
+    }
+    const edge = edgeAhead(dialPlace, facingDeg, water?.isWaterAt);
+    if (!edge) return { ...card, note: strings.still(nameOf(dialPlace.current)) };
+    const say = edge.isWater ? strings.watersEdge : strings.townlandsEdge;
+    return { ...card, note: say(formatDistance(edge.distanceM)) };
+  });
   return (
     <Plate kind="plate" testID="facing-card" onPress={townland && (() => goTo.detail(townland.id))}>
       <View style={styles.top}>
-        <Type kind="label" tone="muted">
-          {isHeadingLive ? strings.facing : strings.facingLastKnown}
+        <Type kind="label" tone="muted" style={styles.label}>
+          {label}
         </Type>
-        {distance && !isApproximate && (
+        {distance && (
           <Type kind="title" tone="onAhead" style={[styles.distance, { backgroundColor: ahead }]}>
             {distance}
           </Type>
@@ -41,9 +54,9 @@ export function FacingCard(): ReactNode {
       ) : (
         <Type kind="title">{strings.noBoundary}</Type>
       )}
-      {(isApproximate || isAcrossGap) && (
-        <Type kind="label" tone="muted">
-          {isApproximate ? strings.noDistances : strings.acrossGap}
+      {note && (
+        <Type kind={townland ? 'label' : 'strong'} tone="muted">
+          {note}
         </Type>
       )}
     </Plate>
@@ -51,12 +64,8 @@ export function FacingCard(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  top: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-  },
+  top: { flexDirection: 'row', alignItems: 'center', columnGap: 8, minHeight: 32 },
+  label: { flex: 1 },
   distance: {
     paddingHorizontal: 8,
     paddingTop: 2,

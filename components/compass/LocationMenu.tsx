@@ -24,6 +24,7 @@ export function LocationMenu({ onClose }: { onClose: () => void }): ReactNode {
       label: setLocation,
       choose: goTo.setLocation,
     },
+    { icon: 'magnify', label: strings.search, choose: () => goTo.search('map') },
   ];
   return (
     <Sheet title={strings.locationMenu} onClose={onClose}>

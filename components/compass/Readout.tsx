@@ -1,74 +1,67 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactNode, useDeferredValue } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { Type } from '@/components/common/Type';
+import { GrowthLimit, Type } from '@/components/common/Type';
 import { useCompass } from '@/hooks/useCompass';
 import { useLocation } from '@/hooks/useLocation';
 import { useStrings } from '@/hooks/useSettings';
-import { compassPoint } from '@/utils/compass/heading';
 import { formatGridReference } from '@/utils/coordinates/irishGrid';
-import { joinParts, wholeDeg } from '@/utils/general/format';
-import { formatAccuracy } from '@/utils/location/describeFix';
+import { formatBearing } from '@/utils/general/format';
 import { livePlaceOf } from '@/utils/location/locationState';
 import { compassStrings } from '@/utils/strings/compass';
 
-/** The heading and the position, in figures. */
-export function Readout(): ReactNode {
-  return (
-    <View style={styles.readout}>
-      <Heading />
-      <GridReference />
-    </View>
-  );
-}
+/** These figures have only a corner each. */
+const MOST_GROWTH = 1.3;
 
-function Heading(): ReactNode {
+export function Heading(): ReactNode {
   const { points, noHeading, lastKnownHeading } = useStrings(compassStrings);
-  const degrees = useCompass(({ headingDeg }) =>
-    headingDeg === null ? null : wholeDeg(headingDeg),
-  );
-  const isLive = useCompass(({ isHeadingLive }) => isHeadingLive);
-  return degrees === null ? (
-    <Type kind="small" tone="muted">
-      {noHeading}
-    </Type>
-  ) : (
-    <Type kind="title" testID="heading" tone={isLive ? undefined : 'muted'} style={styles.figures}>
-      {joinParts([`${degrees}° ${points[compassPoint(degrees)]}`, !isLive && lastKnownHeading])}
-    </Type>
+  const { text, isLive } = useCompass(({ headingDeg, isHeadingLive }) => ({
+    text: headingDeg === null ? null : formatBearing(headingDeg, points, '\n'),
+    isLive: isHeadingLive,
+  }));
+  return (
+    <GrowthLimit value={MOST_GROWTH}>
+      {text && (
+        <Type kind="strong" testID="heading" tone={isLive ? 'ink' : 'muted'} style={styles.figures}>
+          {text}
+        </Type>
+      )}
+      {!(text && isLive) && (
+        <Type kind="small" tone="muted">
+          {text ? lastKnownHeading : noHeading}
+        </Type>
+      )}
+    </GrowthLimit>
   );
 }
 
-function GridReference(): ReactNode {
+/** Always one line, so that nothing moves when a fix comes or goes. */
+export function GridReference(): ReactNode {
   const { gridReference } = useStrings(compassStrings);
-  const position = useLocation((state) => livePlaceOf(state)?.position);
-  const reference = position && formatGridReference(position);
-  if (!position || !reference) return null;
-  const text = joinParts(
-    [reference, position.source === 'gps' && formatAccuracy(position.accuracyM)],
-    '  ',
+  const isFocused = useIsFocused();
+  // The grid's library is slow to load, and the townland's name should not wait for it.
+  const position = useDeferredValue(
+    useLocation((state) => isFocused && livePlaceOf(state)?.position),
   );
+  const text = position && formatGridReference(position);
   return (
     <Type
-      kind="strong"
+      kind="small"
       tone="muted"
       testID="grid-reference"
+      aria-hidden={!text}
       accessibilityLabel={`${gridReference} ${text}`}
-      style={styles.figures}
+      numberOfLines={1}
+      maxFontSizeMultiplier={MOST_GROWTH}
+      style={[styles.figures, styles.reference]}
     >
-      {text}
+      {text || '\u00a0'}
     </Type>
   );
 }
 
 const styles = StyleSheet.create({
-  readout: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: 12,
-    minHeight: 28,
-  },
   figures: { fontVariant: ['tabular-nums'] },
+  reference: { marginTop: -5 },
 });

@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
+import type { SharedValue } from 'react-native-reanimated';
 
 import { BothNames } from '@/components/common/BothNames';
-import { Glyph } from '@/components/common/Glyph';
 import { Row } from '@/components/common/Row';
 import { Section } from '@/components/common/Section';
 import { Type } from '@/components/common/Type';
+import { BearingArrow } from '@/components/compass/BearingArrow';
 import { useCompass } from '@/hooks/useCompass';
 import { useGoTo } from '@/hooks/useGoTo';
 import { useStrings } from '@/hooks/useSettings';
 import { compassPoint } from '@/utils/compass/heading';
-import { formatDistance, wholeDeg } from '@/utils/general/format';
+import { formatBearing, formatDistance } from '@/utils/general/format';
 import type { Sighting } from '@/utils/location/place';
 import { compassStrings } from '@/utils/strings/compass';
 import { locationStrings } from '@/utils/strings/location';
@@ -60,19 +60,12 @@ function SightingRow({ townland, distanceM, bearingDeg, heading }: Sighting & Pr
   const { points, pointNames } = useStrings(compassStrings);
   const goTo = useGoTo();
   const isApproximate = useCompass(({ dialPlace }) => dialPlace?.position.isApproximate);
-  const pointing = useAnimatedStyle(() => ({
-    transform: [{ rotate: `${bearingDeg - heading.get()}deg` }],
-  }));
   const point = compassPoint(bearingDeg);
   return (
     <Row
       testID="sighting"
       onPress={() => goTo.detail(townland.id)}
-      left={
-        <Animated.View style={pointing}>
-          <Glyph name="arrow-up-bold" tone="accent" size={28} />
-        </Animated.View>
-      }
+      left={<BearingArrow bearingDeg={bearingDeg} heading={heading} tone="accent" />}
     >
       <View style={styles.columns}>
         <View style={styles.names}>
@@ -81,7 +74,7 @@ function SightingRow({ townland, distanceM, bearingDeg, heading }: Sighting & Pr
         <View style={styles.course}>
           {!isApproximate && <Type kind="strong">{formatDistance(distanceM)}</Type>}
           <Type kind="small" tone="muted" accessibilityLabel={pointNames[point]}>
-            {`${wholeDeg(bearingDeg)}° ${points[point]}`}
+            {formatBearing(bearingDeg, points)}
           </Type>
         </View>
       </View>

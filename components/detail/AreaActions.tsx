@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Action } from '@/components/common/Action';
 import { Notice } from '@/components/common/Notice';
+import { GuideButton } from '@/components/guide/GuideButton';
 import { useGoTo } from '@/hooks/useGoTo';
 import { useLocalName, useSetting, useStrings } from '@/hooks/useSettings';
 import { useShareText } from '@/hooks/useShareText';
@@ -20,6 +21,7 @@ export function AreaActions({ area }: { area: AreaDetail }): ReactNode {
   const [share, feedback] = useShareText();
   return (
     <>
+      {area.level === 'townland' && <GuideButton townland={area} />}
       <View style={styles.row}>
         <View style={styles.grow}>
           <Action label={showOnMap} onPress={() => goTo.map(area.id)} />

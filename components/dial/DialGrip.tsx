@@ -1,92 +1,71 @@
-import { type ReactNode, useMemo } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { IconAction } from '@/components/common/Action';
-import { useCompass, useTurnBy } from '@/hooks/useCompass';
+import { useTurnBy } from '@/hooks/useCompass';
+import { useLocation } from '@/hooks/useLocation';
 import { useStrings } from '@/hooks/useSettings';
-import { compassPoint, dragTurnDeg } from '@/utils/compass/heading';
-import { wholeDeg } from '@/utils/general/format';
-import { compassStrings } from '@/utils/strings/compass';
+import { TURN_STEP_DEG, useTurnControls } from '@/hooks/useTurnControls';
+import { dragTurnDeg } from '@/utils/compass/heading';
+import type { Point } from '@/utils/dial/dialPlane';
+import { dialStrings } from '@/utils/strings/dial';
 
-const STEP_DEG = 15;
-const TURNS: Record<string, number | undefined> = {
-  increment: STEP_DEG,
-  decrement: -STEP_DEG,
-  ArrowRight: 5,
-  ArrowUp: 5,
-  ArrowLeft: -5,
-  ArrowDown: -5,
-  PageUp: 45,
-  PageDown: -45,
-};
+function useCanTurn(): boolean {
+  return useLocation(({ simulatedLocation }) => simulatedLocation !== null);
+}
 
-/** Turns the dial by dragging, buttons, keys or a screen reader, when a location is set. */
-export function DialGrip({ radius }: { radius: number }): ReactNode {
+interface Props {
+  radius: number;
+  /** From the dial's middle. */
+  onTap: (point: Point) => void;
+}
+
+/** Takes taps and, at a set location, drags. One that starts up or down is left to scroll the page. */
+export function DialGrip({ radius, onTap }: Props): ReactNode {
   const turnBy = useTurnBy();
-  const strings = useStrings(compassStrings);
-  // Coarse, so that a screen reader does not read out every tremor of the sensor.
-  const headingDeg = useCompass((state) => wholeDeg(Math.round((state.headingDeg ?? 0) / 5) * 5));
-  const drag = useMemo(
-    () =>
-      Gesture.Pan()
-        .runOnJS(true)
-        .minDistance(4)
-        .onChange(({ x, y, changeX, changeY }) =>
-          turnBy(dragTurnDeg(x - radius, y - radius, changeX, changeY)),
-        ),
-    [turnBy, radius],
-  );
-  // Only browsers send key events.
-  const keys = {
-    onKeyDown(event: KeyboardEvent): void {
-      const turnDeg = TURNS[event.key];
-      if (!turnDeg) return;
-      event.preventDefault();
-      turnBy(turnDeg);
-    },
-  };
-
+  const canTurn = useCanTurn();
+  const drag = Gesture.Pan()
+    .enabled(canTurn)
+    .runOnJS(true)
+    .activeOffsetX([-6, 6])
+    .failOffsetY([-16, 16])
+    .onChange(({ x, y, changeX, changeY }) =>
+      turnBy(dragTurnDeg(x - radius, y - radius, changeX, changeY)),
+    );
+  const tap = Gesture.Tap()
+    .withTestId('dial-tap')
+    .runOnJS(true)
+    .maxDistance(10)
+    .onEnd(({ x, y }, isTap) => {
+      if (isTap) onTap({ x: x - radius, y: y - radius });
+    });
   return (
-    <>
-      <GestureDetector gesture={drag}>
-        <View
-          {...keys}
-          accessible
-          collapsable={false}
-          tabIndex={0}
-          accessibilityRole="adjustable"
-          aria-label={strings.dial}
-          aria-valuemin={0}
-          aria-valuemax={359}
-          aria-valuenow={headingDeg}
-          aria-valuetext={`${headingDeg}°, ${strings.pointNames[compassPoint(headingDeg)]}`}
-          accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-          onAccessibilityAction={({ nativeEvent }) => turnBy(TURNS[nativeEvent.actionName] ?? 0)}
-          style={{
-            position: 'absolute',
-            width: radius * 2,
-            height: radius * 2,
-            borderRadius: radius,
-          }}
-        />
-      </GestureDetector>
-      <View style={[styles.corner, styles.left]}>
-        <IconAction icon="rotate-left" label={strings.turnLeft} onPress={() => turnBy(-STEP_DEG)} />
+    <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
+      <View collapsable={false} style={[StyleSheet.absoluteFill, { borderRadius: radius }]}>
+        {canTurn && <Slider radius={radius} />}
       </View>
-      <View style={[styles.corner, styles.right]}>
-        <IconAction
-          icon="rotate-right"
-          label={strings.turnRight}
-          onPress={() => turnBy(STEP_DEG)}
-        />
-      </View>
-    </>
+    </GestureDetector>
   );
 }
 
-const styles = StyleSheet.create({
-  corner: { position: 'absolute', bottom: -4 },
-  left: { left: 0 },
-  right: { right: 0 },
-});
+/** Apart from the grip, since it renders as the heading changes. */
+function Slider({ radius }: { radius: number }): ReactNode {
+  const controls = useTurnControls(useStrings(dialStrings).dial, useTurnBy());
+  return <View {...controls} style={[StyleSheet.absoluteFill, { borderRadius: radius }]} />;
+}
+
+export function TurnButtons(): ReactNode {
+  const turnBy = useTurnBy();
+  const { turnLeft, turnRight } = useStrings(dialStrings);
+  return (
+    useCanTurn() && (
+      <View style={styles.corner}>
+        <IconAction icon="rotate-right" label={turnRight} onPress={() => turnBy(TURN_STEP_DEG)} />
+        <IconAction icon="rotate-left" label={turnLeft} onPress={() => turnBy(-TURN_STEP_DEG)} />
+      </View>
+    )
+  );
+}
+
+const styles = StyleSheet.create({ corner: { position: 'absolute', left: 0, bottom: 0 } });

@@ -1,69 +1,102 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
-import { Path } from 'react-native-svg';
+import { Path, type PathProps } from 'react-native-svg';
 
 import { Layer } from '@/components/dial/Layer';
 import { useColours } from '@/components/theme/tokens';
 import { useCompass } from '@/hooks/useCompass';
+import { useGuideControl } from '@/hooks/useGuide';
 import { usePulse } from '@/hooks/usePulse';
-import type { DialScene } from '@/utils/dial/dialScene';
-
-interface Props {
-  scene: DialScene;
-  radius: number;
-}
+import { FINENESS } from '@/utils/dial/dialOutlines';
+import { type DialScene, halfOfSheet, type Sheet } from '@/utils/dial/dialScene';
 
 const OUTLINE = { fillRule: 'evenodd', strokeLinejoin: 'round' } as const;
 
-/** Every townland in view, with the current one pulsing. */
-export const DialGround = memo(function DialGround({
-  scene,
-  radius,
-  currentId,
-}: Props & { currentId?: string }): ReactNode {
-  const { land, boundary, here, accent } = useColours();
+interface Props {
+  scene: DialScene;
+  showsFacing: boolean;
+  pickedId?: string;
+}
+
+/** The townlands, north up. A step by the walker slides them, and a turn redraws one outline. */
+export function DialGround({ scene: { sheet, walker }, showsFacing, pickedId }: Props): ReactNode {
+  const slid = { transform: [{ translateX: -walker.x }, { translateY: -walker.y }] };
+  return (
+    <View style={[StyleSheet.absoluteFill, slid]}>
+      <Land sheet={sheet} />
+      <Marked sheet={sheet} showsFacing={showsFacing} pickedId={pickedId} />
+    </View>
+  );
+}
+
+const Land = memo(function Land({ sheet }: { sheet: Sheet }): ReactNode {
+  const { land, boundary, here } = useColours();
+  const currentId = useCompass(({ dialPlace }) => dialPlace?.current?.id);
   const pulse = usePulse(0.55);
-  const current = currentId && scene.paths.get(currentId);
   return (
     <>
-      <Layer radius={radius}>
-        {[...scene.paths].map(([id, path]) => (
-          <Path key={id} {...OUTLINE} d={path} fill={land} stroke={boundary} strokeWidth={1} />
+      <Layer half={halfOfSheet(sheet.reach)} fineness={FINENESS}>
+        {sheet.outlines.map(({ townland, path }) => (
+          <Path
+            key={townland.id}
+            {...OUTLINE}
+            d={path}
+            fill={land}
+            stroke={boundary}
+            strokeWidth={FINENESS}
+          />
         ))}
       </Layer>
-      {current ? (
-        <>
-          <Animated.View style={[StyleSheet.absoluteFill, pulse]}>
-            <Layer radius={radius}>
-              <Path {...OUTLINE} testID="dial-current" d={current} fill={here} />
-            </Layer>
-          </Animated.View>
-          <Layer radius={radius}>
-            <Path {...OUTLINE} d={current} fill="none" stroke={accent} strokeWidth={2.5} />
-          </Layer>
-        </>
-      ) : null}
+      <Animated.View style={[StyleSheet.absoluteFill, pulse]}>
+        <Layer half={halfOfSheet(sheet.reach)} fineness={FINENESS}>
+          <Shape sheet={sheet} townlandId={currentId} testID="dial-current" fill={here} />
+        </Layer>
+      </Animated.View>
     </>
   );
 });
 
-/** Apart from the rest, so that turning redraws one outline. */
-export function FacedGround({ scene, radius }: Props): ReactNode {
-  const { faced, ahead, ink, isDark } = useColours();
-  const path = useCompass(({ facing }) => facing && scene.paths.get(facing.townland.id));
+const Marked = memo(function Marked({
+  sheet,
+  showsFacing,
+  pickedId,
+}: Omit<Props, 'scene'> & { sheet: Sheet }): ReactNode {
+  const { faced, ahead, ink, accent, guideLine, isDark } = useColours();
+  const { guidedId } = useGuideControl();
+  const { currentId, facedId } = useCompass(({ dialPlace, facing }) => ({
+    currentId: dialPlace?.current?.id,
+    facedId: showsFacing ? facing?.townland.id : undefined,
+  }));
   return (
-    <Layer radius={radius}>
-      {path ? (
-        <Path
-          {...OUTLINE}
-          testID="dial-faced"
-          d={path}
-          fill={faced}
-          stroke={isDark ? ahead : ink}
-          strokeWidth={1.5}
-        />
-      ) : null}
+    <Layer half={halfOfSheet(sheet.reach)} fineness={FINENESS}>
+      <Shape sheet={sheet} townlandId={currentId} stroke={accent} weight={2} />
+      <Shape
+        sheet={sheet}
+        townlandId={facedId}
+        testID="dial-faced"
+        fill={faced}
+        stroke={isDark ? ahead : ink}
+        weight={1.5}
+      />
+      <Shape sheet={sheet} townlandId={guidedId} stroke={guideLine} weight={3} />
+      <Shape sheet={sheet} townlandId={pickedId} testID="dial-picked" stroke={ink} weight={3.5} />
     </Layer>
+  );
+});
+
+interface ShapeProps extends PathProps {
+  sheet: Sheet;
+  townlandId?: string;
+  /** Of its line, in points. */
+  weight?: number;
+}
+
+function Shape({ sheet, townlandId, weight = 0, ...props }: ShapeProps): ReactNode {
+  const outline = sheet.outlines.find(({ townland }) => townland.id === townlandId);
+  return (
+    outline && (
+      <Path {...OUTLINE} d={outline.path} fill="none" strokeWidth={weight * FINENESS} {...props} />
+    )
   );
 }

@@ -4,6 +4,8 @@ import { Notice, type NoticeProps } from '@/components/common/Notice';
 import { useGoTo } from '@/hooks/useGoTo';
 import { useChooseLocation, useLocation, useOpenLocationSettings } from '@/hooks/useLocation';
 import { useLocalName, useStrings } from '@/hooks/useSettings';
+import { useWater } from '@/hooks/useWater';
+import { whyNoTownland } from '@/utils/compass/noTownland';
 import { type Banner, bannersOf } from '@/utils/location/locationState';
 import { locationStrings } from '@/utils/strings/location';
 
@@ -17,6 +19,7 @@ export function Banners(): ReactNode {
     simulated: state.simulatedLocation,
     isLongWait: state.isLongWait,
   }));
+  const why = useWhyOutside(banners.includes('outside'));
   const nameOf = useLocalName();
   const label = simulated
     ? nameOf({ nameEn: simulated.label, nameGa: simulated.labelGa ?? null })
@@ -39,10 +42,22 @@ export function Banners(): ReactNode {
     locationOff: { icon: 'crosshairs-off', isWarning: true, actions: [allow, setLocation] },
     approximateOnly: { icon: 'map-marker-radius', isWarning: true, actions: [allow, setLocation] },
     tooVague: { icon: 'map-marker-radius', isWarning: true, ...advice },
-    outside: { icon: 'map-marker-off', isWarning: true, actions: [setLocation] },
+    outside: { icon: 'map-marker-off', isWarning: true, detail: why, actions: [setLocation] },
     unreadable: { icon: 'alert', isWarning: true, actions: [setLocation] },
   };
   return banners.map((banner) => (
     <Notice key={banner} {...notices[banner]} text={strings.banners[banner]} />
   ));
+}
+
+function useWhyOutside(isOutside: boolean): string | undefined {
+  const { whyOutside } = useStrings(locationStrings);
+  const water = useWater(
+    useLocation(({ place }) => (isOutside ? place?.surroundings.centre : undefined)),
+  );
+  return useLocation(({ place }) =>
+    isOutside && place
+      ? whyOutside[whyNoTownland(place.position, water?.isWaterAt(place.position) ?? null)]
+      : undefined,
+  );
 }

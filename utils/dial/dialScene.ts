@@ -1,72 +1,117 @@
-import { bySize, type Townland } from '@/utils/data/townland';
-import { type DialLabel, placeLabels } from '@/utils/dial/dialLabels';
-import { courseToLines } from '@/utils/geometry/nearest';
+import type { IsWaterAt } from '@/utils/compass/noTownland';
+import type { Townland } from '@/utils/data/townland';
+import { cellsOf, type DialCells, ownerAt, type Spot, spotsOf } from '@/utils/dial/dialCells';
+import { outlinesOn } from '@/utils/dial/dialOutlines';
 import {
-  boxAround,
-  boxesMeet,
-  decodeOutline,
-  type LatLon,
-  type Ring,
-  ringsOf,
-  scaleAt,
-  toLatLon,
-  toVertex,
-  type Vertex,
-} from '@/utils/geometry/outline';
+  fromPlane,
+  type Plane,
+  planeAt,
+  type Point,
+  toPlane,
+  turned,
+} from '@/utils/dial/dialPlane';
+import { rangeAround } from '@/utils/dial/dialScale';
+import { FACING_REACH_M } from '@/utils/geometry/facing';
+import type { LatLon } from '@/utils/geometry/outline';
+import type { Surroundings } from '@/utils/geometry/surroundings';
 import type { Place } from '@/utils/location/place';
 
-/** The scale moves in steps, so that it holds still as the walker moves. */
-const RADII_M = [100, 150, 250, 400, 600, 800, 1000, 1250, 1500, 2000, 3000];
-const MARGIN = 1.15;
+/** How far, in screen points, the walker can move over a sheet before another is drawn. */
+const SHEET_MARGIN = 32;
 
-/** The ground around the walker in screen points, with the walker at 0, 0 and north up. */
-export interface DialScene {
+/** The ground, drawn once with a margin. As the walker moves it only slides. */
+export interface Sheet extends DialCells {
+  plane: Plane;
+  surroundings: Surroundings;
+  /** From the walker to the rim, in metres and in screen points. */
+  rangeM: number;
+  reach: number;
   pointsPerM: number;
-  /** SVG paths by townland id, the larger first so that the smaller is drawn over it. */
-  paths: Map<string, string>;
-  labels: DialLabel[];
+  spots: Spot[];
 }
 
-export function dialSceneOf(place: Place, radius: number): DialScene {
-  const { standpoint: position, surroundings } = place;
-  const neededM = neededRadiusM(place) * MARGIN;
-  const radiusM = RADII_M.find((stepM) => stepM >= neededM) ?? RADII_M[RADII_M.length - 1];
-  const pointsPerM = radius / radiusM;
-  const { xM, yM } = scaleAt(position.lat);
-  const [x, y] = toVertex(position);
-  const [perX, perY] = [xM * pointsPerM, -yM * pointsPerM];
-
-  const pathOf = (ring: Ring): string =>
-    `M${ring.map((v) => `${((v[0] - x) * perX).toFixed(1)} ${((v[1] - y) * perY).toFixed(1)}`).join('L')}Z`;
-  const view = boxAround(position, radiusM);
-  const shown = surroundings.townlands.filter((townland) => boxesMeet(townland, view));
-  const townlandAt = ([left, top]: Vertex): Townland | null => {
-    const { lat, lon } = toLatLon([x + left / perX, y + top / perY]);
-    return surroundings.locate(lat, lon);
-  };
-  return {
-    pointsPerM,
-    paths: new Map(
-      shown
-        .sort(bySize)
-        .reverse()
-        .map((each) => [each.id, ringsOf(each).map(pathOf).join('')]),
-    ),
-    labels: placeLabels(townlandAt, radius, place.current),
-  };
+export interface DialScene {
+  sheet: Sheet;
+  /** On the sheet. */
+  walker: Point;
+  /** The range that suits the walker's surroundings, which the sheet may not be at. */
+  usualRangeM: number;
 }
 
-/** Enough for the part of the townland that the walker is in, or else to reach the nearest one. */
-function neededRadiusM({ standpoint: position, current, nearest }: Place): number {
-  if (!current) return Math.max(500, (nearest?.distanceM ?? 0) * 1.5);
-  const [{ rings }] = decodeOutline(current.geometry)
-    .map((part) => ({ rings: part, awayM: courseToLines(position, part).distanceM }))
-    .sort((a, b) => a.awayM - b.awayM);
-  return furthestM(position, rings[0]);
+type Stand = Pick<Place, 'standpoint' | 'surroundings' | 'current'>;
+
+interface Zoom {
+  /** By the user, over any other. */
+  chosenM: number | null;
+  /** To show the faced townland. */
+  leastM: number;
 }
 
-function furthestM(from: LatLon, ring: Ring): number {
-  const { xM, yM } = scaleAt(from.lat);
-  const [x, y] = toVertex(from);
-  return ring.reduce((most, v) => Math.max(most, Math.hypot((v[0] - x) * xM, (v[1] - y) * yM)), 0);
+/** Gives the scene for each new position or zoom, on the last one's sheet while that still serves. */
+export function createSceneKeeper(): (stand: Stand, reach: number, zoom: Zoom) => DialScene {
+  let last: DialScene | null = null;
+  return (stand, reach, zoom) => (last = nextScene(last, stand, reach, zoom));
+}
+
+function nextScene(
+  last: DialScene | null,
+  { standpoint: point, surroundings, current }: Stand,
+  reach: number,
+  { chosenM, leastM }: Zoom,
+): DialScene {
+  const walker = last && walkerOn(last.sheet, point, surroundings);
+  const usualRangeM = walker
+    ? last.usualRangeM
+    : rangeAround(point, surroundings, current, last?.usualRangeM);
+  const rangeM = chosenM ?? Math.max(usualRangeM, leastM);
+  if (walker && last.sheet.rangeM === rangeM && last.sheet.reach === reach) {
+    return { sheet: last.sheet, walker, usualRangeM };
+  }
+  const pointsPerM = reach / rangeM;
+  const plane = planeAt(point, pointsPerM);
+  const cells = cellsOf(outlinesOn(plane, surroundings.townlands, halfOfSheet(reach)), reach);
+  const spots = spotsOf(cells, reach);
+  const sheet = { ...cells, plane, surroundings, rangeM, reach, pointsPerM, spots };
+  return { sheet, walker: { x: 0, y: 0 }, usualRangeM };
+}
+
+/** Null once the dial would show more than the sheet has. */
+function walkerOn(sheet: Sheet, point: LatLon, surroundings: Surroundings): Point | null {
+  const walker = toPlane(sheet.plane, point);
+  const moved = Math.hypot(walker.x, walker.y);
+  const hasGround =
+    surroundings === sheet.surroundings ||
+    sheet.rangeM + moved / sheet.pointsPerM <= FACING_REACH_M;
+  return moved <= SHEET_MARGIN && hasGround ? walker : null;
+}
+
+/** From a sheet's middle to its sides, with a little to spare under the ring. */
+export function halfOfSheet(reach: number): number {
+  return reach + SHEET_MARGIN + 4;
+}
+
+/** Whether the ground in no townland is nearly all water, so that it can be drawn blue. */
+export function isGapWater(sheet: Sheet, isWaterAt: IsWaterAt): boolean {
+  const step = sheet.reach / 5;
+  let [gapCount, waterCount] = [0, 0];
+  for (let x = -sheet.reach; x <= sheet.reach; x += step) {
+    for (let y = -sheet.reach; y <= sheet.reach; y += step) {
+      if (Math.hypot(x, y) >= sheet.reach || ownerAt(sheet, { x, y })) continue;
+      gapCount++;
+      if (isWaterAt(fromPlane(sheet.plane, { x, y }))) waterCount++;
+    }
+  }
+  return waterCount > gapCount * 0.6;
+}
+
+/** The townland under a point of the turned dial, which is measured from its middle. */
+export function townlandUnder(
+  { sheet, walker }: DialScene,
+  point: Point,
+  headingDeg: number,
+): Townland | null {
+  if (Math.hypot(point.x, point.y) > sheet.reach) return null;
+  const { x, y } = turned(point, headingDeg);
+  const { lat, lon } = fromPlane(sheet.plane, { x: x + walker.x, y: y + walker.y });
+  return sheet.surroundings.locate(lat, lon);
 }

@@ -12,6 +12,12 @@ export const locationStrings = bilingual(
       tooVague: 'Your location is too vague to name a townland.',
       unreadable: 'The townland data could not be read here.',
     },
+    whyOutside: {
+      water: 'You are on water, which is in no townland.',
+      noneHere: 'This ground is in no townland. Some places, such as central Dublin, have none.',
+      waterOrNone: 'You are on water, or in a place such as central Dublin that has no townlands.',
+      abroad: 'You are away from Ireland.',
+    },
     advice:
       'Move to where you can see open sky. With no phone signal, a first fix can take a few minutes.',
     openSettings: 'Open Settings',
@@ -38,6 +44,14 @@ export const locationStrings = bilingual(
       outside: 'Lasmuigh den chlúdach',
       tooVague: 'Níl do shuíomh cruinn go leor chun baile fearainn a ainmniú.',
       unreadable: 'Níorbh fhéidir sonraí na mbailte fearainn a léamh anseo.',
+    },
+    whyOutside: {
+      water: 'Tá tú ar an uisce, agus níl sé sin in aon bhaile fearainn.',
+      noneHere:
+        'Níl an talamh seo in aon bhaile fearainn. Níl aon cheann in áiteanna áirithe, lár Bhaile Átha Cliath mar shampla.',
+      waterOrNone:
+        'Tá tú ar an uisce, nó in áit gan bhailte fearainn, lár Bhaile Átha Cliath mar shampla.',
+      abroad: 'Níl tú in Éirinn.',
     },
     advice:
       'Téigh áit a bhfuil radharc agat ar an spéir. Gan comhartha fóin, féadfaidh sé cúpla nóiméad a thógáil ar dtús.',
