@@ -20,7 +20,8 @@ test('locates, lists the neighbours until there is a heading, and then faces one
   await turn(90);
   expect(facing()).toHaveTextContent('Facing200 m—Eastfield');
   expect(screen.getByTestId('heading')).toHaveTextContent('90° E');
-  expect(screen.getByTestId('grid-reference')).toHaveTextContent(/^S 4\d{4} 9\d{4} ±5 m$/);
+  expect(screen.getByTestId('grid-reference')).toHaveTextContent(/^S 4\d{4} 9\d{4}$/);
+  expect(card()).toHaveTextContent(/GPS ±5 m/);
 });
 
 test.each([

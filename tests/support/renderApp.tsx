@@ -29,6 +29,7 @@ export async function renderApp({ settings, wrapper, ...options } = {}) {
   )) {
     fireEvent(view, 'layout', { nativeEvent: { layout: { width: 390, height: 700 } } });
   }
+  await pass();
   return {
     device,
     fix: (...args) => act(() => device.fix(...args)),
