@@ -34,8 +34,7 @@ export function ownSites() {
 }
 
 /** Leaves the phone with only what the app saved for itself. */
-export async function cutOff({ cdp, context }, site) {
+export async function cutOff({ cdp }, site) {
   await site.stop();
   await cdp.send('Network.clearBrowserCache');
-  await context.setOffline(true);
 }
