@@ -1,4 +1,4 @@
-import { setPrecision, union } from 'polyclip-ts';
+import { difference, setPrecision, union } from 'polyclip-ts';
 
 import type { ShapedArea } from '@/services/dataBuild/shape/area';
 import { toGridOutline } from '@/services/dataBuild/shape/simplify';
@@ -31,6 +31,14 @@ export function joinShapes(parts: Shape[]): Shape & { areaHa: number } {
   const joined = parts.length > 1 && attempt(() => union(outlines[0], ...outlines.slice(1)));
   const outline = joined ? toGridOutline(joined) : outlines.flat();
   return { ...toShape(outline), areaHa: areaHaOf(outline) };
+}
+
+/** What is left of a shape outside the cutters, not yet rounded to the grid. */
+export function groundOutside(shape: Shape, cutters: Shape[]): Outline | null {
+  const parts = cutters
+    .flatMap(({ geometry }) => decodeOutline(geometry))
+    .filter(([outer]) => boxesMeet(boxOf(outer), shape));
+  return attempt(() => difference(decodeOutline(shape.geometry), ...parts));
 }
 
 /** Null when polyclip cannot close a ring, which snapping makes rare and its message does not explain. */

@@ -1,14 +1,13 @@
-import { difference } from 'polyclip-ts';
 
 import type { ShapedArea } from '@/services/dataBuild/shape/area';
 import { indexAreas } from '@/services/dataBuild/shape/areaIndex';
-import { attempt, EPSILON, stitch } from '@/services/dataBuild/shape/polygons';
+import { EPSILON, groundOutside, stitch } from '@/services/dataBuild/shape/polygons';
 import { toGridOutline } from '@/services/dataBuild/shape/simplify';
 import { isEstimated } from '@/utils/data/townland';
 import {
   areaHaOf,
-  boxesMeet,
-  boxOf,
+  
+  
   decodeOutline,
   toShape,
   type Vertex,
@@ -38,10 +37,7 @@ export function clipTo(winners: ShapedArea[], others: ShapedArea[]): Clipping {
     const near = index.meeting(other);
     if (near.length === 0) return other;
     const whole = decodeOutline(other.geometry);
-    const cutters = near
-      .flatMap(({ geometry }) => decodeOutline(geometry))
-      .filter(([outer]) => boxesMeet(boxOf(outer), other));
-    const exact = attempt(() => difference(whole, ...cutters));
+    const exact = groundOutside(other, near);
     if (!exact) {
       tangled.push(other);
       return other;

@@ -1,8 +1,9 @@
-import { difference, union } from 'polyclip-ts';
+import { union } from 'polyclip-ts';
 
 import type { ShapedArea } from '@/services/dataBuild/shape/area';
 import { indexAreas } from '@/services/dataBuild/shape/areaIndex';
-import { attempt, stitch } from '@/services/dataBuild/shape/polygons';
+import { overlapHa } from '@/services/dataBuild/shape/official/overlap';
+import { attempt, groundOutside, stitch } from '@/services/dataBuild/shape/polygons';
 import { toGridOutline } from '@/services/dataBuild/shape/simplify';
 import { isEstimated } from '@/utils/data/townland';
 import {
@@ -11,7 +12,6 @@ import {
   boxesMeet,
   boxOf,
   decodeOutline,
-  type Outline,
   type Ring,
   type Segment,
   segmentsOf,
@@ -23,6 +23,7 @@ import { boundaryWith, lengthM } from '@/utils/geometry/sharedBoundary';
 
 /** A townland that takes more than this share of its area from an estimate is an estimate too. */
 const MAX_ESTIMATED_SHARE = 0.02;
+const MAX_COVERED_SHARE = 0.9;
 
 interface Rehoming {
   /** In the order given. */
@@ -48,9 +49,17 @@ export function rehomeGivenUpGround(
   const tangled = new Set<ShapedArea>();
   let pieceCount = 0;
 
+  /** One that lies under official outlines would be clipped to nothing but what it took here. */
+  function keepsItsGround(townland: ShapedArea): boolean {
+    const own = decodeOutline(townland.geometry);
+    const over = index.meeting(townland).filter(({ id }) => officialIds.has(id));
+    const coveredHa = overlapHa(own, over.flatMap(({ geometry }) => decodeOutline(geometry)));
+    return coveredHa < MAX_COVERED_SHARE * areaHaOf(own);
+  }
+
   function rehome(piece: Ring[], old: ShapedArea): void {
     const near = index.meeting(boxOf(piece[0])).map(latest);
-    const unofficial = near.filter(({ id }) => !officialIds.has(id));
+    const unofficial = near.filter(({ id }) => !officialIds.has(id)).filter(keepsItsGround);
     const heir = longestBeside(piece, unofficial) ?? latest(old);
     const joined = attempt(() => union(decodeOutline(heir.geometry), [piece]));
     if (!joined) return void tangled.add(old);
@@ -72,21 +81,11 @@ export function rehomeGivenUpGround(
     // Clipping is slow, and ground can open only where the official outlines stop.
     const rimsNear = near.flatMap(({ id }) => rims.get(id) ?? []);
     if (!rims.has(old.id) && !rimsNear.some((rim) => boxesMeet(rim, old))) continue;
-    const bare = attempt(() => near.reduce(without, decodeOutline(old.geometry)));
+    const bare = groundOutside(old, near);
     if (!bare) tangled.add(old);
     for (const piece of bare ?? []) if (toGridOutline([piece]).length > 0) rehome(piece, old);
   }
   return { townlands: [...current.values()], pieceCount, tangled: [...tangled] };
-}
-
-function without(ground: Outline, cutter: Shape): Outline {
-  const isNear = ([outer]: Ring[]): boolean => boxesMeet(boxOf(outer), cutter);
-  const near = ground.filter(isNear);
-  if (near.length === 0) return ground;
-  return [
-    ...ground.filter((part) => !isNear(part)),
-    ...difference(near, decodeOutline(cutter.geometry)),
-  ];
 }
 
 function longestBeside(piece: Ring[], areas: ShapedArea[]): ShapedArea | undefined {
