@@ -4,7 +4,7 @@ import { faultOf, needSoundData } from '@/services/dataBuild/checkData';
 import { haveSameFiles, inputKeyOf } from '@/services/dataBuild/inputKey';
 import { buildApart } from '@/services/dataBuild/process/buildApart';
 import { chooseSources, SAMPLE } from '@/services/dataBuild/read/chooseSources';
-import { DownloadError } from '@/services/dataBuild/read/download';
+import { DownloadError } from '@/services/dataBuild/read/network/download';
 import type { Log } from '@/services/dataBuild/report';
 import { readManifest } from '@/services/dataBuild/write/output';
 import type { DataManifest } from '@/utils/data/dataVersion';

@@ -4,11 +4,13 @@ import path from 'node:path';
 
 import { buildSync } from 'esbuild';
 
+import { BASE_MAP_FILE } from '@/services/dataBuild/read/baseMap';
 import { SAMPLE } from '@/services/dataBuild/read/chooseSources';
-import { LEVEL_FILES } from '@/services/dataBuild/read/osmLevels';
+import { LEVEL_FILES } from '@/services/dataBuild/read/osm/levels';
+import { TERRAIN_FOLDER } from '@/services/dataBuild/read/terrain/readTerrain';
 
 /** Of what the build reads in a source folder, zipped or not. */
-const SOURCE_NAMES = [...Object.values(LEVEL_FILES).map(stemOf), 'terrain', 'basemap'];
+const SOURCE_NAMES = [...Object.values(LEVEL_FILES), TERRAIN_FOLDER, BASE_MAP_FILE].map(stemOf);
 /** A download in progress, SQLite's side files and Finder's notes. */
 const PASSING = /\.part-|-(wal|shm|journal)$|^\./;
 

@@ -1,10 +1,10 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-import { cacheFolder } from '@/services/dataBuild/read/cache';
-import { downloadFile } from '@/services/dataBuild/read/download';
 import { openShapefile } from '@/services/dataBuild/read/features/shapefile';
-import { LEVEL_FILES } from '@/services/dataBuild/read/osmLevels';
+import { cacheFolder } from '@/services/dataBuild/read/network/cache';
+import { downloadFile } from '@/services/dataBuild/read/network/download';
+import { LEVEL_FILES } from '@/services/dataBuild/read/osm/levels';
 import type { Log } from '@/services/dataBuild/report';
 
 export const SAMPLE = 'sample';

@@ -1,6 +1,6 @@
 import { creditOf } from '@/services/dataBuild/credits';
 import { SAMPLE } from '@/services/dataBuild/read/chooseSources';
-import { readOsmLevel } from '@/services/dataBuild/read/osmLevels';
+import { readOsmLevel } from '@/services/dataBuild/read/osm/levels';
 import type { Log } from '@/services/dataBuild/report';
 import { SAMPLE_COUNTIES, sampleLevels } from '@/services/dataBuild/sample/hyBrasil';
 import { writeLevelZips } from '@/services/dataBuild/sample/writeShapefile';

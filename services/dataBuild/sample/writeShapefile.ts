@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import AdmZip from 'adm-zip';
 
-import { LEVEL_FILES } from '@/services/dataBuild/read/osmLevels';
+import { LEVEL_FILES } from '@/services/dataBuild/read/osm/levels';
 import type { ByLevel } from '@/services/dataBuild/shape/area';
 import { LEVELS } from '@/utils/data/townland';
 import { boxOf, type Outline, signedArea, type Vertex } from '@/utils/geometry/outline';

@@ -2,7 +2,7 @@ import { execFile, spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 
-import { downloadFile } from '@/services/dataBuild/read/download';
+import { downloadFile } from '@/services/dataBuild/read/network/download';
 import { withTemporaryPath } from '@/services/dataBuild/temporary';
 
 import { FOLDERS, scratchFolder } from '../../support/folders';

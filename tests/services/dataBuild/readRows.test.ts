@@ -3,7 +3,7 @@ import { rmSync } from 'node:fs';
 import AdmZip from 'adm-zip';
 
 import { readOfficialFiles } from '@/services/dataBuild/read/official/officialFiles';
-import { levelFileIn, readOsmLevel } from '@/services/dataBuild/read/osmLevels';
+import { levelFileIn, readOsmLevel } from '@/services/dataBuild/read/osm/levels';
 import { zipShapefile } from '@/services/dataBuild/sample/writeShapefile';
 import { toVertex } from '@/utils/geometry/outline';
 import { groundAt } from '@/utils/geometry/townlandGrid';

@@ -1,6 +1,6 @@
 import { otherRegionNames } from '@/services/dataBuild/enrich/search/regionNames';
 import { type AllNames, searchNamesOf, withHalves } from '@/services/dataBuild/enrich/searchNames';
-import { PLAINLY_IRISH } from '@/services/dataBuild/read/osmRecord';
+import { PLAINLY_IRISH } from '@/services/dataBuild/read/osm/record';
 import type { Level, Names } from '@/utils/data/townland';
 import { groupBy } from '@/utils/general/groups';
 import type { Region } from '@/utils/search/address';

@@ -1,6 +1,6 @@
 import { BuildError } from '@/services/dataBuild/BuildError';
-import { type Get, readService, RequestError } from '@/services/dataBuild/read/jsonService';
 import { type LogainmPlace, PAGE, PLACE } from '@/services/dataBuild/read/logainm/place';
+import { type Get, readService, RequestError } from '@/services/dataBuild/read/network/jsonService';
 
 const API_URL = 'https://www.logainm.ie/api/v1.1';
 const PER_PAGE = 1000;

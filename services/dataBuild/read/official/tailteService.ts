@@ -4,7 +4,7 @@ import { BuildError } from '@/services/dataBuild/BuildError';
 import { creditOf } from '@/services/dataBuild/credits';
 import type { Feature } from '@/services/dataBuild/read/features/featureFile';
 import { FEATURES } from '@/services/dataBuild/read/features/geoJson';
-import { type Get, readService, RequestError } from '@/services/dataBuild/read/jsonService';
+import { type Get, readService, RequestError } from '@/services/dataBuild/read/network/jsonService';
 import { TAILTE } from '@/services/dataBuild/read/official/publishers';
 import { readOutlines } from '@/services/dataBuild/read/official/readOutlines';
 import type { Log } from '@/services/dataBuild/report';

@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { BuildError } from '@/services/dataBuild/BuildError';
-import { downloadFile } from '@/services/dataBuild/read/download';
+import { downloadFile } from '@/services/dataBuild/read/network/download';
 import { readHeightTile } from '@/services/dataBuild/read/terrain/heightTiles';
 import type { Log } from '@/services/dataBuild/report';
 

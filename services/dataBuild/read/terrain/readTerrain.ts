@@ -2,7 +2,7 @@ import { existsSync, readdirSync } from 'node:fs';
 import path from 'node:path';
 
 import { downloadFolder } from '@/services/dataBuild/read/chooseSources';
-import { DownloadError } from '@/services/dataBuild/read/download';
+import { DownloadError } from '@/services/dataBuild/read/network/download';
 import { downloadTerrain } from '@/services/dataBuild/read/terrain/copernicus';
 import { type HeightTile, readHeightTile } from '@/services/dataBuild/read/terrain/heightTiles';
 import type { Log } from '@/services/dataBuild/report';

@@ -1,17 +1,9 @@
-
 import type { ShapedArea } from '@/services/dataBuild/shape/area';
 import { indexAreas } from '@/services/dataBuild/shape/areaIndex';
 import { EPSILON, groundOutside, stitch } from '@/services/dataBuild/shape/polygons';
 import { toGridOutline } from '@/services/dataBuild/shape/simplify';
 import { isEstimated } from '@/utils/data/townland';
-import {
-  areaHaOf,
-  
-  
-  decodeOutline,
-  toShape,
-  type Vertex,
-} from '@/utils/geometry/outline';
+import { areaHaOf, decodeOutline, toShape, type Vertex } from '@/utils/geometry/outline';
 
 /** Less than this share of a townland is only slivers. */
 const MIN_LEFT = 0.02;

@@ -53,7 +53,10 @@ export function rehomeGivenUpGround(
   function keepsItsGround(townland: ShapedArea): boolean {
     const own = decodeOutline(townland.geometry);
     const over = index.meeting(townland).filter(({ id }) => officialIds.has(id));
-    const coveredHa = overlapHa(own, over.flatMap(({ geometry }) => decodeOutline(geometry)));
+    const coveredHa = overlapHa(
+      own,
+      over.flatMap(({ geometry }) => decodeOutline(geometry)),
+    );
     return coveredHa < MAX_COVERED_SHARE * areaHaOf(own);
   }
 

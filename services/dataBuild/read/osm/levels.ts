@@ -5,7 +5,7 @@ import { BuildError } from '@/services/dataBuild/BuildError';
 import type { Fields } from '@/services/dataBuild/read/features/fields';
 import { readRows } from '@/services/dataBuild/read/features/readRows';
 import { openShapefile } from '@/services/dataBuild/read/features/shapefile';
-import { readOsmRecord } from '@/services/dataBuild/read/osmRecord';
+import { readOsmRecord } from '@/services/dataBuild/read/osm/record';
 import type { Log } from '@/services/dataBuild/report';
 import type { ShapedArea } from '@/services/dataBuild/shape/area';
 import { joinRows } from '@/services/dataBuild/shape/polygons';

@@ -8,7 +8,7 @@ import pRetry from 'p-retry';
 import type { z } from 'zod';
 
 import { BuildError } from '@/services/dataBuild/BuildError';
-import { cacheFolder } from '@/services/dataBuild/read/cache';
+import { cacheFolder } from '@/services/dataBuild/read/network/cache';
 import { withTemporaryPath } from '@/services/dataBuild/temporary';
 import { messageOf } from '@/utils/general/errors';
 import { localDateOf } from '@/utils/general/format';
