@@ -2,7 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 
 import type { StackRoutes } from '@/components/app/routes';
 import { useApp } from '@/hooks/useApp';
-import type { SetLocation } from '@/utils/location/position';
+import type { SimulatedLocation } from '@/utils/location/position';
 
 interface GoTo {
   detail(areaId: string): void;
@@ -12,7 +12,7 @@ interface GoTo {
   setLocation(): void;
   compass(): void;
   /** Makes it the simulated location and returns to the Compass. */
-  location(location: SetLocation): void;
+  location(location: SimulatedLocation): void;
 }
 
 export function useGoTo(): GoTo {

@@ -18,7 +18,7 @@ import { startVisitRecorder, type VisitRecorder } from '@/services/visits/visitR
 import { createWalk, type Walk } from '@/services/walk/walk';
 import type { DataManifest } from '@/utils/data/dataVersion';
 import { watchCrossings } from '@/utils/location/crossings';
-import type { SetLocation } from '@/utils/location/position';
+import type { SimulatedLocation } from '@/utils/location/position';
 import type { MapFiles } from '@/utils/map/style';
 
 /** All that the app takes from the machine it runs on. */
@@ -65,7 +65,7 @@ export interface App {
   /** The first moment at which the app asks for the phone's position. */
   finishTour(): void;
   /** Null goes back to the phone's own position, and asks for it if need be. */
-  chooseLocation(location: SetLocation | null): void;
+  chooseLocation(location: SimulatedLocation | null): void;
   /** Stops the sensors, saves what has been seen and closes both databases. */
   stop(): Promise<void>;
 }
@@ -118,7 +118,7 @@ export async function startApp(device: Device): Promise<App> {
     if (access === 'unasked' && settings.store.getState().tourSeen) void location.requestAccess();
   });
 
-  async function chooseLocation(simulatedLocation: SetLocation | null): Promise<void> {
+  async function chooseLocation(simulatedLocation: SimulatedLocation | null): Promise<void> {
     stopAsking();
     void settings.change({ simulatedLocation });
     location.simulate(simulatedLocation);

@@ -9,7 +9,7 @@ import { useTownlandAt } from '@/hooks/useAreas';
 import { useStrings } from '@/hooks/useSettings';
 import { formatDegrees } from '@/utils/coordinates/degrees';
 import type { LatLon } from '@/utils/geometry/outline';
-import type { SetLocation } from '@/utils/location/position';
+import type { SimulatedLocation } from '@/utils/location/position';
 import { refusalStrings } from '@/utils/strings/refusals';
 import { setLocationStrings } from '@/utils/strings/setLocation';
 import { readTypedLocation } from '@/utils/typedLocation/readTypedLocation';
@@ -20,7 +20,7 @@ const MAX_LABEL_LENGTH = 40;
 export function TypedLocation({
   onChoose,
 }: {
-  onChoose: (location: SetLocation) => void;
+  onChoose: (location: SimulatedLocation) => void;
 }): ReactNode {
   const strings = useStrings(setLocationStrings);
   const refusals = useStrings(refusalStrings);

@@ -22,7 +22,7 @@ import {
   type Position,
   positionOf,
   type PositionReading,
-  type SetLocation,
+  type SimulatedLocation,
 } from '@/utils/location/position';
 import type { FixListener } from '@/utils/location/timedFix';
 
@@ -34,7 +34,7 @@ export interface LocationService {
   /** The watch and its timer stop in the background. */
   setForeground(isForeground: boolean): void;
   /** Null goes back to the phone's own position. */
-  simulate(location: SetLocation | null): void;
+  simulate(location: SimulatedLocation | null): void;
   requestAccess(): Promise<void>;
   /**
    * Hears each real fix in turn. A phone at rest may send no other, so while the app is in view a
@@ -127,7 +127,8 @@ export function createLocation(
   return {
     store,
     setForeground(isForeground) {
-      if (isForeground !== store.getState().isForeground) restart({ isForeground });
+      if (isForeground !== store.getState().isForeground)
+        restart({ isForeground, inViewSinceMs: now() });
     },
     simulate(simulatedLocation) {
       if (simulatedLocation === store.getState().simulatedLocation) return;

@@ -21,8 +21,12 @@ export function createPlaceTracker(townlands: Townlands): PlaceTracker {
     latest: () => place ?? null,
     async moveTo(position) {
       wanted = position;
-      const surroundings = await surroundingsAt(position);
-      return position === wanted ? (place = placeAt(position, surroundings, place)) : null;
+      const surroundings = await surroundingsAt(position).catch((error) => {
+        // The cache has logged it, and it matters only to the position that is still wanted.
+        if (position === wanted) throw error;
+      });
+      if (!surroundings || position !== wanted) return null;
+      return (place = placeAt(position, surroundings, place));
     },
     reset() {
       wanted = place = undefined;

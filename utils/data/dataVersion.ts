@@ -1,5 +1,5 @@
 import type { Box } from '@/utils/geometry/outline';
-import type { SetLocation } from '@/utils/location/position';
+import type { SimulatedLocation } from '@/utils/location/position';
 
 export type Source =
   | 'sample'
@@ -49,7 +49,7 @@ export interface DataManifest extends DataVersion {
   /** The box round all the land. */
   extent: Box;
   /** Where the app opens on the sample. Null for real data. */
-  start: SetLocation | null;
+  start: SimulatedLocation | null;
   /** Changes when the source files or the build's code change. */
   inputKey: string;
   estimatedCount: number;

@@ -4,24 +4,25 @@ import { hasMoved, type Place } from '@/utils/location/place';
 import {
   isGranted,
   type LocationAccess,
-  type SetLocation,
+  type SimulatedLocation,
   STALE_MS,
 } from '@/utils/location/position';
 
 const MINUTE_MS = 60_000;
 const UPDATE_MS = 5000;
 const ADVISE_AFTER_MS = 45_000;
-/** A fix is live until it is `staleMs` old, if it was under `freshMs` old when the watch began. */
+/** A fix is live until it is `staleMs` old, if it was under `freshMs` old when the app came into view. */
 const PRECISE_AGES = { freshMs: 30_000, staleMs: STALE_MS };
 /** With that permission, fixes can be 20 minutes apart. */
 const APPROXIMATE_AGES = { freshMs: 25 * MINUTE_MS, staleMs: 25 * MINUTE_MS };
 
 export interface LocationState {
   isForeground: boolean;
-  simulatedLocation: SetLocation | null;
+  simulatedLocation: SimulatedLocation | null;
   /** Null until it is read, and while a location is simulated. */
   access: LocationAccess | null;
-  /** When the app came into view, or was last allowed to follow the GPS. */
+  inViewSinceMs: number;
+  /** When the app last began to follow the GPS. */
   watchedSinceMs: number;
   trouble: 'watch' | 'data' | null;
   /** The latest, however old. */
@@ -36,6 +37,7 @@ export const INITIAL_LOCATION: LocationState = {
   isForeground: false,
   simulatedLocation: null,
   access: null,
+  inViewSinceMs: 0,
   watchedSinceMs: 0,
   trouble: null,
   place: null,
@@ -45,17 +47,17 @@ export const INITIAL_LOCATION: LocationState = {
 
 /** The state with the parts that depend on the time brought up to date. */
 export function aged(state: LocationState, nowMs: number): LocationState {
-  const { place, access } = state;
+  const { place, access, watchedSinceMs } = state;
   // The clock may have been put back.
-  const watchedSinceMs = Math.min(state.watchedSinceMs, nowMs);
+  const inViewSinceMs = Math.min(state.inViewSinceMs, nowMs);
   const { freshMs, staleMs } = access === 'approximate' ? APPROXIMATE_AGES : PRECISE_AGES;
   const atMs = place?.position.atMs ?? -Infinity;
   const isStale =
     place?.position.source === 'gps' &&
-    (Math.abs(nowMs - atMs) >= staleMs || watchedSinceMs - atMs > freshMs);
+    (Math.abs(nowMs - atMs) >= staleMs || inViewSinceMs - atMs > freshMs);
   return {
     ...state,
-    watchedSinceMs,
+    inViewSinceMs,
     staleMinutes: isStale ? Math.max(0, Math.floor((nowMs - atMs) / MINUTE_MS)) : null,
     isLongWait: nowMs - Math.max(watchedSinceMs, atMs) >= ADVISE_AFTER_MS,
   };

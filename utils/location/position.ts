@@ -24,7 +24,7 @@ export interface Position extends Fix {
 }
 
 /** A location that the user set. */
-export interface SetLocation extends LatLon {
+export interface SimulatedLocation extends LatLon {
   /** Its English name, or what was typed. */
   label: string;
   labelGa?: string | null;

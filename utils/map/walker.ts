@@ -3,7 +3,7 @@ import { turnDeg } from '@/utils/compass/heading';
 import type { Townland } from '@/utils/data/townland';
 import { courseBetween } from '@/utils/geometry/nearest';
 import type { LocationState } from '@/utils/location/locationState';
-import type { Position, SetLocation } from '@/utils/location/position';
+import type { Position, SimulatedLocation } from '@/utils/location/position';
 
 /** Smaller changes than these are a still phone's noise, and are not worth a frame. */
 const LEAST_TURN_DEG = 4;
@@ -18,7 +18,7 @@ export interface Walker {
   isLive: boolean;
   /** Null unless it can be trusted. */
   headingDeg: number | null;
-  simulatedLocation: SetLocation | null;
+  simulatedLocation: SimulatedLocation | null;
 }
 
 /** Keeps what is `shown` wherever the change is too small to see. */

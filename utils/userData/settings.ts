@@ -1,4 +1,4 @@
-import type { SetLocation } from '@/utils/location/position';
+import type { SimulatedLocation } from '@/utils/location/position';
 import type { Language } from '@/utils/strings/bilingual';
 import type { SavedWalk } from '@/utils/walk/walkStatus';
 
@@ -13,7 +13,7 @@ export interface Settings {
   keepAwake: boolean;
   walk: SavedWalk | null;
   tourSeen: boolean;
-  simulatedLocation: SetLocation | null;
+  simulatedLocation: SimulatedLocation | null;
 }
 
 export const DEFAULT_SETTINGS: Settings = {

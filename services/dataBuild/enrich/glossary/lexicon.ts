@@ -2,18 +2,18 @@ import { type Element, ELEMENTS } from '@/services/dataBuild/enrich/glossary/ele
 import type { GlossaryEntry } from '@/utils/data/glossary';
 
 /** Where a word stands in a name. A leading article does not count as a word. */
-export type Place = 'first' | 'afterArticle' | 'afterWord';
+export type Slot = 'first' | 'afterArticle' | 'afterWord';
 
 interface Spelling {
   text: string;
   /** False for datives, older forms and dialect, which the standard tables leave out. */
   isStandard: boolean;
-  places: Place[];
+  places: Slot[];
   entry: GlossaryEntry;
 }
 
-const MARKS: Record<Place, string> = { first: '^', afterArticle: '+', afterWord: '>' };
-const PLACES = Object.keys(MARKS) as Place[];
+const MARKS: Record<Slot, string> = { first: '^', afterArticle: '+', afterWord: '>' };
+const PLACES = Object.keys(MARKS) as Slot[];
 
 export const SPELLINGS: Spelling[] = ELEMENTS.flatMap(spellingsOf);
 
@@ -24,7 +24,7 @@ const ENTRIES = new Map(
 );
 
 /** The entry of a lower-case, unmutated spelling at that place in a name. */
-export function entryOf(spelling: string, place: Place): GlossaryEntry | undefined {
+export function entryOf(spelling: string, place: Slot): GlossaryEntry | undefined {
   return ENTRIES.get(`${place} ${spelling}`);
 }
 

@@ -1,11 +1,11 @@
 import { halvesOf } from '@/services/dataBuild/enrich/glossary/compounds';
-import type { Place } from '@/services/dataBuild/enrich/glossary/lexicon';
+import type { Slot } from '@/services/dataBuild/enrich/glossary/lexicon';
 import { unmutated, withoutMarkedPrefixes } from '@/utils/irish/mutations';
 
 export interface Word {
   /** Lower case, with any lenition or eclipsis still on it. */
   text: string;
-  place: Place;
+  place: Slot;
 }
 
 const ARTICLES = new Set(['an', 'na', 'a']);
