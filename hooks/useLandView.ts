@@ -11,6 +11,7 @@ import type { ViewState } from '@/services/view/view';
 import type { Size } from '@/utils/view/picture/canvas';
 import { namedSight, sightsInView, sightTapped } from '@/utils/view/picture/picture';
 import type { Sight } from '@/utils/view/picture/sights';
+import { viewPlaceOf } from '@/utils/view/viewPlace';
 
 export function useLandView<T>(select: (state: ViewState) => T): T {
   return useStore(useApp().landView.store, useShallow(select));
@@ -19,7 +20,7 @@ export function useLandView<T>(select: (state: ViewState) => T): T {
 /** Keeps the picture drawn from where the walker is, but only while it can be seen. */
 export function useDrawnView({ width, height }: Size): void {
   const { landView } = useApp();
-  const place = useCompass(({ dialPlace }) => dialPlace);
+  const place = useCompass(viewPlaceOf);
   const isForeground = useLocation((state) => state.isForeground);
   const isShowing = useIsFocused() && isForeground;
   const nameOf = useLocalName();
@@ -33,9 +34,9 @@ export function useDrawnView({ width, height }: Size): void {
 /** Selects from what the View names, so that turning renders only when that selection changes. */
 export function useNamedSight<T>(select: (sight: Sight, isTapped: boolean) => T): T | null {
   const { picture, tapped } = useLandView(({ picture, tapped }) => ({ picture, tapped }));
-  return useCompass(({ headingDeg, dialPlace }) => {
-    if (!picture || !dialPlace) return null;
-    const sight = namedSight(picture, tapped, headingDeg ?? 0);
+  return useCompass((state) => {
+    if (!picture || !viewPlaceOf(state)) return null;
+    const sight = namedSight(picture, tapped, state.headingDeg ?? 0);
     return select(sight, sight === tapped);
   });
 }

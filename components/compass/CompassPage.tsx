@@ -13,8 +13,10 @@ import { GuideLine } from '@/components/guide/GuideLine';
 import { Banners } from '@/components/location/Banners';
 import { HeadingAccess } from '@/components/location/HeadingAccess';
 import { COLUMN, GUTTER } from '@/components/theme/tokens';
+import { HILLSIDE_CARD_HEIGHT, ViewFigure } from '@/components/view/ViewFigure';
 import { WalkNotice } from '@/components/walk/WalkNotice';
 import { useCompass } from '@/hooks/useCompass';
+import { useManifest } from '@/hooks/useDevice';
 import { useDialHeading } from '@/hooks/useDialHeading';
 import { useHeights } from '@/hooks/useHeights';
 import { useSetting, useStrings } from '@/hooks/useSettings';
@@ -27,6 +29,8 @@ const DIAL_MARGIN = GUTTER / 2;
 /** The Compass's parts, in the order and at the sizes that keep both townlands' names on screen. */
 export function CompassPage({ onHelp }: { onHelp: () => void }): ReactNode {
   const [isCompassMode] = useSetting('compassMode');
+  const [wantsView] = useSetting('showsView');
+  const showsView = useManifest().hasTerrain && wantsView;
   const { fontScale } = useWindowDimensions();
   const heading = useDialHeading();
   const { currentId, hasHeading } = useCompass(({ dialPlace, headingDeg }) => ({
@@ -37,9 +41,11 @@ export function CompassPage({ onHelp }: { onHelp: () => void }): ReactNode {
 
   const { measure, ...sizes } = useHeights(`${showsFacing} ${currentId} ${fontScale}`);
   const width = Math.min(sizes.width, COLUMN.maxWidth) - 2 * DIAL_MARGIN;
+  const caption = showsView ? Math.round(HILLSIDE_CARD_HEIGHT * fontScale) : 0;
   const { order, figureHeight } = arrange(sizes, {
-    ahead: showsFacing ? 'facing' : 'list',
-    tallest: largestDial(width),
+    ahead: !showsFacing ? 'list' : showsView ? 'view' : 'facing',
+    tallest: showsView ? width : largestDial(width),
+    caption,
   });
 
   const parts = {
@@ -61,8 +67,14 @@ export function CompassPage({ onHelp }: { onHelp: () => void }): ReactNode {
     ),
     figure: sizes.room > 0 && (
       <View key="figure" style={styles.gapAfter}>
-        <Dial width={width} height={figureHeight} heading={heading} showsFacing={showsFacing} />
-        <FollowPhone />
+        {showsView ? (
+          <ViewFigure width={width} height={figureHeight} cardHeight={caption} heading={heading} />
+        ) : (
+          <>
+            <Dial width={width} height={figureHeight} heading={heading} showsFacing={showsFacing} />
+            <FollowPhone />
+          </>
+        )}
       </View>
     ),
     ahead: (

@@ -4,7 +4,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { IconAction } from '@/components/common/Action';
 import { BothNames } from '@/components/common/BothNames';
 import { Type } from '@/components/common/Type';
-import { RADIUS, useColours } from '@/components/theme/tokens';
+import { useColours } from '@/components/theme/tokens';
 import { useCompass } from '@/hooks/useCompass';
 import { useGoTo } from '@/hooks/useGoTo';
 import { useNamedSight, useViewActions } from '@/hooks/useLandView';
@@ -14,9 +14,9 @@ import { viewStrings } from '@/utils/strings/view';
 import { summitLabel } from '@/utils/view/summits';
 
 /** Names the hillside on the sight line, or whatever was tapped. */
-export function HillsideCard(): ReactNode {
+export function HillsideCard({ minHeight }: { minHeight: number }): ReactNode {
   const strings = useStrings(viewStrings);
-  const { ahead } = useColours();
+  const { ahead, plate } = useColours();
   const nameOf = useLocalName();
   const goTo = useGoTo();
   const { clearTap } = useViewActions();
@@ -31,13 +31,13 @@ export function HillsideCard(): ReactNode {
     isTapped,
     distance: formatDistance(distanceM),
   }));
-  if (!named) return null;
+  if (!named) return <View style={{ minHeight, backgroundColor: plate }} />;
 
   const { townland, summit, isWater, isTapped, distance } = named;
   const isOwn = !isTapped && (!townland || townland.id === currentId);
   const lead = isTapped ? strings.tapped : isOwn ? strings.ownGround : strings.lookingAt;
   return (
-    <View style={[styles.card, { backgroundColor: ahead }]}>
+    <View style={[styles.card, { minHeight, backgroundColor: ahead }]}>
       <Pressable
         role="button"
         testID="hillside-card"
@@ -71,8 +71,8 @@ export function HillsideCard(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', borderRadius: RADIUS.plate },
-  words: { flex: 1, paddingHorizontal: 14, paddingVertical: 6 },
+  card: { flexDirection: 'row', alignItems: 'center' },
+  words: { flex: 1, paddingLeft: 28, paddingRight: 16, paddingVertical: 5 },
   top: { flexDirection: 'row', alignItems: 'center', columnGap: 8 },
   lead: { flex: 1 },
   distance: { fontVariant: ['tabular-nums'] },

@@ -16,6 +16,7 @@ import {
   type Size,
   SLOTS,
 } from '@/utils/view/picture/canvas';
+import { viewPlaceOf } from '@/utils/view/viewPlace';
 
 const MARK = 14;
 
@@ -27,9 +28,9 @@ export function Strip({
 }: Size & { heading: SharedValue<number> }): ReactNode {
   const { ink, plate } = useColours();
   const { picture, panels, tapped } = useLandView((state) => state);
-  const { hasPlace, currentId } = useCompass(({ dialPlace }) => ({
-    hasPlace: dialPlace !== null,
-    currentId: dialPlace?.current?.id,
+  const { hasPlace, currentId } = useCompass((state) => ({
+    hasPlace: viewPlaceOf(state) !== null,
+    currentId: state.dialPlace?.current?.id,
   }));
   const panelWidth = panelWidthOf(width);
   const roundWidth = panelWidth * PANEL_COUNT;

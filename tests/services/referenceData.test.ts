@@ -49,6 +49,12 @@ async function wrongAnswers(set, file, isRight) {
     expect(await wrongAnswers(set, `compass-${set}`, isRight)).toEqual([]);
   });
 
+  test('99% of view cases are right', async () => {
+    const isRight = (expected, { seen, seenM }) =>
+      seen === expected.seen && (seen === null || Math.abs(seenM / expected.seenM - 1) <= 0.15);
+    expect((await wrongAnswers('island', 'view-island', isRight)).length).toBeLessThanOrEqual(4);
+  });
+
   test('every beyond case is right', async () => {
     const isRight = (expected, { beyond }) =>
       beyond.length === expected.beyond.length &&

@@ -57,6 +57,10 @@ export const compassStrings = bilingual(
         'Under the townland that you face are those that follow it on the same line, up to 3 km.',
       ],
       [
+        'The View',
+        'It draws the land ahead, with heights stretched, and names the hillside on the sight line. Tap any ground or summit to name that instead. If it is off the real skyline, drag it into line. Trees, buildings and ground past 20 km are not shown.',
+      ],
+      [
         'Guide me there',
         'Start it from a townland’s details. The blue flag points to its nearest edge in a straight line, which is not a right of way.',
       ],
@@ -123,6 +127,10 @@ export const compassStrings = bilingual(
       [
         'Níos faide anonn',
         'Faoin mbaile fearainn atá os do chomhair, tá na cinn a thagann ina dhiaidh ar an líne chéanna, suas le 3 km.',
+      ],
+      [
+        'An Radharc',
+        'Tarraingíonn sé an talamh romhat, agus na hairde méadaithe, agus ainmníonn sé taobh an chnoic atá ar líne an radhairc. Tapáil talamh nó mullach ar bith chun é sin a ainmniú. Mura luíonn sé le fíor na spéire, tarraing ina áit é. Ní thaispeántar crainn, foirgnimh ná talamh atá níos faide ná 20 km uait.',
       ],
       [
         'Treoraigh ann mé',

@@ -4,7 +4,7 @@ export const viewStrings = bilingual(
   {
     view: 'The land ahead',
     drawing: 'Drawing the view…',
-    needsPlace: 'The view needs your location.',
+    needsPlace: 'The view needs a location in Ireland.',
     failed: 'The view could not be drawn here.',
     lookingAt: 'Looking at',
     tapped: 'You tapped',
@@ -20,7 +20,7 @@ export const viewStrings = bilingual(
   {
     view: 'An talamh romhat',
     drawing: 'An radharc á tharraingt…',
-    needsPlace: 'Teastaíonn do shuíomh chun an radharc a tharraingt.',
+    needsPlace: 'Teastaíonn suíomh in Éirinn chun an radharc a tharraingt.',
     failed: 'Níorbh fhéidir an radharc a tharraingt anseo.',
     lookingAt: 'I do radharc',
     tapped: 'Do rogha',

@@ -1,0 +1,92 @@
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import type { SharedValue } from 'react-native-reanimated';
+
+import { IconAction } from '@/components/common/Action';
+import { Type } from '@/components/common/Type';
+import { GUTTER, RADIUS } from '@/components/theme/tokens';
+import { useViewColours } from '@/components/theme/viewColours';
+import { GuideInView } from '@/components/view/GuideInView';
+import { SightLine } from '@/components/view/SightLine';
+import { Strip } from '@/components/view/Strip';
+import { ViewList } from '@/components/view/ViewList';
+import { useCompass, useLineUpBy } from '@/hooks/useCompass';
+import { useDrawnView, useLandView, useViewActions } from '@/hooks/useLandView';
+import { useStrings } from '@/hooks/useSettings';
+import { useTurnControls } from '@/hooks/useTurnControls';
+import { viewStrings } from '@/utils/strings/view';
+import { PANEL_DEG, panelWidthOf, type Size } from '@/utils/view/picture/canvas';
+import type { Sight } from '@/utils/view/picture/sights';
+import { viewPlaceOf } from '@/utils/view/viewPlace';
+
+/** A panorama of the land ahead, which takes the dial's place. */
+export function LandView({
+  width,
+  height,
+  heading,
+}: Size & { heading: SharedValue<number> }): ReactNode {
+  const strings = useStrings(viewStrings);
+  const { sky, halo } = useViewColours();
+  const [listed, setListed] = useState<Sight[] | null>(null);
+  const { tapAt, listInView } = useViewActions();
+  const lineUpBy = useLineUpBy();
+  const controls = useTurnControls(strings.view, lineUpBy);
+  useDrawnView({ width, height });
+  const hasPlace = useCompass((state) => viewPlaceOf(state) !== null);
+  const { isDrawn, hasFailed } = useLandView(({ picture, hasFailed }) => ({
+    isDrawn: picture !== null,
+    hasFailed,
+  }));
+  const wait = !hasPlace
+    ? strings.needsPlace
+    : hasFailed
+      ? strings.failed
+      : !isDrawn && strings.drawing;
+
+  // The land follows the finger. A swipe up or down is left to the page.
+  const drag = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX([-6, 6])
+    .failOffsetY([-16, 16])
+    .onChange(({ changeX }) => lineUpBy((-changeX * PANEL_DEG) / panelWidthOf(width)));
+  const tap = Gesture.Tap()
+    .runOnJS(true)
+    .maxDistance(8)
+    .onEnd(({ x, y }, isTap) => isTap && tapAt(x - width / 2, y));
+
+  return (
+    <View testID="view" style={[styles.frame, { width, height, backgroundColor: sky }]}>
+      <View aria-hidden style={[StyleSheet.absoluteFill, styles.inert]}>
+        <Strip width={width} height={height} heading={heading} />
+        <SightLine />
+        <GuideInView width={width} heading={heading} />
+      </View>
+      {wait && (
+        <Type kind="strong" tone="muted" style={[styles.wait, { backgroundColor: sky }]}>
+          {wait}
+        </Type>
+      )}
+      <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
+        <View {...controls} collapsable={false} style={StyleSheet.absoluteFill} />
+      </GestureDetector>
+      {!wait && (
+        <View style={[styles.corner, { backgroundColor: halo }]}>
+          <IconAction
+            icon="format-list-bulleted"
+            label={strings.list}
+            onPress={() => setListed(listInView())}
+          />
+        </View>
+      )}
+      {listed && <ViewList sights={listed} onClose={() => setListed(null)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { overflow: 'hidden', justifyContent: 'center' },
+  inert: { pointerEvents: 'none' },
+  wait: { textAlign: 'center', marginHorizontal: GUTTER, paddingVertical: 8 },
+  corner: { position: 'absolute', left: 5, bottom: 5, borderRadius: RADIUS.control },
+});
