@@ -6,6 +6,8 @@ import type { SimulatedLocation } from '@/utils/location/position';
 
 interface GoTo {
   detail(areaId: string): void;
+  /** A larger area's Detail, opened at the list of its parts. */
+  parts(areaId: string): void;
   /** Over the present screen, which Back returns to. `markedId` stays marked inside the area. */
   map(areaId: string, markedId?: string): void;
   search(purpose: StackRoutes['Search']['purpose']): void;
@@ -27,6 +29,7 @@ export function useGoTo(): GoTo {
   return {
     compass,
     detail: (areaId) => open('Detail', { areaId }),
+    parts: (areaId) => open('Detail', { areaId, isForParts: true }),
     map: (areaId, markedId) => open('AreaMap', { areaId, markedId }),
     search: (purpose) => open('Search', { purpose }),
     setLocation: () => open('SetLocation', undefined),

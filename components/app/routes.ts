@@ -11,7 +11,8 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes>;
   SetLocation: undefined;
   Search: { purpose: 'map' | 'location'; text?: string };
-  Detail: { areaId: string };
+  /** With `isForParts`, the area's parts come first. */
+  Detail: { areaId: string; isForParts?: boolean };
   /** The map of one area. `markedId` is a smaller one that stays marked inside it. */
   AreaMap: { areaId: string; markedId?: string };
 };

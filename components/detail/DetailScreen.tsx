@@ -27,19 +27,23 @@ export function DetailScreen({ route }: NativeStackScreenProps<StackRoutes, 'Det
   return (
     <Page>
       <Loaded query={useArea(route.params)}>
-        {(area) => (area ? <Details area={area} /> : <Type>{gone}</Type>)}
+        {(area) =>
+          area ? <Details area={area} isForParts={route.params.isForParts} /> : <Type>{gone}</Type>
+        }
       </Loaded>
     </Page>
   );
 }
 
-function Details({ area }: { area: AreaDetail }): ReactNode {
+function Details({ area, isForParts }: { area: AreaDetail; isForParts?: boolean }): ReactNode {
   const { neighbours } = useStrings(compassStrings);
   const goTo = useGoTo();
+  const parts = area.level !== 'townland' && <Parts id={area.id} level={area.level} />;
   return (
     <>
       <AreaPlate area={area} />
       <AreaActions area={area} />
+      {isForParts && parts}
       <Glossary entries={area.glossary} />
       <LogainmLink logainmId={area.logainmId} />
       <Hierarchy area={area} />
@@ -56,11 +60,8 @@ function Details({ area }: { area: AreaDetail }): ReactNode {
           ))}
         </Section>
       )}
-      {area.level === 'townland' ? (
-        <VisitDates townlandId={area.id} />
-      ) : (
-        <Parts id={area.id} level={area.level} />
-      )}
+      {area.level === 'townland' && <VisitDates townlandId={area.id} />}
+      {!isForParts && parts}
     </>
   );
 }

@@ -30,7 +30,7 @@ export function Hierarchy({ area }: { area: AreaDetail }): ReactNode {
           />
         ))}
       </Section>
-      {parish && <Action label={strings.parishTownlands} onPress={() => goTo.detail(parish.id)} />}
+      {parish && <Action label={strings.parishTownlands} onPress={() => goTo.parts(parish.id)} />}
     </>
   );
 }

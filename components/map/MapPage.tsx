@@ -44,10 +44,12 @@ export function MapPage({ Header, area, marked = null, isBuried }: Props): React
   const { data: tapped = null } = useArea(choice ?? null);
   const chosen = choice === undefined ? (area ?? null) : choice && tapped;
   const [isLocating, setLocating] = useState(false);
+  // "Outside coverage" over an area's map would seem to speak of the area.
+  const isAway = !!area && !walker.isNearLand;
 
   function locate(): void {
     setLocating(true);
-    if (!walker.position) return;
+    if (!walker.position || isAway) return;
     choose(null);
     camera.followWalker();
   }
@@ -58,7 +60,7 @@ export function MapPage({ Header, area, marked = null, isBuried }: Props): React
         <IconAction icon="magnify" label={search} onPress={() => goTo.search('map')} />
         <IconAction icon="crosshairs-gps" label={strings.locate} onPress={locate} />
       </Header>
-      <WalkerStatus isAsked={isLocating} onDismiss={() => setLocating(false)} />
+      <WalkerStatus isQuiet={isAway} isAsked={isLocating} onDismiss={() => setLocating(false)} />
       <View
         {...WAKES_PULSE}
         style={styles.map}

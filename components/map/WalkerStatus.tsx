@@ -16,13 +16,15 @@ const NOTICE_MS = 6000;
 const IN_STATUS: Banner[] = ['simulated', 'approximateOnly'];
 
 interface Props {
-  /** Locate was pressed. Until then, a map with no position says nothing of it. */
+  /** The walker has nothing to do with what is in view. As with no position, it speaks only if asked. */
+  isQuiet: boolean;
+  /** Locate was pressed. */
   isAsked: boolean;
   onDismiss: () => void;
 }
 
 /** A line that names the walker's townland, and says in the Compass's words how far to trust the dot. */
-export function WalkerStatus({ isAsked, onDismiss }: Props): ReactNode {
+export function WalkerStatus({ isQuiet, isAsked, onDismiss }: Props): ReactNode {
   const { banners } = useStrings(locationStrings);
   const { youAreIn } = useStrings(mapStrings);
   const nameOf = useLocalName();
@@ -40,11 +42,11 @@ export function WalkerStatus({ isAsked, onDismiss }: Props): ReactNode {
     return () => clearTimeout(timer);
   }, [isAsked]);
 
-  if (status === 'none') {
+  if (isQuiet || status === 'none') {
     return (
       isAsked && (
         <View style={styles.notice}>
-          <Notice icon="crosshairs-off" text={joinParts(troubles)} />
+          <Notice icon="crosshairs-off" text={joinParts(troubles) || text} />
         </View>
       )
     );

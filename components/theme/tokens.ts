@@ -1,4 +1,5 @@
-import { useColorScheme } from 'react-native';
+import { Appearance } from 'react-native';
+import { create } from 'zustand';
 
 const LIGHT = {
   isDark: false,
@@ -63,8 +64,13 @@ const DARK: Colours = {
   landmark: '#B3A58F',
 };
 
+// Not useColorScheme, which in a browser reads the media query on every render. Chromium sends no
+// event for a change that has been read already, so a render at that moment would keep the old theme.
+const useIsDark = create(() => Appearance.getColorScheme() === 'dark');
+Appearance.addChangeListener(({ colorScheme }) => useIsDark.setState(colorScheme === 'dark', true));
+
 export function useColours(): Colours {
-  return useColorScheme() === 'dark' ? DARK : LIGHT;
+  return useIsDark() ? DARK : LIGHT;
 }
 
 export const FONTS = {

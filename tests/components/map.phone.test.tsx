@@ -83,6 +83,11 @@ test('with missing tiles says so, leaves the compass working and can try again',
   expect(screen.getByTestId('current-card')).toHaveTextContent(/Ballylar/);
 });
 
+test('gives the phones’ library no font list that it would take for an expression', async () => {
+  await openMap(at(0, 0));
+  expect(screen.getByTestId('walker-name').props.layout['text-font'][0]).toBe('literal');
+});
+
 describe('the walker', () => {
   test('has a circle as wide as the fix’s accuracy, and is called approximate', async () => {
     const { fix } = await openMap();
@@ -128,6 +133,7 @@ describe('the walker', () => {
     ['precise', /Locating/],
   ])('with no position and %s access, Locate says why for a few seconds', async (access, why) => {
     await openMap(null, { access });
+    expect(featuresOf('walker')).toEqual([]);
     expect(screen.queryByText(why)).toBeNull();
     await press('Centre on my location');
     expect(screen.getByText(why)).toBeOnTheScreen();
@@ -196,15 +202,15 @@ describe('Back', () => {
     }
   });
 
-  test('from a result returns to the same search, with no permission', async () => {
-    await openMap(null, { access: 'denied' });
+  test('from a result returns to the same search, with no word of a walker abroad', async () => {
+    await openMap(PARIS);
     await press('Search');
     fireEvent.changeText(screen.getByDisplayValue(''), 'glebe, derry');
     await pass(500);
     await choose(screen.getByTestId('match'));
     expect(screen.getByTestId('area-sheet')).toHaveTextContent(/Glebe/);
     expect(offM(startOf(), at(0, 20_000))).toBeLessThan(5);
-    expect(featuresOf('walker')).toEqual([]);
+    expect(screen.queryByText('Outside coverage')).toBeNull();
     await press('Back');
     expect(screen.getByDisplayValue('glebe, derry')).toBeOnTheScreen();
     expect(screen.getByTestId('match')).toBeOnTheScreen();

@@ -54,7 +54,7 @@ export async function opacitiesOf(locator) {
 
 const MAP_COLOURS = {
   land: [248, 248, 241],
-  boundary: [102, 115, 106],
+  boundary: [70, 84, 75],
   highlight: [252, 234, 163],
 };
 

@@ -10,8 +10,9 @@ export function nameLabel(
 ): Required<Pick<SymbolLayerSpecification, 'layout' | 'paint'>> {
   return {
     layout: {
-      'text-font': ['bold'],
-      'text-size': 14,
+      // In a layer's props, the phones' library takes any array that starts with a string for an expression.
+      'text-font': ['literal', ['bold']],
+      'text-size': 15,
       'text-max-width': 9,
       'text-field': [
         'format',

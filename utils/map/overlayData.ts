@@ -1,6 +1,6 @@
 import CheapRuler from 'cheap-ruler';
 
-import type { Level, Names } from '@/utils/data/townland';
+import type { Names } from '@/utils/data/townland';
 import { type LatLon, type Shape, toGeoJson } from '@/utils/geometry/outline';
 import type { Position } from '@/utils/location/position';
 import { labelsOf } from '@/utils/map/mapText';
@@ -9,7 +9,6 @@ export type OverlayName = 'chosen' | 'marked' | 'current' | 'walker' | 'heading'
 export type Overlays = Record<OverlayName, GeoJSON.FeatureCollection>;
 
 export interface DrawnArea extends Shape, Names {
-  level: Level;
   inside: LatLon;
 }
 
@@ -27,10 +26,7 @@ type Spoke = [bearingDeg: number, distanceM: number];
 /** An area's outline, and a point that bears its names. */
 export function areaData(area: DrawnArea | null | undefined): GeoJSON.FeatureCollection {
   if (!area) return collection();
-  return collection(
-    feature(toGeoJson(area)),
-    feature(point(area.inside), { ...labelsOf(area), level: area.level }),
-  );
+  return collection(feature(toGeoJson(area)), feature(point(area.inside), labelsOf(area)));
 }
 
 export function outlineData(shape: Shape | null | undefined): GeoJSON.FeatureCollection {

@@ -1,4 +1,8 @@
-import type { FilterSpecification, LayerSpecification } from '@maplibre/maplibre-react-native';
+import type {
+  FilterSpecification,
+  LayerSpecification,
+  SymbolLayerSpecification,
+} from '@maplibre/maplibre-react-native';
 
 import type { Colours } from '@/components/theme/tokens';
 import { nameLabel } from '@/utils/map/labels';
@@ -15,6 +19,10 @@ export interface OverlayLayer {
 
 const POINTS: FilterSpecification = ['==', ['geometry-type'], 'Point'];
 const OUTLINES: FilterSpecification = ['!=', ['geometry-type'], 'Point'];
+const UNDER_DOT: SymbolLayerSpecification['layout'] = {
+  'text-anchor': 'top',
+  'text-offset': [0, 0.7],
+};
 
 /** What is drawn over the tiles, from the bottom up. A walker who is not `isLive` is drawn faint and hollow. */
 export function overlayLayers(
@@ -27,17 +35,14 @@ export function overlayLayers(
     'fill-opacity-transition': { duration: pulse.durationMs, delay: 0 },
   };
   const names = nameLabel(colours);
-  /** Names a townland that is picked out while the map is too far off for the tiles to name it. */
-  const farName = (source: OverlayName, filter: FilterSpecification): OverlayLayer['layer'] => ({
+  const nameOf = (source: OverlayName, layout?: typeof names.layout): OverlayLayer['layer'] => ({
     id: `${source}-name`,
     type: 'symbol',
     source,
-    filter,
-    maxzoom: FIRST_ZOOM.townland,
-    layout: { ...names.layout, 'text-anchor': 'top', 'text-offset': [0, 0.9] },
+    filter: ['has', 'en'],
+    layout: { ...names.layout, ...layout },
     paint: names.paint,
   });
-  const isTownland: FilterSpecification = ['==', ['get', 'level'], 'townland'];
 
   const fills: OverlayLayer['layer'][] = [
     {
@@ -94,9 +99,22 @@ export function overlayLayers(
     },
   ];
   const marks: OverlayLayer['layer'][] = [
-    farName('chosen', isTownland),
-    farName('marked', isTownland),
-    farName('walker', ['has', 'en']),
+    // Each of these hides the tiles' own label for its area, by colliding with it.
+    nameOf('chosen'),
+    nameOf('marked', UNDER_DOT),
+    {
+      id: 'marked-dot',
+      type: 'circle',
+      source: 'marked',
+      filter: POINTS,
+      paint: {
+        'circle-radius': 4,
+        'circle-color': colours.ahead,
+        'circle-stroke-width': 2,
+        'circle-stroke-color': colours.onAhead,
+      },
+    },
+    { ...nameOf('walker', UNDER_DOT), maxzoom: FIRST_ZOOM.townland },
     { id: 'heading-fill', type: 'fill', source: 'heading', paint: { 'fill-color': colours.ahead } },
     {
       id: 'heading-line',

@@ -20,12 +20,13 @@ export interface MapFiles {
   glyphs: string;
 }
 
-const LINE_WIDTHS: Record<Level, number> = {
-  townland: 1,
-  civil_parish: 1.2,
-  barony: 1.5,
-  county: 1.5,
-  province: 2.5,
+/** At zoom 5 and at zoom 13. Each level thickens as finer ones appear inside it. */
+const LINE_WIDTHS: Record<Level, [far: number, near: number]> = {
+  townland: [0.5, 1.4],
+  civil_parish: [0.5, 2.2],
+  barony: [0.6, 2.8],
+  county: [0.5, 3],
+  province: [1.3, 4],
 };
 
 /** The one style of both phones and the web. */
@@ -43,16 +44,15 @@ export function mapStyleOf(
     minzoom: FIRST_ZOOM[level],
     layout: { 'line-join': 'round' },
     paint: {
-      'line-color': level === 'county' || level === 'province' ? colours.accent : colours.boundary,
-      // Each level thickens as finer ones appear inside it.
+      'line-color': level === 'county' || level === 'province' ? colours.accent : colours.muted,
       'line-width': [
         'interpolate',
         ['linear'],
         ['zoom'],
         5,
-        LINE_WIDTHS[level] * 0.5,
+        LINE_WIDTHS[level][0],
         13,
-        LINE_WIDTHS[level] ** 1.5 * (level === 'townland' ? 1 : 1.5),
+        LINE_WIDTHS[level][1],
       ],
     },
   }));

@@ -14,7 +14,7 @@ export const detailStrings = bilingual(
     title: 'Details',
     gone: 'This place is no longer in the app’s data.',
     noIrishName:
-      'The app’s sources record no Irish name for this place. It may well have one, which the placenames database can give.',
+      'The app’s sources record no Irish name for this place, though it may well have one.',
     facts: 'Facts',
     area: 'Area',
     size: (areaHa: number): string =>
@@ -48,7 +48,7 @@ export const detailStrings = bilingual(
     title: 'Sonraí',
     gone: 'Níl an áit seo i sonraí na haipe a thuilleadh.',
     noIrishName:
-      'Níl ainm Gaeilge ar an áit seo i bhfoinsí na haipe. Seans maith go bhfuil ceann uirthi, agus go bhfuil sé sa bhunachar logainmneacha.',
+      'Níl ainm Gaeilge na háite seo i bhfoinsí na haipe, cé gur dócha go bhfuil ceann uirthi.',
     facts: 'Fíricí',
     area: 'Achar',
     size: (areaHa) => `${formatHectares(areaHa)} heicteár • ${formatAcres(areaHa)} acra`,
