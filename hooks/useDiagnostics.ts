@@ -1,11 +1,11 @@
 import { setStringAsync } from 'expo-clipboard';
 import { useEffect, useState } from 'react';
-import { Platform } from 'react-native';
 
 import { useApp } from '@/hooks/useApp';
 import { useHeadingSensor } from '@/hooks/useCompass';
 import type { App } from '@/services/app';
 import { errorLog, logError, logged } from '@/services/diagnostics/errorLog';
+import { systemName } from '@/services/diagnostics/system';
 import { reportOf } from '@/utils/diagnostics/report';
 
 const REFRESH_MS = 1000;
@@ -45,7 +45,7 @@ function readReport({ device, location, compass, walk }: App): string {
   return reportOf({
     appVersion: device.appVersion,
     dataVersion: device.manifest.version,
-    system: `${Platform.OS} ${Platform.Version}`,
+    system: systemName(),
     location: location.store.getState(),
     compass: compass.store.getState(),
     walk: walk.status.getState(),

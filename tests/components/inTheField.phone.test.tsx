@@ -4,7 +4,7 @@ import { setStringAsync } from 'expo-clipboard';
 import { logError } from '@/services/diagnostics/errorLog';
 
 import { at } from '../support/district';
-import { pass, press, renderApp } from '../support/renderApp';
+import { openTab, pass, press, renderApp } from '../support/renderApp';
 import { withFakeClock } from '../support/runningApp';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
@@ -31,10 +31,10 @@ test('an approximate fix gives no distance, and the screen says why', async () =
 test('the screen stays on only while the Compass shows and the setting is on', async () => {
   const { device } = await renderApp();
   const awake = [device.isAwake];
-  await press(/Settings/);
+  await openTab('Settings');
   awake.push(device.isAwake);
   fireEvent(screen.getByLabelText('Keep the screen on'), 'valueChange', false);
-  await press(/^Compass/);
+  await openTab('Compass');
   expect([...awake, device.isAwake]).toEqual([true, false, false]);
 });
 
@@ -64,7 +64,7 @@ test('Diagnostics copies the sensors’ state and each error’s causes, and no 
   await act(async () =>
     [1, 2].forEach(() => logError('Saving', new Error('It failed', { cause }))),
   );
-  await press(/Settings/);
+  await openTab('Settings');
   await press('Diagnostics');
   await press('Copy');
   const [report] = setStringAsync.mock.lastCall;

@@ -8,17 +8,12 @@ import { createVisitLog, PAGE_SIZE } from '@/services/visits/visitLog';
 
 import { at } from '../support/district';
 import { FOLDERS } from '../support/folders';
-import { pass, press, renderApp } from '../support/renderApp';
+import { openTab, pass, press, renderApp } from '../support/renderApp';
 import { withFakeClock } from '../support/runningApp';
 import { visitNumber } from '../support/userDatabase';
 
 withFakeClock();
 afterEach(() => jest.restoreAllMocks());
-
-async function openTab(name) {
-  fireEvent.press(screen.getByLabelText(name));
-  await pass();
-}
 
 async function type(text) {
   fireEvent.changeText(screen.getByLabelText('Name in English or Irish'), text);

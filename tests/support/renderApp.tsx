@@ -14,6 +14,11 @@ export async function press(name, role = 'button') {
   await pass();
 }
 
+export async function openTab(name) {
+  fireEvent.press(screen.getByLabelText(name));
+  await pass();
+}
+
 /** The whole app as a phone renders it, on a fake device. */
 export async function renderApp({ settings, wrapper, ...options } = {}) {
   const device = fakeDevice(options);

@@ -1,4 +1,5 @@
 import { messageOf } from '@/utils/general/errors';
+import { joinParts } from '@/utils/general/format';
 
 const KEPT = 30;
 /** Also ends a chain of causes that loops. */
@@ -26,6 +27,7 @@ export function withError(
 }
 
 function messagesOf(error: unknown, depth: number): string[] {
-  const cause = (error as Error | null)?.cause;
-  return [messageOf(error), ...(cause && depth > 0 ? messagesOf(cause, depth - 1) : [])];
+  const { cause, code } = (error ?? {}) as { cause?: unknown; code?: unknown };
+  const message = joinParts([code !== undefined && `code ${code}`, messageOf(error)], ': ');
+  return [message, ...(cause && depth > 0 ? messagesOf(cause, depth - 1) : [])];
 }
