@@ -6,13 +6,16 @@ import { tilesOnLand } from '@/services/dataBuild/shape/land';
 import { heightAt } from '@/services/dataBuild/shape/terrain';
 import { isOnTile, vertexAt } from '@/services/dataBuild/shape/tileGrid';
 import type { Names } from '@/utils/data/townland';
+import type { BaseLayer } from '@/utils/map/baseLayers';
+
+/** The terrain misses a sea cliff's top by up to 250 m. Further out, a height is in feet or wrong. */
+const BELIEVABLE_MISS_M = 300;
 
 export interface LandmarkRow extends Names {
-  kind: string;
+  kind: BaseLayer;
   class: string;
   x: number;
   y: number;
-  /** A summit's surveyed height, or else the terrain's. */
   heightM: number | null;
   townlandId: string | null;
 }
@@ -37,9 +40,15 @@ export function findLandmarks(
         class: feature.class,
         x: vertex[0],
         y: vertex[1],
-        heightM: feature.heightM ?? heightAt(heights, vertex),
+        heightM: likelyHeight(feature.heightM, heightAt(heights, vertex)),
         townlandId: index.at(vertex)?.id ?? null,
       };
     }),
   );
+}
+
+/** A stated height of 0 is one that the mapper did not know. */
+function likelyHeight(statedM: number | null, terrainM: number | null): number | null {
+  const isBelievable = statedM && Math.abs(statedM - (terrainM ?? statedM)) <= BELIEVABLE_MISS_M;
+  return isBelievable ? statedM : terrainM;
 }

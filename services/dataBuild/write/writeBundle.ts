@@ -28,7 +28,7 @@ export async function writeBundle(
   const { areas, baseMap, terrain, presets, isSample, sources, inputKey } = contents;
   const fileOf = (part: keyof typeof DATA_FILES): string => path.join(folder, DATA_FILES[part]);
 
-  writeTiles(fileOf('tiles'), areas, baseMap, log);
+  writeTiles(fileOf('tiles'), contents, log);
   await writeGlyphs(folder);
   const tilesMd5 = digestOf([await readFile(fileOf('tiles'))]);
 

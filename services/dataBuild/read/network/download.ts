@@ -1,6 +1,5 @@
-import { createWriteStream, existsSync } from 'node:fs';
-import { rename } from 'node:fs/promises';
-import { pipeline } from 'node:stream/promises';
+import { existsSync } from 'node:fs';
+import { rename, writeFile } from 'node:fs/promises';
 
 import { BuildError } from '@/services/dataBuild/BuildError';
 import type { Log } from '@/services/dataBuild/report';
@@ -37,7 +36,7 @@ export async function downloadFile({ url, file, check, log }: Download): Promise
         await body?.cancel();
         throw new DownloadError(`${url}: the server answered ${status} ${statusText}`, { status });
       }
-      await pipeline(body, createWriteStream(partial));
+      await writeFile(partial, body);
       await check?.(partial);
     } catch (error) {
       throw asDownloadError(url, error as NodeJS.ErrnoException);

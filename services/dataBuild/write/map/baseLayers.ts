@@ -1,6 +1,7 @@
 import type { Feature } from '@maplibre/vt-pbf';
 import { polyline as clipLine } from 'lineclip';
 
+import type { LandmarkRow } from '@/services/dataBuild/enrich/landmarks';
 import {
   type BaseFeature,
   type BaseMap,
@@ -18,15 +19,16 @@ import {
   tilesWithin,
 } from '@/services/dataBuild/shape/tileGrid';
 import type { TileLayers } from '@/services/dataBuild/write/map/mbtiles';
+import { pointAt, slicerOf } from '@/services/dataBuild/write/map/slicer';
 import { groupBy } from '@/utils/general/groups';
 import { signedArea } from '@/utils/geometry/outline';
 import { BASE_LAYERS, type BaseLayer } from '@/utils/map/baseLayers';
 import { LAST_TILE_ZOOM } from '@/utils/map/levels';
 import { labelsOf } from '@/utils/map/mapText';
 
-/** These are whole at every zoom. The others are complete only in the source's deepest tiles. */
+/** These are whole at every zoom, while lines are complete only in the source's deepest tiles. */
 const AREA_LAYERS: BaseLayer[] = ['wood', 'lake', 'lake_label'];
-const DETAIL_LAYERS: BaseLayer[] = ['river', 'road', 'settlement', 'summit'];
+const LINE_LAYERS: BaseLayer[] = ['river', 'road'];
 
 /**
  * In tile units, eight to a screen point. The last zoom is stretched far beyond itself, so it keeps
@@ -35,32 +37,45 @@ const DETAIL_LAYERS: BaseLayer[] = ['river', 'road', 'settlement', 'summit'];
 const FINE = { tolerance: 4, leastArea: 256 };
 const COARSE = { tolerance: 8, leastArea: 1024 };
 
-/** One tile of the base map, thinned to what the app draws. */
-export function baseLayersOf(baseMap: BaseMap, tile: Tile): TileLayers {
-  const [zoom] = tile;
-  const isLast = zoom === LAST_TILE_ZOOM;
-  const features = (
-    isLast
-      ? [...baseMap.read(tile, AREA_LAYERS), ...detailsOf(baseMap, tile)]
-      : baseMap.read(tile, [...AREA_LAYERS, ...DETAIL_LAYERS])
-  ).filter((feature) => zoom >= firstZoomOf(feature));
-  return Object.fromEntries(
-    [...groupBy(features, ({ layer }) => layer)].map(([layer, members]) => [
-      layer,
-      layer === 'wood' || layer === 'lake' || layer === 'river' || layer === 'road'
-        ? merged(members, isLast ? FINE : COARSE)
-        : members.flatMap(labelOf),
-    ]),
-  );
+/** Gives one tile of the base map, thinned to what the app draws. */
+export function baseCutterOf(
+  baseMap: BaseMap,
+  landmarks: LandmarkRow[],
+): (tile: Tile) => TileLayers {
+  const slicers = [...groupBy(landmarks, ({ kind }) => kind)].map(([layer, members]) => ({
+    layer,
+    slice: slicerOf(members.map(landmarkLabelOf), LAST_TILE_ZOOM),
+  }));
+  return (tile) => {
+    const [zoom] = tile;
+    const isLast = zoom === LAST_TILE_ZOOM;
+    const features = (
+      isLast
+        ? [...baseMap.read(tile, AREA_LAYERS), ...deepestLinesOf(baseMap, tile)]
+        : baseMap.read(tile, [...AREA_LAYERS, ...LINE_LAYERS])
+    ).filter((feature) => zoom >= firstZoomOf(feature.layer, feature.class));
+    return Object.fromEntries([
+      ...[...groupBy(features, ({ layer }) => layer)].map(([layer, members]) => [
+        layer,
+        layer === 'lake_label'
+          ? members.flatMap(lakeLabelOf)
+          : merged(members, isLast ? FINE : COARSE),
+      ]),
+      ...slicers.map(({ layer, slice }) => [
+        layer,
+        slice(tile).filter(({ tags }) => zoom >= firstZoomOf(layer, tags?.class)),
+      ]),
+    ]);
+  };
 }
 
-function firstZoomOf(feature: BaseFeature): number {
-  const zooms: Record<string, number> = BASE_LAYERS[feature.layer];
-  return zooms[feature.class];
+function firstZoomOf(layer: BaseLayer, kind: string): number {
+  const zooms: Record<string, number> = BASE_LAYERS[layer];
+  return zooms[kind];
 }
 
-/** The deepest tiles' features, moved onto the tile that they lie in. */
-function detailsOf(baseMap: BaseMap, tile: Tile): BaseFeature[] {
+/** The deepest tiles' lines, moved onto the tile that they lie in. */
+function deepestLinesOf(baseMap: BaseMap, tile: Tile): BaseFeature[] {
   const across = 2 ** (baseMap.deepestZoom - tile[0]);
   return [...tilesWithin(tile, baseMap.deepestZoom)]
     .filter(([zoom]) => zoom === baseMap.deepestZoom)
@@ -70,14 +85,12 @@ function detailsOf(baseMap: BaseMap, tile: Tile): BaseFeature[] {
       const from = (i: number): number => (i === 0 ? -TILE_EXTENT : 0);
       const to = (i: number): number => (i === across - 1 ? 2 : 1) * TILE_EXTENT;
       const own = (part: TilePoint[]): TilePoint[][] =>
-        part.length === 1
-          ? [part].filter(([point]) => isOnTile(point))
-          : clipLine(part, [from(column), from(row), to(column), to(row)]);
+        clipLine(part, [from(column), from(row), to(column), to(row)]);
       const move = ([x, y]: TilePoint): TilePoint => [
         (column * TILE_EXTENT + x) / across,
         (row * TILE_EXTENT + y) / across,
       ];
-      return baseMap.read(inner, DETAIL_LAYERS).map((feature) => ({
+      return baseMap.read(inner, LINE_LAYERS).map((feature) => ({
         ...feature,
         parts: feature.parts.flatMap(own).map((part) => part.map(move)),
       }));
@@ -110,11 +123,19 @@ function merged(features: BaseFeature[], { tolerance, leastArea }: typeof FINE):
 }
 
 /** A long lake's name comes on a line, and goes at the middle of it. */
-function labelOf({ names, heightM, class: kind, parts: [part] }: BaseFeature): Feature[] {
-  const point = part?.[part.length >> 1];
-  if (!names || !point || !isOnTile(point)) return [];
-  const tags = { class: kind, ...labelsOf(names), ...(heightM !== null && { heightM }) };
-  return [{ type: POINT, tags, geometry: [[Math.floor(point[0]), Math.floor(point[1])]] }];
+function lakeLabelOf({ names, class: kind, parts: [part] }: BaseFeature): Feature[] {
+  const point = part[part.length >> 1];
+  if (!names || !isOnTile(point)) return [];
+  return [{ type: POINT, tags: { class: kind, ...labelsOf(names) }, geometry: [rounded(point)] }];
+}
+
+function landmarkLabelOf(landmark: LandmarkRow): GeoJSON.Feature {
+  const { kind, heightM, x, y } = landmark;
+  return pointAt([x, y], {
+    class: landmark.class,
+    ...labelsOf(landmark),
+    ...(kind === 'summit' && heightM !== null && { heightM }),
+  });
 }
 
 function rounded([x, y]: TilePoint): TilePoint {

@@ -1,11 +1,11 @@
-import type { BaseMap } from '@/services/dataBuild/read/baseMap';
 import type { Log } from '@/services/dataBuild/report';
 import type { PlacedArea } from '@/services/dataBuild/shape/area';
 import { extentOf } from '@/services/dataBuild/shape/land';
 import { type Tile, tilesOver, tilesWithin } from '@/services/dataBuild/shape/tileGrid';
-import { baseLayersOf } from '@/services/dataBuild/write/map/baseLayers';
+import type { Contents } from '@/services/dataBuild/write/contents';
+import { baseCutterOf } from '@/services/dataBuild/write/map/baseLayers';
 import { type TileLayers, writeMbtiles } from '@/services/dataBuild/write/map/mbtiles';
-import { slicerOf } from '@/services/dataBuild/write/map/slicer';
+import { pointAt, slicerOf } from '@/services/dataBuild/write/map/slicer';
 import { type Level, LEVELS } from '@/utils/data/townland';
 import { groupBy } from '@/utils/general/groups';
 import { toGeoJson, toLatLon } from '@/utils/geometry/outline';
@@ -19,12 +19,7 @@ const BLOCKS_PER_REPORT = 10;
 const NAME_FIELDS = { en: 'String', ga: 'String' };
 
 /** Writes the boundaries and, on the tiles that have any, the base map. */
-export function writeTiles(
-  file: string,
-  areas: PlacedArea[],
-  baseMap: BaseMap | null,
-  log: Log,
-): void {
+export function writeTiles(file: string, { areas, baseMap, landmarks }: Contents, log: Log): void {
   const { minX, minY, maxX, maxY } = extentOf(areas);
   const corners = [toLatLon([minX, minY]), toLatLon([maxX, maxY])];
   const layers = Object.fromEntries([
@@ -39,6 +34,7 @@ export function writeTiles(
     ...blocksOf(areas, ZOOM_RANGE.least, BLOCK_ZOOM - 1),
     ...blocksOf(areas, BLOCK_ZOOM, LAST_TILE_ZOOM),
   ];
+  const cutBase = baseMap && baseCutterOf(baseMap, landmarks);
   function* tiles(): Generator<[Tile, TileLayers]> {
     for (const [i, block] of blocks.entries()) {
       if (i % BLOCKS_PER_REPORT === 0) {
@@ -48,7 +44,7 @@ export function writeTiles(
       for (const tile of tilesWithin(block.tile, block.lastZoom)) {
         const boundaries: TileLayers = Object.assign({}, ...cutters.map((cut) => cut(tile)));
         if (Object.values(boundaries).every(({ length }) => length === 0)) continue;
-        yield [tile, { ...boundaries, ...(baseMap && baseLayersOf(baseMap, tile)) }];
+        yield [tile, { ...boundaries, ...cutBase?.(tile) }];
       }
     }
   }
@@ -87,18 +83,12 @@ function cutterOf(level: Level, areas: PlacedArea[]): (tile: Tile) => TileLayers
     own.map((area) => ({ type: 'Feature', properties: {}, geometry: toGeoJson(area) })),
     LAST_TILE_ZOOM,
   );
-  const labels = slicerOf(own.map(labelOf), LAST_TILE_ZOOM);
+  const labels = slicerOf(
+    own.map((area) => pointAt(area.inside, labelsOf(area))),
+    LAST_TILE_ZOOM,
+  );
   return (tile) => ({
     [level]: tile[0] >= FIRST_ZOOM[level] ? outlines(tile) : [],
     [labelLayerOf(level)]: levelAt(tile[0]) === level ? labels(tile) : [],
   });
-}
-
-function labelOf(area: PlacedArea): GeoJSON.Feature {
-  const { lat, lon } = toLatLon(area.inside);
-  return {
-    type: 'Feature',
-    properties: labelsOf(area),
-    geometry: { type: 'Point', coordinates: [lon, lat] },
-  };
 }
