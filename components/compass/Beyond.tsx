@@ -2,33 +2,38 @@ import { memo, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { BothNames } from '@/components/common/BothNames';
+import { PLATE_SIDES } from '@/components/common/Plate';
 import { Type } from '@/components/common/Type';
-import { TARGET, useColours } from '@/components/theme/tokens';
+import { RADIUS, TARGET, useColours } from '@/components/theme/tokens';
 import { useCompass } from '@/hooks/useCompass';
 import { useCrossings } from '@/hooks/useDial';
 import { useGoTo } from '@/hooks/useGoTo';
 import { useStrings } from '@/hooks/useSettings';
 import type { Townland } from '@/utils/data/townland';
-import { formatDistance, joinParts } from '@/utils/general/format';
+import { formatDistance } from '@/utils/general/format';
 import { compassStrings } from '@/utils/strings/compass';
 
-/** Lines the names up under those on the Facing card. */
-const INDENT = 20;
+/** Lines the text up under that of the Facing card. */
+const INDENT = PLATE_SIDES / 2;
+const DOT = 10;
 
-/** The townlands that follow the faced one, strung on the line as on the dial. */
+/** The townlands that follow the faced one, strung on a line as they are on the dial. */
 export function Beyond(): ReactNode {
-  const { beyond: title } = useStrings(compassStrings);
+  const strings = useStrings(compassStrings);
   const isApproximate = useCompass(({ dialPlace }) => dialPlace?.position.isApproximate);
-  const beyond = useCrossings().slice(1);
+  const [faced, ...beyond] = useCrossings();
+  if (!faced) return null;
   return (
     <View testID="beyond">
+      <Type kind="label" tone="muted" role="heading" style={styles.title}>
+        {beyond.length > 0 ? strings.beyond : strings.nothingBeyond}
+      </Type>
       {beyond.map(({ townland, distanceM }, i) => (
         <Stop
           key={i}
-          title={title}
           townland={townland}
           distance={isApproximate ? null : formatDistance(distanceM)}
-          isFirst={i === 0}
+          isLast={i === beyond.length - 1}
         />
       ))}
     </View>
@@ -36,56 +41,60 @@ export function Beyond(): ReactNode {
 }
 
 interface StopProps {
-  title: string;
   townland: Townland;
   distance: string | null;
-  isFirst: boolean;
+  isLast: boolean;
 }
 
-const Stop = memo(function Stop({ title, townland, distance, isFirst }: StopProps): ReactNode {
-  const { note, rule } = useColours();
+const Stop = memo(function Stop({ townland, distance, isLast }: StopProps): ReactNode {
+  const { note, ink, plate, boundary } = useColours();
   const goTo = useGoTo();
   return (
     <Pressable
       role="button"
-      aria-label={joinParts([title, townland.nameEn, townland.nameGa, distance], ', ')}
       onPress={() => goTo.detail(townland.id)}
-      style={({ pressed }) => [
-        styles.stop,
-        { borderColor: rule },
-        pressed && { backgroundColor: note },
-      ]}
+      style={({ pressed }) => [styles.stop, pressed && { backgroundColor: note }]}
     >
+      <View style={[styles.rail, { backgroundColor: boundary, bottom: isLast ? '50%' : 0 }]} />
+      <View style={[styles.dot, { backgroundColor: plate, borderColor: ink }]} />
       <View style={styles.names}>
-        <BothNames {...townland} size="small" />
+        <Names nameEn={townland.nameEn} nameGa={townland.nameGa} size="small" />
       </View>
-      <View style={styles.figures}>
-        {isFirst && (
-          <Type kind="label" tone="muted">
-            {title}
-          </Type>
-        )}
-        <Type kind="strong" style={styles.distance}>
-          {distance}
-        </Type>
-      </View>
+      <Type kind="strong" style={styles.distance}>
+        {distance}
+      </Type>
     </Pressable>
   );
 });
 
+/** The distance changes far more often than the names. */
+const Names = memo(BothNames);
+
 const styles = StyleSheet.create({
+  title: { paddingHorizontal: INDENT },
   stop: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'flex-end',
+    alignItems: 'center',
     justifyContent: 'flex-end',
     columnGap: 8,
     minHeight: TARGET,
-    paddingHorizontal: INDENT,
-    paddingVertical: 4,
-    borderBottomWidth: 1,
+    paddingLeft: INDENT + 2 * DOT,
+    paddingRight: INDENT,
+    paddingVertical: 2,
+    borderRadius: RADIUS.control,
   },
-  names: { flexGrow: 1, flexShrink: 1, flexBasis: 'auto' },
-  figures: { alignItems: 'flex-end' },
+  rail: { position: 'absolute', top: 0, left: INDENT + DOT / 2 - 1, width: 2 },
+  dot: {
+    position: 'absolute',
+    top: '50%',
+    left: INDENT,
+    width: DOT,
+    height: DOT,
+    marginTop: -DOT / 2,
+    borderRadius: DOT / 2,
+    borderWidth: 2,
+  },
+  names: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
   distance: { fontVariant: ['tabular-nums'] },
 });

@@ -18,8 +18,11 @@ import { WalkNotice } from '@/components/walk/WalkNotice';
 import { useCompass } from '@/hooks/useCompass';
 import { useManifest } from '@/hooks/useDevice';
 import { useDialHeading } from '@/hooks/useDialHeading';
+import { useGuideControl } from '@/hooks/useGuide';
 import { useHeights } from '@/hooks/useHeights';
+import { useLocation } from '@/hooks/useLocation';
 import { useSetting, useStrings } from '@/hooks/useSettings';
+import { useTopOnChange } from '@/hooks/useTopOnChange';
 import { arrange, GAP } from '@/utils/compass/compassLayout';
 import { compassStrings } from '@/utils/strings/compass';
 
@@ -38,6 +41,10 @@ export function CompassPage({ onHelp }: { onHelp: () => void }): ReactNode {
     hasHeading: headingDeg !== null,
   }));
   const showsFacing = isCompassMode && hasHeading && currentId !== undefined;
+
+  // A new guide or place is announced at the top, and a new place has a scale of its own.
+  const simulatedAt = useLocation(({ simulatedLocation: at }) => at && `${at.lat} ${at.lon}`);
+  const page = useTopOnChange(`${useGuideControl().guidedId} ${simulatedAt}`);
 
   const { measure, ...sizes } = useHeights(`${showsFacing} ${currentId} ${fontScale}`);
   const width = Math.min(sizes.width, COLUMN.maxWidth) - 2 * DIAL_MARGIN;
@@ -71,7 +78,13 @@ export function CompassPage({ onHelp }: { onHelp: () => void }): ReactNode {
           <ViewFigure width={width} height={figureHeight} cardHeight={caption} heading={heading} />
         ) : (
           <>
-            <Dial width={width} height={figureHeight} heading={heading} showsFacing={showsFacing} />
+            <Dial
+              key={simulatedAt}
+              width={width}
+              height={figureHeight}
+              heading={heading}
+              showsFacing={showsFacing}
+            />
             <FollowPhone />
           </>
         )}
@@ -84,7 +97,7 @@ export function CompassPage({ onHelp }: { onHelp: () => void }): ReactNode {
     ),
   };
   return (
-    <Page contentContainerStyle={styles.page} onLayout={measure('room')}>
+    <Page ref={page} contentContainerStyle={styles.page} onLayout={measure('room')}>
       {order.map((name) => parts[name])}
       {showsFacing && <Beyond />}
     </Page>

@@ -31,7 +31,7 @@ export function largestDial(width: number): number {
 
 /** The ground around the walker inside a compass ring, with the way ahead at the top. */
 export function Dial({ width, height, heading, showsFacing }: Props): ReactNode {
-  const radius = Math.floor(height / 2);
+  const radius = Math.floor(height / 2) - 2;
   const reach = radius - ringWidthOf(radius);
   const [chosenM, setChosenM] = useState<number | null>(null);
   const scene = useDialScene(reach, chosenM, showsFacing);
@@ -66,6 +66,6 @@ export function Dial({ width, height, heading, showsFacing }: Props): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  box: { alignSelf: 'center', alignItems: 'center' },
-  heading: { position: 'absolute', top: 0, left: 8, maxWidth: 80, pointerEvents: 'none' },
+  box: { alignSelf: 'center', alignItems: 'center', justifyContent: 'center' },
+  heading: { position: 'absolute', top: 4, left: 8, maxWidth: 80, pointerEvents: 'none' },
 });

@@ -57,7 +57,7 @@ export function DialFace({ scene, radius, heading, showsFacing, pickedId }: Prop
       </View>
       {scene && <Walker sheet={scene.sheet} />}
       <DialRing radius={radius} heading={heading} />
-      {scene && showsFacing && <FacedTag sheet={scene.sheet} />}
+      {scene && showsFacing && <FacedTag scene={scene} />}
     </>
   );
 }

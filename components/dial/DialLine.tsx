@@ -8,6 +8,9 @@ import { useCrossings } from '@/hooks/useDial';
 import { dotRadius } from '@/utils/dial/dialScale';
 import type { Sheet } from '@/utils/dial/dialScene';
 
+/** A dot this small is hard to find, so it gets a hoop, which hides nothing. */
+const HOOPED_UNDER = 5;
+
 const disc = (size: number): ViewStyle => ({ ...centred(size), borderRadius: size / 2 });
 
 /** The line ahead, out to the rim. It is bold to the faced townland and marked at each crossing. */
@@ -63,6 +66,7 @@ export function Walker({ sheet: { reach, pointsPerM } }: { sheet: Sheet }): Reac
           { backgroundColor: ink, opacity: 0.14 },
         ]}
       />
+      {radius < HOOPED_UNDER && <View style={[disc(16), { borderColor: ink, borderWidth: 1.5 }]} />}
       <View
         testID="dial-walker"
         style={[

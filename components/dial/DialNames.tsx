@@ -17,7 +17,7 @@ import {
   tagOf,
 } from '@/utils/dial/dialNames';
 import type { Point } from '@/utils/dial/dialPlane';
-import type { DialScene, Sheet } from '@/utils/dial/dialScene';
+import type { DialScene } from '@/utils/dial/dialScene';
 
 /** Larger names would leave no room for any. */
 const MOST_GROWTH = 1.3;
@@ -28,18 +28,19 @@ function useFontSize(): number {
   return TYPE.label.fontSize * Math.min(MOST_GROWTH, Math.max(1, useWindowDimensions().fontScale));
 }
 
-function useFacedTag({ reach, pointsPerM }: Sheet): Lettering | null {
+function useFacedTag(scene: DialScene): Lettering | null {
   const nameOf = useLocalName();
   const fontSize = useFontSize();
   const crossings = useCrossings();
-  const ups = crossings.map(({ distanceM }) => distanceM * pointsPerM);
-  return crossings.length > 0 ? tagOf(nameOf(crossings[0].townland), fontSize, ups, reach) : null;
+  const facingDeg = useCompass((state) => state.facingDeg);
+  if (crossings.length === 0 || facingDeg === null) return null;
+  return tagOf(scene, crossings, facingDeg, nameOf(crossings[0].townland), fontSize);
 }
 
 /** The faced townland's name, on a yellow plate at its boundary or else at the rim. */
-export function FacedTag({ sheet }: { sheet: Sheet }): ReactNode {
+export function FacedTag({ scene }: { scene: DialScene }): ReactNode {
   const { ahead, onAhead } = useColours();
-  const tag = useFacedTag(sheet);
+  const tag = useFacedTag(scene);
   if (!tag) return null;
   return (
     <View
@@ -67,7 +68,7 @@ export function DialNames({ scene, heading, showsFacing }: Props): ReactNode {
   const nameOf = useLocalName();
   const fontSize = useFontSize();
   const headingDeg = useSteadyHeading();
-  const tag = useFacedTag(scene.sheet);
+  const tag = useFacedTag(scene);
   const colouredIds = useCompass(({ dialPlace, facing }) => [
     dialPlace?.current?.id,
     showsFacing ? facing?.townland.id : undefined,

@@ -13,7 +13,7 @@ import { turned } from '@/utils/dial/dialPlane';
 import { compassStrings } from '@/utils/strings/compass';
 
 /** A smaller dial has a narrower ring, with no figures on it. */
-const FIGURES_FROM_RADIUS = 105;
+const FIGURES_FROM_RADIUS = 120;
 const EVERY_10_DEG = Array.from({ length: 36 }, (_, i) => i * 10);
 
 export function ringWidthOf(radius: number): number {
@@ -69,7 +69,9 @@ const Graduations = memo(function Graduations({ radius }: { radius: number }): R
     const { x, y } = turned({ x: 0, y: -distance }, degrees);
     return `${x.toFixed(2)} ${y.toFixed(2)}`;
   };
-  const ticks = EVERY_10_DEG.filter((degrees) => !isLettered(degrees))
+  const ticks = EVERY_10_DEG.filter(
+    (degrees) => !isLettered(degrees) && (hasFigures || degrees % 30 === 0),
+  )
     .map((degrees) => `M${at(degrees, middle - 3.5)}L${at(degrees, middle + 3.5)}`)
     .join('');
 

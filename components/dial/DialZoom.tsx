@@ -72,7 +72,7 @@ export const DialZoom = memo(function DialZoom({ sheet, isChosen, onChoose }: Pr
 const styles = StyleSheet.create({
   scale: {
     position: 'absolute',
-    top: 0,
+    top: 4,
     right: 8,
     minWidth: TARGET,
     minHeight: TARGET,

@@ -11,7 +11,7 @@ const COMFORTABLE_FIGURE = 260;
  * It does not depend on the names, so the dial keeps its size as the walker turns.
  */
 const AHEAD = {
-  facing: { needed: Infinity, good: 226 },
+  facing: { needed: Infinity, good: 240 },
   view: { needed: Infinity, good: 150 },
   list: { needed: 220, good: 280 },
 };

@@ -3,6 +3,7 @@ import { ownerAt } from '@/utils/dial/dialCells';
 import { type Point, turned } from '@/utils/dial/dialPlane';
 import type { DialScene } from '@/utils/dial/dialScene';
 import { linesOf, widestOf } from '@/utils/general/textWidth';
+import type { Facing } from '@/utils/geometry/facing';
 
 /** In ems. A longer name wraps between its words. */
 const LINE_WIDTH = 6.5;
@@ -30,7 +31,8 @@ interface DialName extends Lettering {
 }
 
 function letteringOf(text: string, fontSize: number, { x, y }: Point): Lettering {
-  const lines = linesOf(text, fontSize, LINE_WIDTH * fontSize);
+  const width = Math.max(LINE_WIDTH * fontSize, widestOf(text.split(' '), fontSize));
+  const lines = linesOf(text, fontSize, width);
   const height = lines.length * LINE_HEIGHT * fontSize;
   return { lines, fontSize, x, y, width: widestOf(lines, fontSize), height };
 }
@@ -64,20 +66,19 @@ export function placeOf(name: Patch, headingDeg: number, reach: number): Point {
  * `taken` patches and of the coloured townlands, which are named elsewhere.
  */
 export function namesThatFit(
-  { sheet, walker }: DialScene,
+  scene: DialScene,
   names: DialName[],
   headingDeg: number,
   taken: Patch[],
   colouredIds: (string | undefined)[],
 ): DialName[] {
-  const patches = [WALKER, ...taken];
+  const { sheet } = scene;
+  const headingMark = { x: 0, y: -sheet.reach, width: 8, height: 14 };
+  const patches = [WALKER, headingMark, ...taken];
   return names.filter((name) => {
     if (colouredIds.includes(name.id) || name.width > 1.6 * sheet.reach) return false;
     const patch = { ...name, ...placeOf(name, headingDeg, sheet.reach) };
-    const idAlong = (share: number): string | null => {
-      const { x, y } = turned({ x: patch.x + share * name.width, y: patch.y }, headingDeg);
-      return ownerAt(sheet, { x: x + walker.x, y: y + walker.y })?.id ?? null;
-    };
+    const idAlong = (share: number): string | null => idUnder(scene, patch, share, headingDeg);
     const isFitting =
       [-OWN_SHARE, 0, OWN_SHARE].every((share) => idAlong(share) === name.id) &&
       [-0.45, 0.45].every((share) => !colouredIds.some((id) => id === idAlong(share))) &&
@@ -85,6 +86,17 @@ export function namesThatFit(
     if (isFitting) patches.push(patch);
     return isFitting;
   });
+}
+
+/** The townland under a level patch, a share of its width from its middle. */
+function idUnder(
+  { sheet, walker }: DialScene,
+  patch: Patch,
+  share: number,
+  headingDeg: number,
+): string | null {
+  const { x, y } = turned({ x: patch.x + share * patch.width, y: patch.y }, headingDeg);
+  return ownerAt(sheet, { x: x + walker.x, y: y + walker.y })?.id ?? null;
 }
 
 function overlap(a: Patch, b: Patch): boolean {
@@ -95,23 +107,32 @@ function overlap(a: Patch, b: Patch): boolean {
 }
 
 /**
- * The faced townland's tag, given how far up the line each crossing is. It sits on the line just
- * past the first, or beside the line where it would cover a mark or leave the dial.
+ * The faced townland's tag. It sits on the line just past the boundary or, where it would cover
+ * another mark or leave the dial, on whichever side has more of its ground.
  */
 export function tagOf(
+  scene: DialScene,
+  [faced, next]: Pick<Facing, 'townland' | 'distanceM'>[],
+  headingDeg: number,
   text: string,
   fontSize: number,
-  crossings: number[],
-  reach: number,
 ): Lettering {
+  const { reach, pointsPerM } = scene.sheet;
   const lettering = letteringOf(text, fontSize, WALKER);
   const width = lettering.width + 2 * TAG.padX;
   const height = lettering.height + 2 * TAG.padY;
-  const [first, second = Infinity] = crossings;
   const tag = { ...lettering, width, height };
-  const top = first + TAG.gap + height;
-  if (top <= Math.min(reach, second - TAG.gap / 2)) return { ...tag, y: height / 2 - top };
+  const up = faced.distanceM * pointsPerM;
+  const nextUp = next ? next.distanceM * pointsPerM : Infinity;
+  const top = up + TAG.gap + height;
+  if (top <= Math.min(reach, nextUp - TAG.gap / 2)) return { ...tag, y: height / 2 - top };
   const highest = reach - height / 2;
-  if (first > reach) return { ...tag, y: TAG.gap * 2 - highest };
-  return { ...tag, x: width / 2 + TAG.gap, y: -Math.min(highest, first + height / 2) };
+  if (up > reach) return { ...tag, y: TAG.gap * 2 - highest };
+  const right = { ...tag, x: width / 2 + TAG.gap, y: -Math.min(highest, up + height / 2) };
+  const left = { ...right, x: -right.x };
+  const groundOf = (side: Patch): number =>
+    [-0.5, -0.25, 0, 0.25, 0.5].filter(
+      (share) => idUnder(scene, side, share, headingDeg) === faced.townland.id,
+    ).length;
+  return groundOf(left) > groundOf(right) ? left : right;
 }

@@ -5,7 +5,7 @@ import { type LatLon, ringsOf } from '@/utils/geometry/outline';
 import type { Surroundings } from '@/utils/geometry/surroundings';
 
 /** The distances from the walker to the rim. They go in steps, so that the scale holds still. */
-export const RANGES_M = [100, 150, 250, 400, 600, 800, 1100, 1500, 2000, FACING_REACH_M];
+export const RANGES_M = [100, 150, 250, 400, 600, 800, 1100, 1500, 2000, 2500, FACING_REACH_M];
 const LEAST_CHOSEN_M = 250;
 /** At this range a boundary 100 m away still stands well clear of the walker's dot. */
 const CLOSE_RANGE_M = 800;

@@ -156,16 +156,21 @@ test('at every heading, names lie on their own ground, inside the ring and apart
   }
 });
 
-test('the faced name is always on the dial, and covers no mark on the line', () => {
+test('the faced name is always on the dial, and covers no mark on the line', async () => {
+  const scene = await sceneAt(at(0, 0));
+  const [townland] = scene.sheet.surroundings.townlands;
   fc.assert(
     fc.property(
       fc.array(fc.integer({ min: 0, max: 400 }), { minLength: 1, maxLength: 4 }),
       fc.constantFrom('Glebe', 'Sevenchurches or Camaderry'),
       (ups, name) => {
-        const crossings = ups.sort((a, b) => a - b);
-        const { x, y, width, height } = tagOf(name, 14, crossings, REACH);
-        expect(Math.abs(y) + height / 2).toBeLessThanOrEqual(REACH);
-        const covered = crossings.filter(
+        const crossings = ups
+          .sort((a, b) => a - b)
+          .map((up) => ({ townland, distanceM: up / scene.sheet.pointsPerM }));
+        const { x, y, width, height, lines } = tagOf(scene, crossings, 0, name, 14);
+        expect(lines.length).toBeLessThanOrEqual(2);
+        expect(Math.abs(y) + height / 2).toBeLessThanOrEqual(REACH + 1e-9);
+        const covered = ups.filter(
           (up) => Math.abs(up + y) < height / 2 && Math.abs(x) < width / 2,
         );
         expect(covered).toEqual([]);
@@ -174,3 +179,17 @@ test('the faced name is always on the dial, and covers no mark on the line', () 
     { seed: 6 },
   );
 });
+
+test.each([
+  [60, 1],
+  [120, -1],
+])(
+  'a faced name with no room on the line goes to the side of its ground, at %d°',
+  async (headingDeg, side) => {
+    const point = at(0, 0);
+    const scene = await sceneAt(point, { ...AUTO, chosenM: 600 });
+    const faced = scene.sheet.surroundings.facing(point.lat, point.lon, headingDeg);
+    const next = { ...faced, distanceM: faced.distanceM + 25 };
+    expect(Math.sign(tagOf(scene, [faced, next], headingDeg, 'Eastfield', 14).x)).toBe(side);
+  },
+);
