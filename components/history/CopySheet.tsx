@@ -10,13 +10,13 @@ import type { HistoryCopy } from '@/hooks/useHistoryCopy';
 import { useStrings } from '@/hooks/useSettings';
 import { copyStrings } from '@/utils/strings/historyCopy';
 
-export function CopySheet({
-  copy,
-  onClose,
-}: {
+interface Props {
   copy: HistoryCopy;
+  hasVisits: boolean;
   onClose: () => void;
-}): ReactNode {
+}
+
+export function CopySheet({ copy, hasVisits, onClose }: Props): ReactNode {
   const strings = useStrings(copyStrings);
   const { isWorking, report } = copy;
   return (
@@ -26,8 +26,18 @@ export function CopySheet({
         {isWorking && <Notice icon="timer-sand" text={strings.working} />}
         {report && <Notice icon={report.isWarning ? 'alert' : 'information-outline'} {...report} />}
         {!isWorking && !report && <Type>{strings.help}</Type>}
-        <Action isMain isDisabled={isWorking} label={strings.save} onPress={copy.save} />
-        <Action isDisabled={isWorking} label={strings.restore} onPress={copy.restore} />
+        <Action
+          isMain={hasVisits}
+          isDisabled={isWorking}
+          label={strings.save}
+          onPress={copy.save}
+        />
+        <Action
+          isMain={!hasVisits}
+          isDisabled={isWorking}
+          label={strings.restore}
+          onPress={copy.restore}
+        />
       </View>
     </Sheet>
   );

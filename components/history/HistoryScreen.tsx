@@ -90,7 +90,10 @@ export function HistoryScreen(): ReactNode {
       {/* The next row's bin has just moved under the finger. */}
       {deleted && <TapGuard key={deleted.id} />}
       {sheet === 'clear' && <ConfirmClear clear={clear} onClose={closeSheet} />}
-      {sheet === 'copy' && <CopySheet copy={copy} onClose={closeSheet} />}
+      {/* If it was closed while at work, it comes back with the outcome. */}
+      {(sheet === 'copy' || copy.report) && (
+        <CopySheet copy={copy} hasVisits={!!history.data?.length} onClose={closeSheet} />
+      )}
     </>
   );
 }

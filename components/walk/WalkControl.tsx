@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { WalkNotice } from '@/components/walk/WalkNotice';
 import { WalkRow } from '@/components/walk/WalkRow';
@@ -6,5 +7,13 @@ import { useWalk } from '@/hooks/useWalk';
 
 /** The offer to record a walk or, once it is taken up, how the walk stands. */
 export function WalkControl(): ReactNode {
-  return useWalk().status === 'off' ? <WalkRow /> : <WalkNotice />;
+  return useWalk().status === 'off' ? (
+    <WalkRow />
+  ) : (
+    <View style={styles.notice}>
+      <WalkNotice />
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({ notice: { padding: 8 } });

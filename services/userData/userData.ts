@@ -128,8 +128,9 @@ export function createUserData(file: UserFile): UserData {
 
 async function prepare(db: Database, file: UserFile): Promise<void> {
   await migrate(db);
-  // Deleted visits are overwritten, not just unlinked.
-  await db.execAsync('PRAGMA secure_delete = ON');
+  // Deleted visits are overwritten, not just unlinked. The cache grows only with use, and with less
+  // a long restore would write the same pages of an index again and again.
+  await db.execAsync('PRAGMA secure_delete = ON; PRAGMA cache_size = -32000');
   // A carry-over always leaves a setting, so one that was interrupted is done again.
   if ((await db.getAllAsync('SELECT 1 FROM Setting LIMIT 1', [])).length > 0) return;
   const damaged = await file.openSetAside();

@@ -17,7 +17,8 @@ const COLUMNS = [
   'countyGa',
 ] as const;
 
-// The visits arrive as one JSON value, since each bound parameter is a call into native code.
+// Visits go in and out as one JSON value, since each parameter or cell is a call into native code.
+const FIELDS = ['source', ...COLUMNS].map((column) => `'${column}', ${column}`);
 const MERGE = `
   INSERT INTO Visit (source, ${COLUMNS})
   SELECT 'gps', ${COLUMNS.map((_, i) => `value ->> ${i}`)} FROM json_each(?) WHERE true
@@ -40,6 +41,10 @@ export async function selectVisits(
   clauses: string,
   params: SqlValue[],
 ): Promise<Visit[]> {
-  const rows = await db.getAllAsync<VisitRow>(`SELECT * FROM Visit ${clauses}`, params);
+  const [{ json }] = await db.getAllAsync<{ json: string }>(
+    `SELECT json_group_array(json_object(${FIELDS})) AS json FROM (SELECT * FROM Visit ${clauses})`,
+    params,
+  );
+  const rows: VisitRow[] = JSON.parse(json);
   return rows.map((row) => ({ ...row, utcOffsetMin: row.utcOffsetMin ?? assumedOffsetMin(row) }));
 }
