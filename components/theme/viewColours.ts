@@ -15,23 +15,23 @@ const DAY = {
   shadeOpacity: 0.085,
   /** The brown of the signs that point to sights. */
   summit: '#6E3510',
-  halo: '#F8F5E8B8',
+  card: '#FFE36E',
 };
 
 const NIGHT: typeof DAY = {
   sky: '#0A1420',
   haze: '#2A4258',
-  fields: ['#1F3A29', '#2D4027', '#1B3F33', '#3A4027', '#24372F', '#2A4631'],
-  here: '#17603F',
-  named: '#8F7300',
+  fields: ['#284832', '#3A4E2D', '#224B3D', '#474C2D', '#2E4439', '#33543A'],
+  here: '#14523A',
+  named: '#967800',
   bare: '#2A2F30',
-  water: '#134A70',
+  water: '#0F3A5C',
   boundary: '#7C9486',
   ridge: '#C4D9CC',
   shade: '#000000',
   shadeOpacity: 0.17,
   summit: '#FFD2A1',
-  halo: '#0A1420B0',
+  card: '#40350A',
 };
 
 /** The View's own colours: an engraved panel by day, and the same by moonlight. */

@@ -7,6 +7,7 @@ import { groupBy } from '@/utils/general/groups';
 import { type Panel, PATH_SCALE } from '@/utils/view/picture/panel';
 
 const VEIL_OPACITY = 0.08;
+const FORM_LINE_OPACITY = 0.17;
 const LINES = { boundary: 0.6, fineRidge: 0.7, boldRidge: 1.3 };
 
 interface Props {
@@ -45,6 +46,12 @@ export const GroundPanel = memo(function GroundPanel({
         {panel.shades.map((path, i) => (
           <Path key={i} d={path} fill={colours.shade} fillOpacity={colours.shadeOpacity} />
         ))}
+        <Path
+          d={panel.formLines}
+          fill="none"
+          strokeOpacity={FORM_LINE_OPACITY}
+          {...line(colours.ridge, LINES.boundary)}
+        />
         <Path d={panel.water} fill={colours.water} {...outlined} />
         <Path d={panel.fineRidges} fill="none" {...line(colours.ridge, LINES.fineRidge)} />
         <Path d={panel.boldRidges} fill="none" {...line(colours.ridge, LINES.boldRidge)} />

@@ -4,7 +4,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { IconAction } from '@/components/common/Action';
 import { BothNames } from '@/components/common/BothNames';
 import { Type } from '@/components/common/Type';
-import { useColours } from '@/components/theme/tokens';
+import { useViewColours } from '@/components/theme/viewColours';
 import { useCompass } from '@/hooks/useCompass';
 import { useGoTo } from '@/hooks/useGoTo';
 import { useNamedSight, useViewActions } from '@/hooks/useLandView';
@@ -16,7 +16,7 @@ import { summitLabel } from '@/utils/view/summits';
 /** Names the hillside on the sight line, or whatever was tapped. */
 export function HillsideCard({ minHeight }: { minHeight: number }): ReactNode {
   const strings = useStrings(viewStrings);
-  const { ahead, plate } = useColours();
+  const { card } = useViewColours();
   const nameOf = useLocalName();
   const goTo = useGoTo();
   const { clearTap } = useViewActions();
@@ -31,13 +31,13 @@ export function HillsideCard({ minHeight }: { minHeight: number }): ReactNode {
     isTapped,
     distance: formatDistance(distanceM),
   }));
-  if (!named) return <View style={{ minHeight, backgroundColor: plate }} />;
+  if (!named) return <View style={{ minHeight, backgroundColor: card }} />;
 
   const { townland, summit, isWater, isTapped, distance } = named;
   const isOwn = !isTapped && (!townland || townland.id === currentId);
   const lead = isTapped ? strings.tapped : isOwn ? strings.ownGround : strings.lookingAt;
   return (
-    <View style={[styles.card, { minHeight, backgroundColor: ahead }]}>
+    <View style={[styles.card, { minHeight, backgroundColor: card }]}>
       <Pressable
         role="button"
         testID="hillside-card"
@@ -46,26 +46,22 @@ export function HillsideCard({ minHeight }: { minHeight: number }): ReactNode {
         style={({ pressed }) => [styles.words, pressed && styles.pressed]}
       >
         <View style={styles.top}>
-          <Type kind="label" tone="onAhead" style={styles.lead}>
+          <Type kind="label" style={styles.lead}>
             {summit ? summitLabel(summit, nameOf) : lead}
           </Type>
           {!isOwn && !isApproximate && (
-            <Type kind="strong" tone="onAhead" style={styles.distance}>
+            <Type kind="strong" style={styles.distance}>
               {distance}
             </Type>
           )}
         </View>
         {townland ? (
-          <BothNames {...townland} size="medium" tone="onAhead" />
+          <BothNames {...townland} size="medium" />
         ) : (
-          <Type kind="title" tone="onAhead">
-            {isWater ? strings.water : strings.noTownland}
-          </Type>
+          <Type kind="title">{isWater ? strings.water : strings.noTownland}</Type>
         )}
       </Pressable>
-      {isTapped && (
-        <IconAction icon="close" tone="onAhead" label={strings.backToLine} onPress={clearTap} />
-      )}
+      {isTapped && <IconAction icon="close" label={strings.backToLine} onPress={clearTap} />}
     </View>
   );
 }

@@ -27,7 +27,7 @@ export function LandView({
   heading,
 }: Size & { heading: SharedValue<number> }): ReactNode {
   const strings = useStrings(viewStrings);
-  const { sky, halo } = useViewColours();
+  const { sky } = useViewColours();
   const [listed, setListed] = useState<Sight[] | null>(null);
   const { tapAt, listInView } = useViewActions();
   const lineUpBy = useLineUpBy();
@@ -71,7 +71,7 @@ export function LandView({
         <View {...controls} collapsable={false} style={StyleSheet.absoluteFill} />
       </GestureDetector>
       {!wait && (
-        <View style={[styles.corner, { backgroundColor: halo }]}>
+        <View style={[styles.corner, { backgroundColor: sky }]}>
           <IconAction
             icon="format-list-bulleted"
             label={strings.list}

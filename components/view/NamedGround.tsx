@@ -24,12 +24,12 @@ export function NamedGround({ currentId, ...frame }: Props): ReactNode {
   return SLOTS.map((slot) => {
     const path = panels[panelAtSlot(slot)]?.townlands.get(id);
     return path ? (
-      <PanelArt key={slot} slot={slot} {...frame}>
+      <PanelArt key={slot} slot={slot} isWash {...frame}>
         <Path
           testID="view-named"
           d={path}
           fill={named}
-          fillOpacity={0.78}
+          fillOpacity={0.7}
           fillRule="evenodd"
           stroke={isDark ? ahead : ink}
           strokeWidth={PATH_SCALE}

@@ -9,12 +9,14 @@ interface Props {
   slot: number;
   panelWidth: number;
   height: number;
+  /** See-through paint must not lap the next panel. */
+  isWash?: boolean;
   children: ReactNode;
 }
 
 /** One panel's drawing. It laps a point over the next, which hides the seam as the strip slides. */
-export function PanelArt({ slot, panelWidth, height, children }: Props): ReactNode {
-  const width = panelWidth + 1;
+export function PanelArt({ slot, panelWidth, height, isWash, children }: Props): ReactNode {
+  const width = isWash ? panelWidth : panelWidth + 1;
   return (
     <View style={[styles.panel, { left: slot * panelWidth }]}>
       <Svg
@@ -28,4 +30,7 @@ export function PanelArt({ slot, panelWidth, height, children }: Props): ReactNo
   );
 }
 
-const styles = StyleSheet.create({ panel: { position: 'absolute', top: 0 } });
+/** A browser then paints the view once, as a phone does, and not again as it slides. */
+export const OWN_LAYER: object = { willChange: 'transform' };
+
+const styles = StyleSheet.create({ panel: { position: 'absolute', top: 0, ...OWN_LAYER } });

@@ -5,6 +5,7 @@ import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reani
 import { useColours } from '@/components/theme/tokens';
 import { GroundPanel } from '@/components/view/GroundPanel';
 import { NamedGround } from '@/components/view/NamedGround';
+import { OWN_LAYER } from '@/components/view/PanelArt';
 import { Tape } from '@/components/view/Tape';
 import { ViewLabel } from '@/components/view/ViewLabel';
 import { useCompass } from '@/hooks/useCompass';
@@ -84,8 +85,7 @@ export function Strip({
 }
 
 const styles = StyleSheet.create({
-  // A browser then keeps the drawing as a layer, and does not paint it again on each frame.
-  strip: { position: 'absolute', top: 0, bottom: 0, left: 0, ...{ willChange: 'transform' } },
+  strip: { position: 'absolute', top: 0, bottom: 0, left: 0, ...OWN_LAYER },
   mark: {
     position: 'absolute',
     width: MARK,

@@ -16,7 +16,7 @@ export const ViewLabel = memo(function ViewLabel(props: {
 }): ReactNode {
   const { label, shift } = props;
   const { sight, x, y, width, height } = label;
-  const { halo, summit } = useViewColours();
+  const { sky, summit } = useViewColours();
   const { ink } = useColours();
   const color = sight.summit ? summit : ink;
   const at = sight.x + shift;
@@ -50,7 +50,7 @@ export const ViewLabel = memo(function ViewLabel(props: {
         kind="label"
         testID="view-label"
         allowFontScaling={false}
-        style={[styles.name, { left: x + shift, top: y, width, color, backgroundColor: halo }]}
+        style={[styles.name, { left: x + shift, top: y, width, color, textShadowColor: sky }]}
       >
         {label.lines.join('\n')}
       </Type>
@@ -59,7 +59,7 @@ export const ViewLabel = memo(function ViewLabel(props: {
 });
 
 const styles = StyleSheet.create({
-  name: { position: 'absolute', textAlign: 'center', borderRadius: 4, overflow: 'hidden' },
+  name: { position: 'absolute', textAlign: 'center', textShadowRadius: 4 },
   leader: { position: 'absolute', width: 1, marginLeft: -0.5 },
   dot: {
     position: 'absolute',

@@ -15,7 +15,8 @@ const PADDING = 4;
 /** A longer name goes on two lines. */
 const WIDEST = 150;
 /** A townland that runs a long way round is named again in each such stretch. */
-const SECTOR_COLUMNS = 90;
+const SECTOR_COLUMNS = 60;
+const NAMED_NEARBY_DEG = 27;
 /** In square points. Less ground than this is named only by a tap. */
 const LEAST_AREA = 60;
 const LEAST_DEPTH_INSIDE = 11;
@@ -123,7 +124,7 @@ export function* placeLabels(
     labels.some(
       ({ sight }) =>
         sight.townland === townland &&
-        Math.abs(turnDeg(sight.bearingDeg, column * COLUMN_DEG)) < SECTOR_COLUMNS * COLUMN_DEG,
+        Math.abs(turnDeg(sight.bearingDeg, column * COLUMN_DEG)) < NAMED_NEARBY_DEG,
     );
   const onLeader = (patch: Patch, draft: Draft): boolean =>
     placeOnLeader(sightOfSlice(canvas, patch.slices[0]), draft, [-1, 1], LEADER.longest);

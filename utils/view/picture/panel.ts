@@ -14,6 +14,8 @@ const TOLERANCE = 0.3;
 const OVERLAP = 3;
 /** One veil of haze hangs at each of these distances. */
 const VEILS_M = [600, 1000, 1500, 2100, 2900, 3900, 5200, 6800, 8700, 11_000, 14_000, 17_000];
+/** The near ground is engraved with a line at each of these distances, which shows how it lies. */
+const FORM_LINES_M = [60, 75, 95, 120, 150, 190, 240, 300, 380, 480];
 /** How much ground a ridge must hide, beside its own distance, to get a fine line or a bold one. */
 const RIDGE_DEPTH = { fine: 0.06, bold: 0.45 };
 
@@ -21,8 +23,9 @@ const RIDGE_DEPTH = { fine: 0.06, bold: 0.45 };
 export interface Panel {
   /** By id. */
   townlands: Map<string, string>;
-  water: string;
   shades: string[];
+  formLines: string;
+  water: string;
   fineRidges: string;
   boldRidges: string;
   /** Each covers all that is beyond its distance. */
@@ -43,16 +46,19 @@ export function* drawPanel(canvas: Canvas, index: number): Work<Panel> {
   const outline = (stretches: Stretches = [], leastEnds = 0): string =>
     traceRings(stretches, columnWidth, pointOf)
       .filter((ring) => ring.length >= leastEnds)
-      .map(pathOf)
+      .map(ringPathOf)
       .join('');
+  const lineAt = (distanceM: number): Point[] => horizons.map((_, i) => pointOf(i, distanceM));
   const allAbove = (distanceM: number): string => {
-    const line = horizons.map((_, i) => pointOf(i, distanceM));
-    return pathOf([...line, { x: line[line.length - 1].x, y: -4 }, { x: line[0].x, y: -4 }]);
+    const line = lineAt(distanceM);
+    return ringPathOf([...line, { x: line[line.length - 1].x, y: -4 }, { x: line[0].x, y: -4 }]);
   };
 
   const bands = columns.map((column) => panorama.bands[column]);
   const townlands = new Map<string, string>();
-  for (const [id, stretches] of stretchesBy(bands, ({ townland }) => townland?.id)) {
+  for (const [id, stretches] of stretchesBy(bands, ({ townland, isWater }) =>
+    isWater ? undefined : townland?.id,
+  )) {
     townlands.set(id, outline(stretches));
     yield;
   }
@@ -81,7 +87,8 @@ export function* drawPanel(canvas: Canvas, index: number): Work<Panel> {
   yield;
   const sky = allAbove(VIEW_REACH_M);
   const veils = VEILS_M.map(allAbove).filter((veil) => veil !== sky);
-  return { townlands, water, shades, fineRidges, boldRidges, veils, sky };
+  const formLines = FORM_LINES_M.map(lineAt).map(pathOf).join('');
+  return { townlands, shades, formLines, water, fineRidges, boldRidges, veils, sky };
 }
 
 function stretchesBy<Key>(
@@ -103,9 +110,13 @@ function stretchesBy<Key>(
   return all;
 }
 
-function pathOf(ring: Point[]): string {
-  const points = simplify(ring, TOLERANCE, true).map(
+function ringPathOf(ring: Point[]): string {
+  return `${pathOf(ring)}Z`;
+}
+
+function pathOf(line: Point[]): string {
+  const points = simplify(line, TOLERANCE, true).map(
     ({ x, y }) => `${Math.round(x * PATH_SCALE)} ${Math.round(y * PATH_SCALE)}`,
   );
-  return `M${points.join('L')}Z`;
+  return `M${points.join('L')}`;
 }

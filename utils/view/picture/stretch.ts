@@ -4,7 +4,7 @@ import type { Panorama } from '@/utils/view/panorama';
 /** Ground beyond this is what a walker looks at. What is nearer is squeezed in at the foot. */
 const FOREGROUND_M = 400;
 /** Low country is drawn up to this many times as tall as it looks. */
-const MOST_STRETCH = 9;
+const MOST_STRETCH = 7;
 const LEAST_SPREAD = 0.012;
 const SAMPLED_COLUMNS = 4;
 
