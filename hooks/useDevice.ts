@@ -1,5 +1,6 @@
 import { useApp } from '@/hooks/useApp';
 import { type Query, useQuery } from '@/hooks/useQuery';
+import { logError } from '@/services/diagnostics/errorLog';
 import type { DataManifest } from '@/utils/data/dataVersion';
 import type { MapFiles } from '@/utils/map/style';
 
@@ -16,8 +17,17 @@ export function useRelaunch(): () => void {
   return useApp().device.relaunch;
 }
 
-export function useOpenUrl(): (url: string) => Promise<void> {
-  return useApp().device.openUrl;
+/** Gives whether the link opened. */
+export function useOpenUrl(): (url: string) => Promise<boolean> {
+  const { openUrl } = useApp().device;
+  return (url) =>
+    openUrl(url).then(
+      () => true,
+      (error) => {
+        logError('Opening a link', error);
+        return false;
+      },
+    );
 }
 
 export function useMapFiles(): Query<MapFiles> {

@@ -20,8 +20,8 @@ export function LogainmLink({ logainmId }: { logainmId: string | null }): ReactN
 
   function open(): void {
     setFailed(false);
-    openUrl(`https://www.logainm.ie/${language}/${encodeURIComponent(logainmId ?? '')}`).catch(() =>
-      setFailed(true),
+    void openUrl(`https://www.logainm.ie/${language}/${encodeURIComponent(logainmId ?? '')}`).then(
+      (isOpen) => setFailed(!isOpen),
     );
   }
 

@@ -18,6 +18,16 @@ test('the heading holds as the phone is raised to upright and past it', async ()
   }
 });
 
+test('a phone held still has a live heading again on coming back to the Compass', async () => {
+  const { page, face, press, sees } = await open({ at: at(0, 0) });
+  await face(90);
+  await sees('Eastfield', page.getByTestId('facing-card'));
+  await press('History', 'tab');
+  await sees('No townlands visited yet');
+  await press('Compass', 'tab');
+  await sees(/^Facing$/, page.getByTestId('facing-card'));
+});
+
 test('nothing moves when “Near the boundary” comes', async () => {
   const { page, face, moveTo, sees } = await open({ at: at(0, 0) });
   await face(90);
