@@ -38,20 +38,23 @@ export async function searchByName(
   const { addresses, unknownPlaces } = addressesOf(text, regions);
   const list = createList(db, isTownlandsOnly);
 
-  const exactCount = await list.addExact(addresses);
-  const partialCount = await list.addPartial(addresses);
-  const nearCount = await list.addNear(addresses, exactCount === 0 && partialCount < MANY_PARTIAL);
-
+  const wider = widerAddresses(addresses);
   let notFoundIn: string[] = [];
-  if (exactCount + partialCount === 0) {
-    const wider = widerAddresses(addresses);
-    const ways = [list.addExact, list.addPartial, list.addNear].slice(0, nearCount ? 1 : 3);
-    for (const [add, address] of ways.flatMap((way) => wider.map((each) => [way, each] as const))) {
-      if ((await add([address])) === 0) continue;
-      notFoundIn = address.leftOut;
-      break;
+  async function addElsewhere(add: (addresses: Address[]) => Promise<number>): Promise<void> {
+    for (const address of wider) {
+      if (notFoundIn.length === 0 && (await add([address])) > 0) notFoundIn = address.leftOut;
     }
   }
+
+  const isExact = (await list.addExact(addresses)) > 0;
+  const partialCount = await list.addPartial(addresses);
+  if (!isExact && partialCount < MAX_RESULTS) await addElsewhere(list.addExact);
+  await list.addNear(addresses, !isExact && partialCount < MANY_PARTIAL);
+  // A name that is only similar is offered elsewhere when there is nothing else.
+  for (const add of [list.addPartial, list.addNear]) {
+    if (list.areas.length === 0) await addElsewhere(add);
+  }
+
   const { areas } = list;
   return {
     areas: areas.slice(0, MAX_RESULTS),

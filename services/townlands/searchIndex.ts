@@ -1,5 +1,6 @@
 import type { Database, SqlValue } from '@/services/database/Database';
 import type { RegionsByName, Within } from '@/utils/search/address';
+import { trigramsOf } from '@/utils/search/fold';
 import { consonantsOf, MIN_NEAR_LENGTH, nearestNames, slipsOf } from '@/utils/search/nearness';
 import { stemOf } from '@/utils/search/spellings';
 
@@ -15,9 +16,6 @@ export interface Scope {
   limit: number;
 }
 
-const HIT = 'SELECT s.areaKey, s.landmarkKey';
-const LETTERS_BY_RARITY = 'xzjqvfpwkybmdgsutcohlriena';
-const MIN_PATTERN = 4;
 const regionCache = new WeakMap<Database, RegionsByName>();
 
 /** Read once. There are a few thousand. */
@@ -31,7 +29,8 @@ export async function readRegions(db: Database): Promise<RegionsByName> {
 }
 
 /** In the order of the names. */
-export function hitsNamed(db: Database, names: string[], scope: Scope): Promise<Hit[]> {
+export async function hitsNamed(db: Database, names: string[], scope: Scope): Promise<Hit[]> {
+  if (names.length === 0) return [];
   return select(
     db,
     'json_each(?) wanted CROSS JOIN SearchIndex s WHERE s.foldedName = wanted.value',
@@ -52,13 +51,30 @@ export function hitsStarting(db: Database, folded: string, scope: Scope): Promis
   );
 }
 
-export function hitsContaining(db: Database, folded: string, scope: Scope): Promise<Hit[]> {
+/** Only blocks with all the text's rarest trigrams are read. Shorter text soon meets the limit. */
+export async function hitsContaining(db: Database, folded: string, scope: Scope): Promise<Hit[]> {
+  const contains = 'instr(s.foldedName, ?) > 1';
+  const order = 's.foldedName, s.areaKey';
+  const rarest = await db.getAllAsync<{ keys: string }>(
+    `SELECT coalesce(blockKeys, '[]') AS keys FROM json_each(?) wanted
+    LEFT JOIN SearchTrigram ON trigram = wanted.value ORDER BY length(keys) LIMIT 5`,
+    [JSON.stringify(trigramsOf(folded))],
+  );
+  if (rarest.length === 0)
+    return select(db, `SearchIndex s WHERE ${contains}`, [folded], order, scope);
+  const blockKeys = rarest
+    .map(({ keys }): number[] => JSON.parse(keys))
+    .reduce((common, keys) => {
+      const own = new Set(keys);
+      return common.filter((key) => own.has(key));
+    });
+  if (blockKeys.length === 0) return [];
   return select(
     db,
-    `SearchBlock block CROSS JOIN SearchIndex s WHERE block.names GLOB ?
-      AND s.foldedName BETWEEN block.firstName AND block.lastName AND instr(s.foldedName, ?) > 1`,
-    [`*${fromRarestLetter(folded)}*`, folded],
-    'block.key, s.foldedName, s.areaKey',
+    `SearchBlock block CROSS JOIN SearchIndex s WHERE block.key IN (SELECT value FROM json_each(?))
+      AND s.foldedName BETWEEN block.firstName AND block.lastName AND ${contains}`,
+    [JSON.stringify(blockKeys), folded],
+    `block.key, ${order}`,
     scope,
   );
 }
@@ -81,13 +97,6 @@ export async function namesNear(
   return nearestNames(spellings, new Set(names?.split(' ')), isWide);
 }
 
-/** GLOB leaps to each place where the pattern's first letter is, so a rare one is quickest. */
-function fromRarestLetter(folded: string): string {
-  const starts = [...folded.slice(0, -MIN_PATTERN)];
-  const rarities = starts.map((letter) => LETTERS_BY_RARITY.indexOf(letter));
-  return folded.slice(Math.max(0, rarities.indexOf(Math.min(...rarities))));
-}
-
 function select(
   db: Database,
   source: string,
@@ -103,7 +112,7 @@ function select(
       : []),
   ];
   return db.getAllAsync<Hit>(
-    `${HIT} FROM ${[source, ...conditions].join(' AND ')} ORDER BY ${order} LIMIT ?`,
+    `SELECT s.areaKey, s.landmarkKey FROM ${[source, ...conditions].join(' AND ')} ORDER BY ${order} LIMIT ?`,
     [...params, limit],
   );
 }

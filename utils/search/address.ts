@@ -42,6 +42,8 @@ const LEVEL_FORMS = LEVEL_WORDS.map(([level, words]) => ({
 const COUNTRY =
   /^((republic of |northern |n )?ireland|(tuaisceart |poblacht na )?h?eire(ann)?|uk|united kingdom|ni|roi) $/;
 const MAX_PLACE_WORDS = 6;
+/** More than an address has. Only so many are read from the end of longer text. */
+const MAX_PLACES = 6;
 
 /**
  * The text is always a name, since "Old Kildare" is one. Its parts after a comma are also where the
@@ -52,9 +54,9 @@ export function addressesOf(
   regionsByName: RegionsByName,
 ): { addresses: Address[]; unknownPlaces: string[] } {
   const [first = [], ...later] = partsOf(text);
-  const places = later.flatMap((words, i) =>
-    readPart(words, i === later.length - 1, regionsByName),
-  );
+  const places = later
+    .slice(-MAX_PLACES)
+    .flatMap((words) => readPart(words, words === later[later.length - 1], regionsByName));
   const isKnown = ({ regions }: Within): boolean => regions.length > 0;
   const addresses = splitsOf(first, regionsByName).flatMap((split): Address[] => {
     const within = narrowed([...split.within, ...places.filter(isKnown)]);
@@ -91,14 +93,15 @@ function partsOf(text: string): string[][] {
     if (parts.length > 0 && words.every(isQualifier)) parts[parts.length - 1].push(...words);
     else if (words.length > 0) parts.push(words);
   }
-  for (let last; (last = parts[parts.length - 1]); parts.pop()) {
-    const words = last;
-    const isAll = (cut: number): boolean => cut === 0 && parts.length === 1;
-    const cut = words.findIndex((_, i) => COUNTRY.test(spaced(words.slice(i))));
-    if (cut >= 0 && !isAll(cut)) words.splice(cut);
-    if (words.length > 0) break;
-  }
-  return parts;
+  return withoutCountry(parts);
+}
+
+/** "Ireland" alone is still a name to look for. */
+function withoutCountry(parts: string[][]): string[][] {
+  const [before, last = []] = [parts.slice(0, -1), parts[parts.length - 1]];
+  const cut = last.findIndex((_, i) => COUNTRY.test(spaced(last.slice(i))));
+  if (cut > 0) return [...before, last.slice(0, cut)];
+  return cut === 0 && before.length > 0 ? withoutCountry(before) : parts;
 }
 
 /** The words as they stand, and then with each region in turn taken off their end. */
@@ -111,7 +114,8 @@ function splitsOf(
     const place = placeNamed(words.slice(cut), regionsByName);
     if (place.regions.length === 0) continue;
     const rest = splitsOf(words.slice(0, cut), regionsByName);
-    return [...splits, ...rest.map((each) => ({ ...each, within: [...each.within, place] }))];
+    const placed = rest.map((each) => ({ ...each, within: [...each.within, place] }));
+    return [...splits, ...placed].slice(0, MAX_PLACES);
   }
   return splits;
 }

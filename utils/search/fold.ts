@@ -6,3 +6,8 @@ export function fold(text: string): string {
     .replace(/&/g, 'and')
     .replace(/[^a-z0-9]/g, '');
 }
+
+/** Each run of three letters in a folded name. */
+export function trigramsOf(folded: string): string[] {
+  return Array.from({ length: folded.length - 2 }, (_, i) => folded.slice(i, i + 3));
+}

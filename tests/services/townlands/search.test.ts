@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { openDataFolder } from '@/services/cli/nodeDatabase';
 import { areaIdAt } from '@/services/townlands/areas';
 import { createSearcher, searchFor } from '@/services/townlands/search';
+import { fold } from '@/utils/search/fold';
 
 import { at } from '../../support/district';
 import { FOLDERS } from '../../support/folders';
@@ -184,6 +185,27 @@ test('any name is found whatever its case, accents, spacing and punctuation', as
       },
     ),
     { seed: 8, numRuns: 300 },
+  );
+});
+
+test('any piece of a name finds what a scan of all the names does', async () => {
+  const areas = await sample.getAllAsync('SELECT id, nameEn FROM Area', []);
+  await fc.assert(
+    fc.asyncProperty(
+      fc.constantFrom(...areas),
+      fc.nat(4),
+      fc.integer({ min: 2, max: 8 }),
+      async ({ nameEn }, start, length) => {
+        const piece = fold(nameEn).slice(start, start + length);
+        const { areas: found, isCut } = await searchFor(sample, piece);
+        const scanned = areas.filter((area) => fold(area.nameEn).includes(piece));
+        fc.pre(!isCut);
+        expect(found.map(({ id }) => id)).toEqual(
+          expect.arrayContaining(scanned.map(({ id }) => id)),
+        );
+      },
+    ),
+    { seed: 3, numRuns: 200 },
   );
 });
 

@@ -38,6 +38,17 @@ test('a village gives its townland, and its own point', async () => {
   });
 });
 
+test('an exact name elsewhere comes before near ones in the county', async () => {
+  expect(await searchByName(db, 'Gortalleen, Clare', false)).toMatchObject({
+    notFoundIn: ['Clare'],
+    areas: [
+      { nameEn: 'Gortalleen', likeness: 'exact', isElsewhere: true },
+      { nameEn: 'Gortaleen', likeness: 'near', isElsewhere: false },
+      { nameEn: 'Gortaleen', likeness: 'near', isElsewhere: false },
+    ],
+  });
+});
+
 test('a summit in no townland finds nothing', async () => {
   expect(await areasFor('Sea Stack')).toEqual([]);
 });

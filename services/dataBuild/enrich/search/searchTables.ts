@@ -4,6 +4,7 @@ import { PLAINLY_IRISH } from '@/services/dataBuild/read/osm/record';
 import type { Level, Names } from '@/utils/data/townland';
 import { groupBy } from '@/utils/general/groups';
 import type { Region } from '@/utils/search/address';
+import { trigramsOf } from '@/utils/search/fold';
 import { consonantsOf, MIN_NEAR_LENGTH } from '@/utils/search/nearness';
 import { plainEnglish, plainIrish, stemOf } from '@/utils/search/spellings';
 
@@ -19,8 +20,11 @@ CREATE TABLE SearchIndex (
 CREATE TABLE SearchBlock (
   key INTEGER PRIMARY KEY,
   firstName TEXT NOT NULL,
-  lastName TEXT NOT NULL,
-  names TEXT NOT NULL
+  lastName TEXT NOT NULL
+);
+CREATE TABLE SearchTrigram (
+  trigram TEXT NOT NULL UNIQUE,
+  blockKeys TEXT NOT NULL
 );
 CREATE TABLE SearchSound (
   consonants TEXT PRIMARY KEY,
@@ -31,7 +35,7 @@ CREATE TABLE SearchRegions (
 );
 `;
 
-const BLOCK_SIZE = 48;
+const BLOCK_SIZE = 96;
 
 export interface SearchableArea extends AllNames {
   key: number;
@@ -85,7 +89,7 @@ export function searchTablesOf(
         })),
       ),
     ),
-    SearchBlock: blocksOf(entries),
+    ...blockTablesOf(entries),
     SearchSound: soundsOf(entries),
     SearchRegions: [{ json: JSON.stringify(regionsOf(entries, areas)) }],
   };
@@ -125,13 +129,22 @@ function ownCountiesOf({ key, countyKeys }: SearchableArea): number[] {
   return countyKeys.length > 0 ? countyKeys : [key];
 }
 
-/** SQLite scans a few long values far faster than many short ones. */
-function blocksOf(entries: Entry[]): object[] {
+/** The names in blocks, and the blocks in which each run of three letters is found. */
+function blockTablesOf(entries: Entry[]): Record<string, object[]> {
   const names = [...new Set(entries.flatMap(({ written }) => written))].sort();
-  return Array.from({ length: Math.ceil(names.length / BLOCK_SIZE) }, (_, key) => {
-    const block = names.slice(key * BLOCK_SIZE, (key + 1) * BLOCK_SIZE);
-    return { key, firstName: block[0], lastName: block.at(-1), names: block.join(' ') };
-  });
+  const blocks = Array.from({ length: Math.ceil(names.length / BLOCK_SIZE) }, (_, key) =>
+    names.slice(key * BLOCK_SIZE, (key + 1) * BLOCK_SIZE),
+  );
+  const sightings = blocks.flatMap((block, key) =>
+    [...new Set(block.flatMap(trigramsOf))].map((trigram) => ({ trigram, key })),
+  );
+  return {
+    SearchBlock: blocks.map((block, key) => ({ key, firstName: block[0], lastName: block.at(-1) })),
+    SearchTrigram: [...groupBy(sightings, ({ trigram }) => trigram)].map(([trigram, group]) => ({
+      trigram,
+      blockKeys: JSON.stringify(group.map(({ key }) => key)),
+    })),
+  };
 }
 
 function soundsOf(entries: Entry[]): object[] {
