@@ -13,7 +13,7 @@ const MAX_SKIPPED = { count: 2, share: 0.005 };
 /**
  * Takes a row's fields, whose names are in capitals. Gives null when they lack an id or a name.
  */
-export type FactsOf = (fields: Fields) => AreaFacts | null;
+type FactsOf = (fields: Fields) => AreaFacts | null;
 
 /**
  * The one reader of boundary rows, whoever publishes them. `layoutOf` sees the first row's fields, and
