@@ -4,22 +4,23 @@ import { linesOf, widestOf } from '@/utils/general/textWidth';
 import type { Work } from '@/utils/general/work';
 import { type Canvas, TAPE_HEIGHT } from '@/utils/view/picture/canvas';
 import { createFreeSpace, type Rect } from '@/utils/view/picture/freeSpace';
-import { depthOf, type Patch, patchesOf, type Slice } from '@/utils/view/picture/patches';
+import { depthOf, patchesOf, type Slice } from '@/utils/view/picture/patches';
 import { type Sight, sightOfSlice, sightOfSummit } from '@/utils/view/picture/sights';
 import { type Summit, summitLabel } from '@/utils/view/summits';
-import { COLUMN_COUNT, COLUMN_DEG, VIEW_REACH_M, wrapColumn } from '@/utils/view/viewpoint';
+import { COLUMN_DEG, VIEW_REACH_M, wrapColumn } from '@/utils/view/viewpoint';
 
 export const LABEL_SIZE = 14;
 export const LINE_HEIGHT = 19;
 const PADDING = 4;
 /** A longer name goes on two lines. */
 const WIDEST = 150;
-/** A townland that runs a long way round is named again in each such stretch. */
-const SECTOR_COLUMNS = 60;
-const NAMED_NEARBY_DEG = 27;
+/** A townland that runs a long way round is named again after this much of it. */
+const AGAIN_DEG = 45;
 /** In square points. Less ground than this is named only by a tap. */
 const LEAST_AREA = 60;
 const LEAST_DEPTH_INSIDE = 11;
+/** Where along a name the ground beneath it must be its own. */
+const INSIDE_SHARES = [-0.38, 0.38, -0.19, 0.19];
 const LEADER = { shortest: 9, step: 10, longest: 72, longestForSummit: 52 };
 /** Names on leaders keep this far from others, so that the land still shows between them. */
 const AIR = 12;
@@ -48,32 +49,23 @@ export function* placeLabels(
   const columnOf = (x: number): number => wrapColumn(Math.round(x / columnWidth));
   const skyline = panorama.horizons.map((horizon) => canvas.yAt(horizon, VIEW_REACH_M));
 
-  function placeInside(patch: Patch, draft: Draft): boolean {
-    const isOwn = (x: number, y: number): boolean =>
-      slices[columnOf(x)].some((s) => s.townland === patch.townland && s.top <= y && y <= s.bottom);
-    const deep = patch.slices.filter(
-      (slice) => depthOf(slice) >= LEAST_DEPTH_INSIDE * draft.lines.length,
-    );
-    const middle = deep.reduce((sum, { column }) => sum + column, 0) / deep.length;
-    deep.sort((a, b) => Math.abs(a.column - middle) - Math.abs(b.column - middle));
-    return deep.some((slice) => {
-      const [x, y] = [slice.column * columnWidth, (slice.top + slice.bottom) / 2];
-      const { width, height } = draft;
-      if (![-0.36, 0.36, -0.18, 0.18].every((share) => isOwn(x + share * width, y))) return false;
-      const rect = { x: x - width / 2, y: y - height / 2, width, height };
-      if (!space.around(x, width)(rect, 1)) return false;
-      space.take(rect);
-      return labels.push({
-        ...draft,
-        ...rect,
-        sight: sightOfSlice(canvas, slice),
-        hasLeader: false,
-      });
-    });
+  function placeInside(slice: Slice, draft: Draft): void {
+    const { width, height } = draft;
+    const [x, y] = [slice.column * columnWidth, (slice.top + slice.bottom) / 2];
+    const halfDepth = (height - LINE_HEIGHT) / 2;
+    const isOwn = (share: number): boolean =>
+      slices[columnOf(x + share * width)].some(
+        ({ townland, top, bottom }) =>
+          townland === slice.townland && top <= y - halfDepth && y + halfDepth <= bottom,
+      );
+    const rect = { x: x - width / 2, y: y - height / 2, width, height };
+    if (!INSIDE_SHARES.every(isOwn) || !space.around(x, width)(rect, 1)) return;
+    space.take(rect);
+    labels.push({ ...draft, ...rect, sight: sightOfSlice(canvas, slice), hasLeader: false });
   }
 
   /** `ways` are −1 for up and 1 for down. The shortest leader that has room wins. */
-  function placeOnLeader(sight: Sight, draft: Draft, ways: number[], longest: number): boolean {
+  function placeOnLeader(sight: Sight, draft: Draft, ways: number[], longest: number): void {
     const { width, height } = draft;
     const isFree = space.around(sight.x, width + AIR);
     for (let length = LEADER.shortest; length <= longest; length += LEADER.step) {
@@ -91,11 +83,11 @@ export function* placeLabels(
           if (!isFree(rect, AIR) || straddlesSkyline(rect)) continue;
           space.take(rect);
           space.take(leader);
-          return labels.push({ ...draft, ...rect, sight, hasLeader: true }) > 0;
+          labels.push({ ...draft, ...rect, sight, hasLeader: true });
+          return;
         }
       }
     }
-    return false;
   }
 
   function straddlesSkyline({ x, y, width, height }: Rect): boolean {
@@ -113,26 +105,28 @@ export function* placeLabels(
     yield;
   }
 
-  const patches: Patch[] = [];
-  for (let first = 0; first < COLUMN_COUNT; first += SECTOR_COLUMNS) {
-    const all = patchesOf(slices.slice(first, first + SECTOR_COLUMNS).flat());
-    patches.push(...all.filter(({ depth }) => depth * columnWidth >= LEAST_AREA));
-    yield;
-  }
-  patches.sort((a, b) => b.depth - a.depth);
-  const isNamedNearby = ({ townland, slices: [{ column }] }: Patch): boolean =>
-    labels.some(
+  const patches = patchesOf(slices.flat()).filter(({ depth }) => depth * columnWidth >= LEAST_AREA);
+  const isUnnamed = ({ townland, column }: Slice): boolean =>
+    !labels.some(
       ({ sight }) =>
         sight.townland === townland &&
-        Math.abs(turnDeg(sight.bearingDeg, column * COLUMN_DEG)) < NAMED_NEARBY_DEG,
+        !sight.summit &&
+        Math.abs(turnDeg(sight.bearingDeg, column * COLUMN_DEG)) < AGAIN_DEG,
     );
-  const onLeader = (patch: Patch, draft: Draft): boolean =>
-    placeOnLeader(sightOfSlice(canvas, patch.slices[0]), draft, [-1, 1], LEADER.longest);
-  for (const place of [placeInside, onLeader]) {
-    for (const patch of patches) {
-      if (!isNamedNearby(patch)) place(patch, draftOf(nameOf(patch.townland)));
-      yield;
+  for (const patch of patches) {
+    yield;
+    const draft = draftOf(nameOf(patch.townland));
+    for (const slice of patch.slices) {
+      if (depthOf(slice) < LEAST_DEPTH_INSIDE * draft.lines.length) break;
+      if (isUnnamed(slice)) placeInside(slice, draft);
     }
+  }
+  for (const patch of patches) {
+    yield;
+    const left = patch.slices.filter(isUnnamed);
+    if (left.reduce((sum, slice) => sum + depthOf(slice), 0) * columnWidth < LEAST_AREA) continue;
+    const draft = draftOf(nameOf(patch.townland));
+    placeOnLeader(sightOfSlice(canvas, left[0]), draft, [-1, 1], LEADER.longest);
   }
   return labels;
 }

@@ -33,7 +33,7 @@ export function depthOf({ top, bottom }: Slice): number {
 }
 
 /** One townland's slices in some columns, and how much of them it fills. */
-export interface Patch {
+interface Patch {
   townland: ViewTownland;
   /** The deepest first. */
   slices: Slice[];
