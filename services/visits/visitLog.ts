@@ -54,8 +54,11 @@ export function createVisitLog(userData: UserData): VisitLog {
     clear: () =>
       write(async (db) => {
         await userData.deleteSetAside();
-        // Rebuilding the file also drops the stale copies that SQLite leaves when it splits a page.
-        await db.execAsync('DELETE FROM Recorder; DELETE FROM Visit; VACUUM');
+        // Rebuilding the file drops the freed pages, and the stale copies that SQLite leaves when it
+        // splits one. Overwriting them first would only copy the whole history into the journal.
+        await db.execAsync(`
+          PRAGMA secure_delete = FAST; DELETE FROM Recorder; DELETE FROM Visit; VACUUM;
+          PRAGMA secure_delete = ON`);
       }),
   };
 }
