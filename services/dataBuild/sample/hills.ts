@@ -31,7 +31,7 @@ const RIDGES: [width: number, crest: Course][] = [
 // prettier-ignore
 export const RIVERS: Course[] = [
   [[0.6, -2.3, 110], [1.5, -1.6, 70], [2.1, -0.6, 48], [1.9, 0.3, 36], [2, 1.05, LAKE_M]],
-  [[2.2, 1.95, LAKE_M], [2.6, 2.6, 22], [2.7, 3.3, 14], [3.2, 4.1, 6], [3.2, 5, 1]],
+  [[2.2, 1.95, LAKE_M], [2.6, 2.6, 22], [2.7, 3.3, 12], [3.2, 4, 1]],
 ];
 
 const SEA = CELLS.filter(isSea).map(squareOf);
