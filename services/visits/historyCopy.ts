@@ -11,7 +11,7 @@ import type { RestoreCounts } from '@/utils/userData/copy/report';
 import { COPY_HEAD, copyRows } from '@/utils/userData/copy/writeCopy';
 
 // Both directions go a few hundred visits at a time, and the screen is drawn while SQLite works on each.
-const VISITS_AT_ONCE = 500;
+const VISITS_AT_ONCE = 250;
 
 /** The whole history as CSV, oldest first, in parts. Null when it cannot be read. */
 export async function copyOfHistory(

@@ -5,8 +5,8 @@ import { CopyRefusal } from '@/utils/userData/copy/CopyRefusal';
 import { readRow } from '@/utils/userData/copy/readRow';
 import type { Visit } from '@/utils/userData/visit';
 
-/** About 400 rows, which a phone reads between two frames. */
-const CHARACTERS_AT_ONCE = 64_000;
+/** About 200 rows, so that a phone is never kept from its screen for long. */
+const CHARACTERS_AT_ONCE = 32_000;
 const DELIMITERS = [',', ';', '\t', '|'];
 const NEEDED = COLUMNS.filter((column) => column !== 'date' && column !== 'time');
 
