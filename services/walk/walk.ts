@@ -90,7 +90,8 @@ export function createWalk(parts: WalkParts): Walk {
     if (previous.recordVisits && !recordVisits) void stop();
   });
   location.store.subscribe(({ isForeground }, previous) => {
-    if (isForeground && !previous.isForeground) void whileOn(queue.drain);
+    // In view this comes every few seconds, so a walk ends on time even with no batch.
+    if (isForeground) void whileOn(previous.isForeground ? () => [] : queue.drain);
   });
 
   return {

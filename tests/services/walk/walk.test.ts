@@ -126,6 +126,14 @@ test('stops itself after 12 hours, and says so at the next launch', async () => 
   expect((await relaunch(device)).status).toBe('timeUp');
 });
 
+test('stops after 12 hours in view even if no batch comes', async () => {
+  const { app, device } = await runningApp();
+  await app.walk.start();
+  jest.setSystemTime(Date.now() + 12 * HOUR_MS);
+  await wait(5000);
+  expect([app.walk.status.getState(), device.isPocketOn]).toEqual(['timeUp', false]);
+});
+
 test('after a kill the GPS is stopped, and each launch says so until that is dismissed', async () => {
   const killed = await inPocket();
   await deliver(killed.app, deliveriesOf(eastward(300), 1));
