@@ -30,7 +30,7 @@ test.each(['light', 'dark'])(
     await check('Details');
     await press('Search');
     await page.getByRole('textbox').fill('field');
-    await check('Results');
+    await check('Northfield');
     await press('Return to the main screen');
     await press('Settings', 'tab');
     await check('Data sources');

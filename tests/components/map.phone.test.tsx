@@ -4,7 +4,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { courseBetween } from '@/utils/geometry/nearest';
 
 import { at } from '../support/district';
-import { pass, press, renderApp } from '../support/renderApp';
+import { openTab, pass, press, renderApp } from '../support/renderApp';
 import { withFakeClock } from '../support/runningApp';
 
 withFakeClock();
@@ -17,11 +17,6 @@ const featuresOf = (overlay) => JSON.parse(screen.getByTestId(overlay).props.dat
 const startOf = () => screen.getByTestId('Camera').props.initialViewState;
 const lastFlight = () => methods.flyTo.mock.lastCall?.[0];
 const offM = ({ center }, point) => courseBetween(pointOf(center), point).distanceM;
-
-async function openTab(name) {
-  fireEvent.press(screen.getByLabelText(name));
-  await pass();
-}
 
 async function send(event, nativeEvent) {
   await act(async () => screen.getByTestId('Map').props[event]({ nativeEvent }));
