@@ -47,7 +47,8 @@ describe('Detail', () => {
 
   test('shows the area, glossary, hierarchy and visits, and opens Logainm in the interface language', async () => {
     const { device } = await openDetail(at(0, 0), { settings: { uiLanguage: 'ga' } });
-    await pass(31_000);
+    await pass(40_000);
+    await pass();
     expect(screen.getByTestId('area')).toHaveTextContent(/An Baile LáirBallylar/);
     expect(screen.getByText(/^20 heicteár • 49\.\d acra$/)).toBeOnTheScreen();
     expect(screen.getByText(/^S \d{5} \d{5}$/)).toBeOnTheScreen();
@@ -100,7 +101,8 @@ describe('History', () => {
   async function withOneVisit(options) {
     await (await renderApp(options)).fix(at(0, 0));
     await openTab('History');
-    await pass(31_000);
+    await pass(40_000);
+    await pass();
     await pass();
   }
 

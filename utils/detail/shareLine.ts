@@ -1,6 +1,6 @@
 import type { AreaDetail, AreaLink } from '@/services/townlands/areas';
 import { formatDegrees } from '@/utils/coordinates/degrees';
-import type { Names } from '@/utils/data/townland';
+import type { Level, Names } from '@/utils/data/townland';
 import { joinParts } from '@/utils/general/format';
 import { groupBy } from '@/utils/general/groups';
 import type { Language } from '@/utils/strings/bilingual';
@@ -14,16 +14,18 @@ export function shareLineOf(
   nameOf: (names: Names) => string,
 ): string {
   const { and, cited } = detailStrings[language];
+  const withLevel = (name: string, level: Level): string =>
+    level === 'civil_parish' || level === 'barony' ? cited[level](name) : name;
   const cite = (link: AreaLink): string =>
     link.level === 'county'
       ? commonStrings[language].county({ countyEn: link.nameEn, countyGa: link.nameGa })
-      : cited(nameOf(link), link.level);
+      : withLevel(nameOf(link), link.level);
 
   const name = nameOf(area);
   const otherName = [area.nameEn, area.nameGa].find((other) => other !== name);
   const levels = [...groupBy(area.hierarchy, ({ level }) => level).values()];
   const address = [
-    cited(joinParts([name, otherName && `(${otherName})`], ' '), area.level),
+    withLevel(joinParts([name, otherName && `(${otherName})`], ' '), area.level),
     ...levels.map((links) => links.map(cite).join(` ${and} `)),
   ];
   return `${address.join(', ')}: ${formatDegrees(area.inside)}`;

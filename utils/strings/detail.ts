@@ -1,13 +1,5 @@
-import type { Level } from '@/utils/data/townland';
 import { formatAcres, formatHectares } from '@/utils/detail/size';
-import { joinParts } from '@/utils/general/format';
 import { bilingual } from '@/utils/strings/bilingual';
-
-const CITED_EN: Partial<Record<Level, string>> = { civil_parish: 'civil parish', barony: 'barony' };
-const CITED_GA: Partial<Record<Level, string>> = {
-  civil_parish: 'paróiste dlí',
-  barony: 'barúntacht',
-};
 
 export const detailStrings = bilingual(
   {
@@ -30,7 +22,10 @@ export const detailStrings = bilingual(
     },
     and: 'and',
     /** A name with its level, where the name alone would not tell it. */
-    cited: (name: string, level: Level): string => joinParts([name, CITED_EN[level]], ' '),
+    cited: {
+      civil_parish: (name: string): string => `${name} civil parish`,
+      barony: (name: string): string => `${name} barony`,
+    },
     hierarchy: 'Lies in',
     showOnMap: 'Show on the map',
     glossary: 'Words in the Irish name',
@@ -63,7 +58,10 @@ export const detailStrings = bilingual(
     },
     and: 'agus',
     // The level follows in brackets, since before the name it would need the genitive.
-    cited: (name, level) => joinParts([name, CITED_GA[level] && `(${CITED_GA[level]})`], ' '),
+    cited: {
+      civil_parish: (name) => `${name} (paróiste dlí)`,
+      barony: (name) => `${name} (barúntacht)`,
+    },
     hierarchy: 'Suite laistigh de',
     showOnMap: 'Taispeáin ar an léarscáil',
     glossary: 'Focail san ainm Gaeilge',
