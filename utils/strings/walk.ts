@@ -29,7 +29,7 @@ export const walkStrings = bilingual(
     notInBrowser:
       'Ní féidir le brabhsálaí taifeadadh agus an scáileán múchta. Is féidir leis an aip fóin.',
     stopRecording: 'Stop taifeadadh na siúlóide',
-    stop: 'Stop',
+    stop: 'Stad',
     recordAgain: 'Taifead arís',
     notices: {
       starting: 'Ag tosú ar an taifeadadh…',
