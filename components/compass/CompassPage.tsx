@@ -15,6 +15,7 @@ import { HeadingAccess } from '@/components/location/HeadingAccess';
 import { COLUMN, GUTTER } from '@/components/theme/tokens';
 import { HILLSIDE_CARD_HEIGHT, ViewFigure } from '@/components/view/ViewFigure';
 import { WalkNotice } from '@/components/walk/WalkNotice';
+import { useAfterFirstName } from '@/hooks/useAfterFirstName';
 import { useCompass } from '@/hooks/useCompass';
 import { useManifest } from '@/hooks/useDevice';
 import { useDialHeading } from '@/hooks/useDialHeading';
@@ -36,6 +37,7 @@ export function CompassPage({ onHelp }: { onHelp: () => void }): ReactNode {
   const showsView = useManifest().hasTerrain && wantsView;
   const { fontScale } = useWindowDimensions();
   const heading = useDialHeading();
+  const isFigureDue = useAfterFirstName();
   const { currentId, hasHeading } = useCompass(({ dialPlace, headingDeg }) => ({
     currentId: dialPlace?.current?.id,
     hasHeading: headingDeg !== null,
@@ -74,7 +76,9 @@ export function CompassPage({ onHelp }: { onHelp: () => void }): ReactNode {
     ),
     figure: sizes.room > 0 && (
       <View key="figure" style={styles.gapAfter}>
-        {showsView ? (
+        {!isFigureDue ? (
+<View style={{ height: figureHeight }} />
+) : showsView ? (
           <ViewFigure width={width} height={figureHeight} cardHeight={caption} heading={heading} />
         ) : (
           <>
