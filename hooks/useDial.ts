@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { startTransition, useDeferredValue, useEffect, useMemo, useState } from 'react';
 
 import { useApp } from '@/hooks/useApp';
 import { useCompass } from '@/hooks/useCompass';
@@ -8,6 +8,8 @@ import { rangeFacing } from '@/utils/dial/dialScale';
 import { createSceneKeeper, type DialScene } from '@/utils/dial/dialScene';
 import type { Facing } from '@/utils/geometry/facing';
 
+// Values here are deferred, so that React draws them in slices and the dial turns on meanwhile.
+
 const TREMOR_DEG = 4;
 /** How long the heading must hold before the dial draws back, and before it comes in again. */
 const WIDEN_MS = 300;
@@ -15,11 +17,13 @@ const NARROW_MS = 1500;
 
 /** The faced townland and then those beyond it. */
 export function useCrossings(): Facing[] {
-  const { dialPlace, facing, facingDeg } = useCompass(({ dialPlace, facing, facingDeg }) => ({
-    dialPlace,
-    facing,
-    facingDeg,
-  }));
+  const { dialPlace, facing, facingDeg } = useDeferredValue(
+    useCompass(({ dialPlace, facing, facingDeg }) => ({
+      dialPlace,
+      facing,
+      facingDeg,
+    })),
+  );
   return useMemo(() => {
     if (!dialPlace || !facing || facingDeg === null) return [];
     const { standpoint, surroundings } = dialPlace;
@@ -36,7 +40,7 @@ export function useReadHeading(): () => number {
 /** The heading without a hand's tremor, for what would flicker with it. */
 export function useSteadyHeading(): number {
   const [select] = useState(createSteadier);
-  return useCompass(select);
+  return useDeferredValue(useCompass(select));
 }
 
 function createSteadier(): (state: CompassState) => number {
@@ -56,7 +60,7 @@ export function useDialScene(
   chosenM: number | null,
   showsFacing: boolean,
 ): DialScene | null {
-  const place = useCompass(({ dialPlace }) => dialPlace);
+  const place = useDeferredValue(useCompass(({ dialPlace }) => dialPlace));
   const [sceneAt] = useState(createSceneKeeper);
   const [leastM, setLeastM] = useState(0);
   const scene = useMemo(
@@ -73,7 +77,10 @@ export function useDialScene(
   useEffect(() => {
     if (!change) return;
     const { wantedM } = change;
-    const timer = setTimeout(() => setLeastM(wantedM), wantedM > leastM ? WIDEN_MS : NARROW_MS);
+    const timer = setTimeout(
+      () => startTransition(() => setLeastM(wantedM)),
+      wantedM > leastM ? WIDEN_MS : NARROW_MS,
+    );
     return () => clearTimeout(timer);
   }, [change, leastM]);
   return scene;

@@ -18,7 +18,7 @@ const INDENT = PLATE_SIDES / 2;
 const DOT = 10;
 
 /** The townlands that follow the faced one, strung on a line as they are on the dial. */
-export function Beyond(): ReactNode {
+export const Beyond = memo(function Beyond(): ReactNode {
   const strings = useStrings(compassStrings);
   const isApproximate = useCompass(({ dialPlace }) => dialPlace?.position.isApproximate);
   const [faced, ...beyond] = useCrossings();
@@ -38,7 +38,7 @@ export function Beyond(): ReactNode {
       ))}
     </View>
   );
-}
+});
 
 interface StopProps {
   townland: Townland;

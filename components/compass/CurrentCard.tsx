@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
@@ -15,7 +15,7 @@ import { joinParts } from '@/utils/general/format';
 import { commonStrings } from '@/utils/strings/common';
 import { compassStrings } from '@/utils/strings/compass';
 
-export function CurrentCard(): ReactNode {
+export const CurrentCard = memo(function CurrentCard(): ReactNode {
   const strings = useStrings(compassStrings);
   const goTo = useGoTo();
   const common = useStrings(commonStrings);
@@ -52,7 +52,11 @@ export function CurrentCard(): ReactNode {
       <BothNames {...current} size="large" tone={isLive ? 'onSign' : 'muted'} />
       {/* With the GPS there is always one line, so that nothing moves as a doubt comes or goes. */}
       {(doubts || fix.status !== 'simulated') && (
-        <Type kind="small" tone={isLive ? 'onSignMuted' : 'muted'} numberOfLines={1}>
+        <Type
+          kind="small"
+          tone={isLive ? 'onSignMuted' : 'muted'}
+          numberOfLines={fix.status === 'good' ? 1 : undefined}
+        >
           <Type kind="label" tone={isLive ? 'ahead' : 'muted'}>
             {doubts}
           </Type>
@@ -61,7 +65,7 @@ export function CurrentCard(): ReactNode {
       )}
     </Plate>
   );
-}
+});
 
 function Glow(): ReactNode {
   const { here } = useColours();

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BothNames } from '@/components/common/BothNames';
@@ -13,7 +13,7 @@ import { edgeAhead } from '@/utils/compass/noTownland';
 import { formatDistance } from '@/utils/general/format';
 import { compassStrings } from '@/utils/strings/compass';
 
-export function FacingCard(): ReactNode {
+export const FacingCard = memo(function FacingCard(): ReactNode {
   const strings = useStrings(compassStrings);
   const goTo = useGoTo();
   const nameOf = useLocalName();
@@ -61,7 +61,7 @@ export function FacingCard(): ReactNode {
       )}
     </Plate>
   );
-}
+});
 
 const styles = StyleSheet.create({
   top: { flexDirection: 'row', alignItems: 'center', columnGap: 8, minHeight: 32 },

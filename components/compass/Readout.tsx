@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactNode, useDeferredValue } from 'react';
+import { memo, type ReactNode, useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { GrowthLimit, Type } from '@/components/common/Type';
@@ -14,7 +14,7 @@ import { compassStrings } from '@/utils/strings/compass';
 /** These figures have only a corner each. */
 const MOST_GROWTH = 1.3;
 
-export function Heading(): ReactNode {
+export const Heading = memo(function Heading(): ReactNode {
   const { points, noHeading, lastKnownHeading } = useStrings(compassStrings);
   const { text, isLive } = useCompass(({ headingDeg, isHeadingLive }) => ({
     text: headingDeg === null ? null : formatBearing(headingDeg, points, '\n'),
@@ -34,7 +34,7 @@ export function Heading(): ReactNode {
       )}
     </GrowthLimit>
   );
-}
+});
 
 /** Always one line, so that nothing moves when a fix comes or goes. */
 export function GridReference(): ReactNode {
@@ -44,7 +44,7 @@ export function GridReference(): ReactNode {
   const position = useDeferredValue(
     useLocation((state) => isFocused && livePlaceOf(state)?.position),
   );
-  const text = position && formatGridReference(position);
+  const text = position && !position.isApproximate && formatGridReference(position);
   return (
     <Type
       kind="small"

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { memo, type ReactNode, useDeferredValue, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
@@ -30,11 +30,11 @@ export function largestDial(width: number): number {
 }
 
 /** The ground around the walker inside a compass ring, with the way ahead at the top. */
-export function Dial({ width, height, heading, showsFacing }: Props): ReactNode {
+export const Dial = memo(function Dial({ width, height, heading, showsFacing }: Props): ReactNode {
   const radius = Math.floor(height / 2) - 2;
   const reach = radius - ringWidthOf(radius);
   const [chosenM, setChosenM] = useState<number | null>(null);
-  const scene = useDialScene(reach, chosenM, showsFacing);
+  const scene = useDialScene(reach, useDeferredValue(chosenM), showsFacing);
   const readHeading = useReadHeading();
   const [pick, setPick] = useState<Picked | null>(null);
   useEffect(() => {
@@ -63,7 +63,7 @@ export function Dial({ width, height, heading, showsFacing }: Props): ReactNode 
       {pick && <PickedName {...pick} radius={radius} />}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   box: { alignSelf: 'center', alignItems: 'center', justifyContent: 'center' },

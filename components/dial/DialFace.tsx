@@ -1,4 +1,4 @@
-import { type ReactNode, useLayoutEffect, useMemo, useRef } from 'react';
+import { memo, type ReactNode, useLayoutEffect, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   Easing,
@@ -31,7 +31,13 @@ interface Props {
 }
 
 /** All that is drawn, from the ground up. */
-export function DialFace({ scene, radius, heading, showsFacing, pickedId }: Props): ReactNode {
+export const DialFace = memo(function DialFace({
+  scene,
+  radius,
+  heading,
+  showsFacing,
+  pickedId,
+}: Props): ReactNode {
   const colours = useColours();
   const sheet = scene?.sheet;
   const water = useWater(sheet?.surroundings.centre);
@@ -60,7 +66,7 @@ export function DialFace({ scene, radius, heading, showsFacing, pickedId }: Prop
       {scene && showsFacing && <FacedTag scene={scene} />}
     </>
   );
-}
+});
 
 /** Eases from the last range to the new one, so that the eye can follow. */
 function useZooming(rangeM?: number): ReturnType<typeof useAnimatedStyle> {

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
@@ -55,7 +55,7 @@ function Slider({ radius }: { radius: number }): ReactNode {
   return <View {...controls} style={[StyleSheet.absoluteFill, { borderRadius: radius }]} />;
 }
 
-export function TurnButtons(): ReactNode {
+export const TurnButtons = memo(function TurnButtons(): ReactNode {
   const turnBy = useTurnBy();
   const { turnLeft, turnRight } = useStrings(dialStrings);
   return (
@@ -66,6 +66,6 @@ export function TurnButtons(): ReactNode {
       </View>
     )
   );
-}
+});
 
 const styles = StyleSheet.create({ corner: { position: 'absolute', left: 0, bottom: 0 } });

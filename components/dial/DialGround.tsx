@@ -11,8 +11,6 @@ import { usePulse } from '@/hooks/usePulse';
 import { FINENESS } from '@/utils/dial/dialOutlines';
 import { type DialScene, halfOfSheet, type Sheet } from '@/utils/dial/dialScene';
 
-const OUTLINE = { fillRule: 'evenodd', strokeLinejoin: 'round' } as const;
-
 interface Props {
   scene: DialScene;
   showsFacing: boolean;
@@ -33,29 +31,31 @@ export function DialGround({ scene: { sheet, walker }, showsFacing, pickedId }: 
 const Land = memo(function Land({ sheet }: { sheet: Sheet }): ReactNode {
   const { land, boundary, here } = useColours();
   const currentId = useCompass(({ dialPlace }) => dialPlace?.current?.id);
-  const pulse = usePulse(0.55);
   return (
     <>
       <Layer half={halfOfSheet(sheet.reach)} fineness={FINENESS}>
-        {sheet.outlines.map(({ townland, path }) => (
-          <Path
-            key={townland.id}
-            {...OUTLINE}
-            d={path}
-            fill={land}
-            stroke={boundary}
-            strokeWidth={FINENESS}
-          />
-        ))}
+        <Path
+          d={sheet.outlines.map(({ path }) => path).join('')}
+          fill={land}
+          stroke={boundary}
+          strokeWidth={FINENESS}
+          strokeLinejoin="round"
+        />
       </Layer>
-      <Animated.View style={[StyleSheet.absoluteFill, pulse]}>
+      <Pulsing>
         <Layer half={halfOfSheet(sheet.reach)} fineness={FINENESS}>
           <Shape sheet={sheet} townlandId={currentId} testID="dial-current" fill={here} />
         </Layer>
-      </Animated.View>
+      </Pulsing>
     </>
   );
 });
+
+function Pulsing({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <Animated.View style={[StyleSheet.absoluteFill, usePulse(0.55)]}>{children}</Animated.View>
+  );
+}
 
 const Marked = memo(function Marked({
   sheet,
@@ -96,7 +96,13 @@ function Shape({ sheet, townlandId, weight = 0, ...props }: ShapeProps): ReactNo
   const outline = sheet.outlines.find(({ townland }) => townland.id === townlandId);
   return (
     outline && (
-      <Path {...OUTLINE} d={outline.path} fill="none" strokeWidth={weight * FINENESS} {...props} />
+      <Path
+        strokeLinejoin="round"
+        d={outline.path}
+        fill="none"
+        strokeWidth={weight * FINENESS}
+        {...props}
+      />
     )
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
 
 import { centred } from '@/components/dial/Layer';
@@ -14,7 +14,11 @@ const HOOPED_UNDER = 5;
 const disc = (size: number): ViewStyle => ({ ...centred(size), borderRadius: size / 2 });
 
 /** The line ahead, out to the rim. It is bold to the faced townland and marked at each crossing. */
-export function DialLine({ sheet: { reach, pointsPerM } }: { sheet: Sheet }): ReactNode {
+export const DialLine = memo(function DialLine({
+  sheet: { reach, pointsPerM },
+}: {
+  sheet: Sheet;
+}): ReactNode {
   const { ink, ahead, plate, onAhead } = useColours();
   const [faced = Infinity, ...beyond] = useCrossings().map(
     ({ distanceM }) => distanceM * pointsPerM,
@@ -51,10 +55,14 @@ export function DialLine({ sheet: { reach, pointsPerM } }: { sheet: Sheet }): Re
       )}
     </>
   );
-}
+});
 
 /** The walker's dot, inside the circle that the fix may be out by. */
-export function Walker({ sheet: { reach, pointsPerM } }: { sheet: Sheet }): ReactNode {
+export const Walker = memo(function Walker({
+  sheet: { reach, pointsPerM },
+}: {
+  sheet: Sheet;
+}): ReactNode {
   const { ink, plate } = useColours();
   const accuracyM = useCompass(({ dialPlace }) => dialPlace?.position.accuracyM ?? 0);
   const radius = dotRadius(pointsPerM);
@@ -76,4 +84,4 @@ export function Walker({ sheet: { reach, pointsPerM } }: { sheet: Sheet }): Reac
       />
     </>
   );
-}
+});

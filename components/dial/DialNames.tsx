@@ -28,13 +28,14 @@ function useFontSize(): number {
   return TYPE.label.fontSize * Math.min(MOST_GROWTH, Math.max(1, useWindowDimensions().fontScale));
 }
 
-function useFacedTag(scene: DialScene): Lettering | null {
+function useFacedTag(scene: DialScene): (Lettering & { id: string }) | null {
   const nameOf = useLocalName();
   const fontSize = useFontSize();
   const crossings = useCrossings();
-  const facingDeg = useCompass((state) => state.facingDeg);
-  if (crossings.length === 0 || facingDeg === null) return null;
-  return tagOf(scene, crossings, facingDeg, nameOf(crossings[0].townland), fontSize);
+  const headingDeg = useSteadyHeading();
+  if (crossings.length === 0) return null;
+  const { townland } = crossings[0];
+  return { id: townland.id, ...tagOf(scene, crossings, headingDeg, nameOf(townland), fontSize) };
 }
 
 /** The faced townland's name, on a yellow plate at its boundary or else at the rim. */
@@ -69,12 +70,10 @@ export function DialNames({ scene, heading, showsFacing }: Props): ReactNode {
   const fontSize = useFontSize();
   const headingDeg = useSteadyHeading();
   const tag = useFacedTag(scene);
-  const colouredIds = useCompass(({ dialPlace, facing }) => [
-    dialPlace?.current?.id,
-    showsFacing ? facing?.townland.id : undefined,
-  ]);
+  const currentId = useCompass(({ dialPlace }) => dialPlace?.current?.id);
   const names = namesOf(scene, nameOf, fontSize);
   const taken = showsFacing && tag ? [tag] : [];
+  const colouredIds = [currentId, taken[0]?.id];
   return namesThatFit(scene, names, headingDeg, taken, colouredIds).map((name) => (
     <Name
       key={name.id}

@@ -1,6 +1,6 @@
 import { bySize, type Townland } from '@/utils/data/townland';
 import type { Plane } from '@/utils/dial/dialPlane';
-import { boxesMeet, type Ring, ringsOf } from '@/utils/geometry/outline';
+import { boxesMeet, partsOf, type Ring, signedArea } from '@/utils/geometry/outline';
 
 /** Corners are whole numbers of this many to a screen point, which are the quickest to write. */
 export const FINENESS = 4;
@@ -11,7 +11,7 @@ export interface DialOutline {
   townland: Townland;
   /** Each as x, y, x, y…, without the repeat of its first corner. */
   rings: number[][];
-  /** The same for SVG. */
+  /** The same for SVG. Holes run against outer rings, so paths joined together fill their union. */
   path: string;
 }
 
@@ -32,7 +32,10 @@ export function outlinesOn(
     .filter((townland) => boxesMeet(townland, box))
     .sort((a, b) => bySize(b, a))
     .map((townland) => {
-      const rings = ringsOf(townland)
+      const rings = partsOf(townland)
+        .flatMap((part) =>
+          part.map((ring, i) => (signedArea(ring) > 0 === (i === 0) ? ring : [...ring].reverse())),
+        )
         .map((ring) => cornersOf(ring, plane, half * FINENESS))
         .filter((corners) => corners.length > 0);
       return { townland, rings, path: rings.map((ring) => `M${ring.join(' ')}Z`).join('') };

@@ -54,13 +54,27 @@ export function decodeOutline(geometry: string): Outline {
     .map((part) => part.split(RING_BREAK).map((ring) => polyline.decode(ring, 0)));
 }
 
-const decoded = new WeakMap<Shape, Ring[]>();
+interface Decoded {
+  parts: Outline;
+  rings: Ring[];
+}
 
-/** Every ring of the shape, decoded once for as long as the shape lives. */
+const decoded = new WeakMap<Shape, Decoded>();
+
+/** A shape is decoded once for as long as it lives. */
+function decode(shape: Shape): Decoded {
+  const parts = decodeOutline(shape.geometry);
+  const both = { parts, rings: parts.flat() };
+  decoded.set(shape, both);
+  return both;
+}
+
+export function partsOf(shape: Shape): Outline {
+  return (decoded.get(shape) ?? decode(shape)).parts;
+}
+
 export function ringsOf(shape: Shape): Ring[] {
-  let rings = decoded.get(shape);
-  if (!rings) decoded.set(shape, (rings = decodeOutline(shape.geometry).flat()));
-  return rings;
+  return (decoded.get(shape) ?? decode(shape)).rings;
 }
 
 export function segmentsOf(rings: Ring[]): Segment[] {

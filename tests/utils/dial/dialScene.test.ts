@@ -8,7 +8,7 @@ import { FINENESS } from '@/utils/dial/dialOutlines';
 import { fromPlane } from '@/utils/dial/dialPlane';
 import { dotRadius, rangeFacing, RANGES_M } from '@/utils/dial/dialScale';
 import { createSceneKeeper, townlandUnder } from '@/utils/dial/dialScene';
-import { areaHaOf, toShape, toVertex } from '@/utils/geometry/outline';
+import { areaHaOf, ringsOf, signedArea, toShape, toVertex } from '@/utils/geometry/outline';
 import { createSurroundings } from '@/utils/geometry/surroundings';
 
 import { at } from '../../support/district';
@@ -84,6 +84,24 @@ test('the paths and the cells show the ground that is there, however it is cut b
     { seed: 5, numRuns: 60 },
   );
   expect(probeCount).toBeGreaterThan(2000);
+});
+
+test('outer rings all run one way and holes the other, so that one path fills all the land', () => {
+  const square = (half) => ringsOf(rectangle('', -half, -half, half, half))[0];
+  const [outer, hole] = [square(200), square(100)];
+  const townlands = [
+    [outer, hole],
+    [[...outer].reverse(), hole],
+  ].map((rings, i) => ({ id: `r${i}`, areaHa: 9, ...toShape([rings]) }));
+  const stand = standIn(createSurroundings(at(0, 0), townlands), at(0, 150));
+  const { outlines } = createSceneKeeper()(stand, REACH, { ...AUTO, chosenM: 600 }).sheet;
+  const ways = outlines.map(({ path }) =>
+    ringsOfPath(path).map((ring) => Math.sign(signedArea(ring))),
+  );
+  expect(ways).toEqual([
+    [-1, 1],
+    [-1, 1],
+  ]);
 });
 
 test('a step slides the sheet, and a longer walk draws another', async () => {
