@@ -6,8 +6,8 @@ import { PLATE_SIDES } from '@/components/common/Plate';
 import { Type } from '@/components/common/Type';
 import { RADIUS, TARGET, useColours } from '@/components/theme/tokens';
 import { useCompass } from '@/hooks/useCompass';
-import { useCrossings } from '@/hooks/useDial';
 import { useGoTo } from '@/hooks/useGoTo';
+import { useLineAhead } from '@/hooks/useLineAhead';
 import { useStrings } from '@/hooks/useSettings';
 import type { Townland } from '@/utils/data/townland';
 import { formatDistance } from '@/utils/general/format';
@@ -21,7 +21,7 @@ const DOT = 10;
 export const Beyond = memo(function Beyond(): ReactNode {
   const strings = useStrings(compassStrings);
   const isApproximate = useCompass(({ dialPlace }) => dialPlace?.position.isApproximate);
-  const [faced, ...beyond] = useCrossings();
+  const [faced, ...beyond] = useLineAhead().crossings;
   if (!faced) return null;
   return (
     <View testID="beyond">

@@ -54,16 +54,16 @@ export const DialFace = memo(function DialFace({
         {scene && (
           <Animated.View style={[StyleSheet.absoluteFill, zooming]}>
             <Turning heading={heading}>
-              <DialGround scene={scene} showsFacing={showsFacing} pickedId={pickedId} />
+              <DialGround scene={scene} pickedId={pickedId} />
             </Turning>
             {showsFacing && <DialLine sheet={scene.sheet} />}
-            <DialNames scene={scene} heading={heading} showsFacing={showsFacing} />
+            <DialNames scene={scene} heading={heading} />
           </Animated.View>
         )}
       </View>
       {scene && <Walker sheet={scene.sheet} />}
       <DialRing radius={radius} heading={heading} />
-      {scene && showsFacing && <FacedTag scene={scene} />}
+      {scene && <FacedTag scene={scene} />}
     </>
   );
 });

@@ -7,23 +7,24 @@ import { Layer } from '@/components/dial/Layer';
 import { useColours } from '@/components/theme/tokens';
 import { useCompass } from '@/hooks/useCompass';
 import { useGuideControl } from '@/hooks/useGuide';
+import { useLineAhead } from '@/hooks/useLineAhead';
 import { usePulse } from '@/hooks/usePulse';
 import { FINENESS } from '@/utils/dial/dialOutlines';
 import { type DialScene, halfOfSheet, type Sheet } from '@/utils/dial/dialScene';
 
 interface Props {
   scene: DialScene;
-  showsFacing: boolean;
   pickedId?: string;
 }
 
 /** The townlands, north up. A step by the walker slides them, and a turn redraws one outline. */
-export function DialGround({ scene: { sheet, walker }, showsFacing, pickedId }: Props): ReactNode {
+export function DialGround({ scene: { sheet, walker }, pickedId }: Props): ReactNode {
+  const facedId = useLineAhead().crossings[0]?.townland.id;
   const slid = { transform: [{ translateX: -walker.x }, { translateY: -walker.y }] };
   return (
     <View style={[StyleSheet.absoluteFill, slid]}>
       <Land sheet={sheet} />
-      <Marked sheet={sheet} showsFacing={showsFacing} pickedId={pickedId} />
+      <Marked sheet={sheet} facedId={facedId} pickedId={pickedId} />
     </View>
   );
 }
@@ -59,15 +60,16 @@ function Pulsing({ children }: { children: ReactNode }): ReactNode {
 
 const Marked = memo(function Marked({
   sheet,
-  showsFacing,
+  facedId,
   pickedId,
-}: Omit<Props, 'scene'> & { sheet: Sheet }): ReactNode {
+}: {
+  sheet: Sheet;
+  facedId?: string;
+  pickedId?: string;
+}): ReactNode {
   const { faced, ahead, ink, accent, guideLine, isDark } = useColours();
   const { guidedId } = useGuideControl();
-  const { currentId, facedId } = useCompass(({ dialPlace, facing }) => ({
-    currentId: dialPlace?.current?.id,
-    facedId: showsFacing ? facing?.townland.id : undefined,
-  }));
+  const currentId = useCompass(({ dialPlace }) => dialPlace?.current?.id);
   return (
     <Layer half={halfOfSheet(sheet.reach)} fineness={FINENESS}>
       <Shape sheet={sheet} townlandId={currentId} stroke={accent} weight={2} />

@@ -4,7 +4,7 @@ import { View, type ViewStyle } from 'react-native';
 import { centred } from '@/components/dial/Layer';
 import { useColours } from '@/components/theme/tokens';
 import { useCompass } from '@/hooks/useCompass';
-import { useCrossings } from '@/hooks/useDial';
+import { useLineAhead } from '@/hooks/useLineAhead';
 import { dotRadius } from '@/utils/dial/dialScale';
 import type { Sheet } from '@/utils/dial/dialScene';
 
@@ -20,7 +20,7 @@ export const DialLine = memo(function DialLine({
   sheet: Sheet;
 }): ReactNode {
   const { ink, ahead, plate, onAhead } = useColours();
-  const [faced = Infinity, ...beyond] = useCrossings().map(
+  const [faced = Infinity, ...beyond] = useLineAhead().crossings.map(
     ({ distanceM }) => distanceM * pointsPerM,
   );
   const line = (width: number, length: number): ViewStyle[] => [

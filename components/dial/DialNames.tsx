@@ -6,7 +6,7 @@ import Svg, { Text } from 'react-native-svg';
 import { centred } from '@/components/dial/Layer';
 import { FONTS, TYPE, useColours } from '@/components/theme/tokens';
 import { useCompass } from '@/hooks/useCompass';
-import { useCrossings, useSteadyHeading } from '@/hooks/useDial';
+import { useLineAhead } from '@/hooks/useLineAhead';
 import { useLocalName } from '@/hooks/useSettings';
 import {
   type Lettering,
@@ -31,11 +31,10 @@ function useFontSize(): number {
 function useFacedTag(scene: DialScene): (Lettering & { id: string }) | null {
   const nameOf = useLocalName();
   const fontSize = useFontSize();
-  const crossings = useCrossings();
-  const headingDeg = useSteadyHeading();
+  const { crossings, steadyDeg } = useLineAhead();
   if (crossings.length === 0) return null;
   const { townland } = crossings[0];
-  return { id: townland.id, ...tagOf(scene, crossings, headingDeg, nameOf(townland), fontSize) };
+  return { id: townland.id, ...tagOf(scene, crossings, steadyDeg, nameOf(townland), fontSize) };
 }
 
 /** The faced townland's name, on a yellow plate at its boundary or else at the rim. */
@@ -61,20 +60,19 @@ export function FacedTag({ scene }: { scene: DialScene }): ReactNode {
 interface Props {
   scene: DialScene;
   heading: SharedValue<number>;
-  showsFacing: boolean;
 }
 
 /** The neighbours' names, where they fit. */
-export function DialNames({ scene, heading, showsFacing }: Props): ReactNode {
+export function DialNames({ scene, heading }: Props): ReactNode {
   const nameOf = useLocalName();
   const fontSize = useFontSize();
-  const headingDeg = useSteadyHeading();
+  const { steadyDeg } = useLineAhead();
   const tag = useFacedTag(scene);
   const currentId = useCompass(({ dialPlace }) => dialPlace?.current?.id);
   const names = namesOf(scene, nameOf, fontSize);
-  const taken = showsFacing && tag ? [tag] : [];
-  const colouredIds = [currentId, taken[0]?.id];
-  return namesThatFit(scene, names, headingDeg, taken, colouredIds).map((name) => (
+  const taken = tag ? [tag] : [];
+  const colouredIds = [currentId, tag?.id];
+  return namesThatFit(scene, names, steadyDeg, taken, colouredIds).map((name) => (
     <Name
       key={name.id}
       {...sizeOf(name)}
