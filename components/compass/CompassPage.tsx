@@ -21,6 +21,7 @@ import { useManifest } from '@/hooks/useDevice';
 import { useDialHeading } from '@/hooks/useDialHeading';
 import { useGuideControl } from '@/hooks/useGuide';
 import { useHeights } from '@/hooks/useHeights';
+import { LineAheadProvider } from '@/hooks/useLineAhead';
 import { useLocation } from '@/hooks/useLocation';
 import { useSetting, useStrings } from '@/hooks/useSettings';
 import { useTopOnChange } from '@/hooks/useTopOnChange';
@@ -77,8 +78,8 @@ export function CompassPage({ onHelp }: { onHelp: () => void }): ReactNode {
     figure: sizes.room > 0 && (
       <View key="figure" style={styles.gapAfter}>
         {!isFigureDue ? (
-<View style={{ height: figureHeight }} />
-) : showsView ? (
+          <View style={{ height: figureHeight }} />
+        ) : showsView ? (
           <ViewFigure width={width} height={figureHeight} cardHeight={caption} heading={heading} />
         ) : (
           <>
@@ -102,8 +103,10 @@ export function CompassPage({ onHelp }: { onHelp: () => void }): ReactNode {
   };
   return (
     <Page ref={page} contentContainerStyle={styles.page} onLayout={measure('room')}>
-      {order.map((name) => parts[name])}
-      {showsFacing && <Beyond />}
+      <LineAheadProvider isFacing={showsFacing}>
+        {order.map((name) => parts[name])}
+        <Beyond />
+      </LineAheadProvider>
     </Page>
   );
 }

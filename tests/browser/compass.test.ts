@@ -87,7 +87,7 @@ test('the longest names fit 320 px at twice the text size', async () => {
       text.getBoundingClientRect().right > 320 || text.scrollWidth > text.clientWidth + 1;
     return { count: texts.length, spilled: texts.filter(spills).map((text) => text.textContent) };
   });
-  expect(overflowing).toEqual({ count: 7, spilled: [] });
+  expect(overflowing).toEqual({ count: 8, spilled: [] });
 });
 
 test.each(['light', 'dark'])(

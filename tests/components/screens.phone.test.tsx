@@ -167,7 +167,7 @@ test('Settings shows the versions and credits, and replays the tour', async () =
 
 test('an unexpected error shows a screen whose retry brings the compass back', async () => {
   jest.spyOn(console, 'error').mockImplementation(() => {});
-  const broken = jest.spyOn(readoutModule, 'Readout').mockImplementation(() => {
+  const broken = jest.spyOn(readoutModule, 'GridReference').mockImplementation(() => {
     throw new Error('Unexpected');
   });
   const { fix } = await renderApp();
