@@ -1,29 +1,30 @@
 import { memo, type ReactNode } from 'react';
 import { G, Path, Rect } from 'react-native-svg';
 
+import { useColours } from '@/components/theme/tokens';
 import { useViewColours } from '@/components/theme/viewColours';
 import { PanelArt } from '@/components/view/PanelArt';
+import { useLandView } from '@/hooks/useLandView';
 import { groupBy } from '@/utils/general/groups';
-import { type Panel, PATH_SCALE } from '@/utils/view/picture/panel';
+import { PANEL_DEG, panelAtSlot, TAPE_HEIGHT } from '@/utils/view/picture/canvas';
+import { PATH_SCALE } from '@/utils/view/picture/panel';
 
 const VEIL_OPACITY = 0.08;
 const FORM_LINE_OPACITY = 0.17;
 const LINES = { boundary: 0.6, fineRidge: 0.7, boldRidge: 1.3 };
 
 interface Props {
-  panel: Panel;
   slot: number;
   panelWidth: number;
   height: number;
   currentId?: string;
 }
 
-export const GroundPanel = memo(function GroundPanel({
-  panel,
-  currentId,
-  ...frame
-}: Props): ReactNode {
+export const GroundPanel = memo(function GroundPanel({ currentId, ...frame }: Props): ReactNode {
   const colours = useViewColours();
+  const { sign, onSignMuted } = useColours();
+  const panel = useLandView(({ panels }) => panels[panelAtSlot(frame.slot)]);
+  if (!panel) return null;
   // By id, so that a townland keeps its colour as the walker moves.
   const fillOf = (id: string): string =>
     id === currentId
@@ -60,6 +61,16 @@ export const GroundPanel = memo(function GroundPanel({
         ))}
         <Path d={panel.sky} fill={colours.sky} {...line(colours.ridge, LINES.boldRidge)} />
       </G>
+      <Rect width="100%" height={TAPE_HEIGHT * PATH_SCALE} fill={sign} />
+      <Path d={ticksOf(frame.panelWidth)} {...line(onSignMuted, 1)} />
     </PanelArt>
   );
 });
+
+/** One for each degree: the dial's ring, unrolled along the top. */
+function ticksOf(panelWidth: number): string {
+  return Array.from({ length: PANEL_DEG + 1 }, (_, degrees) => {
+    const x = Math.round((degrees * panelWidth * PATH_SCALE) / PANEL_DEG);
+    return `M${x} ${TAPE_HEIGHT * PATH_SCALE}v${(degrees % 5 ? -3 : -6) * PATH_SCALE}`;
+  }).join('');
+}

@@ -5,7 +5,7 @@ import type { SharedValue } from 'react-native-reanimated';
 
 import { IconAction } from '@/components/common/Action';
 import { Type } from '@/components/common/Type';
-import { GUTTER, RADIUS } from '@/components/theme/tokens';
+import { GUTTER, RADIUS, useColours } from '@/components/theme/tokens';
 import { useViewColours } from '@/components/theme/viewColours';
 import { GuideInView } from '@/components/view/GuideInView';
 import { SightLine } from '@/components/view/SightLine';
@@ -16,7 +16,7 @@ import { useDrawnView, useLandView, useViewActions } from '@/hooks/useLandView';
 import { useStrings } from '@/hooks/useSettings';
 import { useTurnControls } from '@/hooks/useTurnControls';
 import { viewStrings } from '@/utils/strings/view';
-import { PANEL_DEG, panelWidthOf, type Size } from '@/utils/view/picture/canvas';
+import { PANEL_DEG, panelWidthOf, type Size, TAPE_HEIGHT } from '@/utils/view/picture/canvas';
 import type { Sight } from '@/utils/view/picture/sights';
 import { viewPlaceOf } from '@/utils/view/viewPlace';
 
@@ -28,14 +28,15 @@ export function LandView({
 }: Size & { heading: SharedValue<number> }): ReactNode {
   const strings = useStrings(viewStrings);
   const { sky } = useViewColours();
+  const { sign } = useColours();
   const [listed, setListed] = useState<Sight[] | null>(null);
   const { tapAt, listInView } = useViewActions();
   const lineUpBy = useLineUpBy();
   const controls = useTurnControls(strings.view, lineUpBy);
   useDrawnView({ width, height });
   const hasPlace = useCompass((state) => viewPlaceOf(state) !== null);
-  const { isDrawn, hasFailed } = useLandView(({ picture, hasFailed }) => ({
-    isDrawn: picture !== null,
+  const { isDrawn, hasFailed } = useLandView(({ panels, hasFailed }) => ({
+    isDrawn: panels.length > 0,
     hasFailed,
   }));
   const wait = !hasPlace
@@ -58,7 +59,8 @@ export function LandView({
   return (
     <View testID="view" style={[styles.frame, { width, height, backgroundColor: sky }]}>
       <View aria-hidden style={[StyleSheet.absoluteFill, styles.inert]}>
-        <Strip width={width} height={height} heading={heading} />
+        <View style={{ height: TAPE_HEIGHT, backgroundColor: sign }} />
+        {hasPlace && <Strip width={width} height={height} heading={heading} />}
         <SightLine />
         <GuideInView width={width} heading={heading} />
       </View>

@@ -3,10 +3,15 @@ import type { Work } from '@/utils/general/work';
 /** Short enough that a frame, a tap or a fix never waits long. */
 const SLICE_MS = 14;
 
-export type Run = <T>(work: Work<T>) => Promise<T>;
+export interface Slicing {
+  run<T>(work: Work<T>): Promise<T>;
+  /** Lets other tasks run. */
+  pause(): Promise<void>;
+  stop(): void;
+}
 
 /** Runs works a slice at a time, one after another. Once stopped, none of them ever settles. */
-export function startSlicing(): { run: Run; stop(): void } {
+export function startSlicing(): Slicing {
   let isStopped = false;
   let timer: ReturnType<typeof setTimeout> | undefined;
   const pause = (): Promise<void> =>
@@ -23,6 +28,7 @@ export function startSlicing(): { run: Run; stop(): void } {
         }
       }
     },
+    pause,
     stop() {
       isStopped = true;
       clearTimeout(timer);

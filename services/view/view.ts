@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Database } from '@/services/database/Database';
 import { logError } from '@/services/diagnostics/errorLog';
-import { type Run, startSlicing } from '@/services/view/inSlices';
+import { type Slicing, startSlicing } from '@/services/view/inSlices';
 import { loadPanorama } from '@/services/view/loadPanorama';
 import { turnDeg } from '@/utils/compass/heading';
 import type { Names } from '@/utils/data/townland';
@@ -15,8 +15,9 @@ import {
   PANELS_IN_VIEW,
   type Size,
 } from '@/utils/view/picture/canvas';
+import type { Label } from '@/utils/view/picture/labels';
 import { drawPanel, type Panel } from '@/utils/view/picture/panel';
-import { type Picture, pictureOf } from '@/utils/view/picture/picture';
+import { labelsOnPanel, type Picture, pictureOf } from '@/utils/view/picture/picture';
 import type { Sight } from '@/utils/view/picture/sights';
 
 /** The model's samples are 90 m apart, so a shorter move changes little. */
@@ -33,8 +34,9 @@ export interface Subject extends Size {
 
 export interface ViewState {
   picture: Picture | null;
-  /** By index. Those in view come with the picture, and the rest follow. */
+  /** These two go by panel. They change one at a time, those in view first, so no render is long. */
   panels: (Panel | undefined)[];
+  labels: (Label[] | undefined)[];
   tapped: Sight | null;
   hasFailed: boolean;
 }
@@ -46,29 +48,38 @@ export interface ViewService {
   tap(sight: Sight | null): void;
 }
 
-const BLANK: ViewState = { picture: null, panels: [], tapped: null, hasFailed: false };
+const BLANK: ViewState = { picture: null, panels: [], labels: [], tapped: null, hasFailed: false };
 
 /** Keeps the View's picture. `headingDeg` says which panels are wanted first. */
 export function createViewService(db: Database, headingDeg: () => number): ViewService {
   const store = createStore<ViewState>(() => BLANK);
   let last: Subject | null = null;
-  let slicing: ReturnType<typeof startSlicing> | null = null;
+  let slicing: Slicing | null = null;
   let isWhole = false;
 
-  async function draw(subject: Subject, run: Run): Promise<void> {
+  async function draw(subject: Subject, { run, pause }: Slicing): Promise<void> {
     const canvas = canvasOf(await loadPanorama(db, subject.from, run), subject);
-    const picture = await run(pictureOf(canvas, subject.currentId, subject.nameOf));
     const awayDeg = (index: number): number =>
       Math.abs(turnDeg(headingDeg(), (index + 0.5) * PANEL_DEG));
-    const waiting = Array.from({ length: PANEL_COUNT }, (_, index) => index);
-    const panels = [...store.getState().panels];
-    while (waiting.length > 0) {
-      const index = waiting.sort((a, b) => awayDeg(b) - awayDeg(a)).pop()!;
-      panels[index] = await run(drawPanel(canvas, index));
-      const doneCount = PANEL_COUNT - waiting.length;
-      if (doneCount === PANELS_IN_VIEW + 1)
-        store.setState({ ...BLANK, picture, panels: [...panels] });
-      else if (doneCount > PANELS_IN_VIEW) store.setState({ panels: [...panels] });
+    const order = Array.from({ length: PANEL_COUNT }, (_, index) => index).sort(
+      (a, b) => awayDeg(a) - awayDeg(b),
+    );
+    const inView = order.slice(0, PANELS_IN_VIEW + 1);
+    const put = <T>(list: T[], index: number, item: T): T[] =>
+      Object.assign([...list], { [index]: item });
+    async function showPanel(index: number): Promise<void> {
+      const panel = await run(drawPanel(canvas, index));
+      store.setState(({ panels }) => ({ panels: put(panels, index, panel), hasFailed: false }));
+    }
+
+    for (const index of inView) await showPanel(index);
+    const picture = await run(pictureOf(canvas, subject.currentId, subject.nameOf));
+    store.setState({ picture, tapped: null });
+    for (const index of order) {
+      if (!inView.includes(index)) await showPanel(index);
+      await pause();
+      const own = labelsOnPanel(picture, index);
+      store.setState(({ labels }) => ({ labels: put(labels, index, own) }));
     }
     isWhole = true;
     slicing = null;
@@ -91,7 +102,7 @@ export function createViewService(db: Database, headingDeg: () => number): ViewS
       if (movedM >= ELSEWHERE_M || last?.width !== subject.width) store.setState(BLANK);
       [last, isWhole, slicing] = [subject, false, startSlicing()];
       const own = slicing;
-      draw(subject, own.run).catch((error) => {
+      draw(subject, own).catch((error) => {
         logError('Drawing the View', error);
         if (slicing !== own) return;
         stop();

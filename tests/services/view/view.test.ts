@@ -25,7 +25,7 @@ function start() {
   return { ...view, query, state: view.store.getState };
 }
 
-test('the panels in view come with the picture, and the rest follow', async () => {
+test('the panels in view come before the picture, and the rest follow', async () => {
   const { show, store, state } = start();
   const drawn = [];
   store.subscribe(
@@ -36,6 +36,7 @@ test('the panels in view come with the picture, and the rest follow', async () =
   await wait(100);
   expect(drawn[0]).toEqual([2, 3, 4]);
   expect(state().panels.filter(Boolean)).toHaveLength(12);
+  expect(new Set(state().labels.flat())).toEqual(new Set(state().picture.labels));
 });
 
 test('it is drawn again after 40 m, and the last picture stays until then', async () => {

@@ -42,6 +42,10 @@ export function* pictureOf(
   return { canvas, slices, ahead, labels: yield* placeLabels(canvas, slices, nameOf) };
 }
 
+export function labelsOnPanel({ canvas, labels }: Picture, index: number): Label[] {
+  return labels.filter(({ sight }) => Math.floor(sight.x / canvas.panelWidth) === index);
+}
+
 /** With no other townland in sight, the furthest ground is the walker's own, or water. */
 function skylineSight(canvas: Canvas, column: number): Sight {
   const y = canvas.yAt(canvas.panorama.horizons[column], VIEW_REACH_M);
