@@ -2,6 +2,7 @@ import { useCallback } from 'react';
 import { useStore } from 'zustand';
 
 import { useApp } from '@/hooks/useApp';
+import { nameIn } from '@/utils/data/localName';
 import type { Names } from '@/utils/data/townland';
 import type { Bilingual } from '@/utils/strings/bilingual';
 import type { Settings } from '@/utils/userData/settings';
@@ -22,5 +23,5 @@ export function useStrings<T>(table: Bilingual<T>): T {
 /** For the few places that have room for one name: the one in the interface language, if there is one. */
 export function useLocalName(): (names: Names) => string {
   const [language] = useSetting('uiLanguage');
-  return useCallback(({ nameEn, nameGa }) => (language === 'ga' && nameGa) || nameEn, [language]);
+  return useCallback((names) => nameIn(language, names), [language]);
 }

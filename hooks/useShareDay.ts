@@ -1,9 +1,6 @@
 import { useApp } from '@/hooks/useApp';
-import { useSetting, useStrings } from '@/hooks/useSettings';
+import { useSetting } from '@/hooks/useSettings';
 import { useShareText } from '@/hooks/useShareText';
-import { formatDate } from '@/utils/general/format';
-import { commonStrings } from '@/utils/strings/common';
-import { historyStrings } from '@/utils/strings/history';
 import { dayText } from '@/utils/userData/dayText';
 
 /** Reads the day afresh, since the list may have loaded only part of it. */
@@ -13,13 +10,11 @@ export function useShareDay(): [
 ] {
   const { visitLog } = useApp();
   const [language] = useSetting('uiLanguage');
-  const { dayHeading } = useStrings(historyStrings);
-  const { county } = useStrings(commonStrings);
   const [shareText, feedback] = useShareText();
 
   async function share(localDate: string): Promise<void> {
     const visits = await visitLog.on(localDate);
-    if (visits) shareText(dayText(dayHeading(formatDate(localDate, language)), visits, county));
+    if (visits) shareText(dayText(localDate, visits, language));
   }
   return [share, feedback];
 }

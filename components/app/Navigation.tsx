@@ -14,7 +14,6 @@ import { SetLocationScreen } from '@/components/setLocation/SetLocationScreen';
 import { navigationTheme } from '@/components/theme/ThemeProvider';
 import { useColours } from '@/components/theme/tokens';
 import { useStrings } from '@/hooks/useSettings';
-import { commonStrings } from '@/utils/strings/common';
 import { detailStrings } from '@/utils/strings/detail';
 import { searchStrings } from '@/utils/strings/search';
 import { setLocationStrings } from '@/utils/strings/setLocation';
@@ -22,14 +21,12 @@ import { setLocationStrings } from '@/utils/strings/setLocation';
 const Stack = createNativeStackNavigator<StackRoutes>();
 
 export function Navigation(): ReactNode {
-  const common = useStrings(commonStrings);
   const { title: setLocation } = useStrings(setLocationStrings);
   return (
-    // The page's title stays the app's name, so that a browser's history holds no places.
     <NavigationContainer
       linking={LINKING}
       theme={navigationTheme(useColours())}
-      documentTitle={{ formatter: () => common.appName }}
+      documentTitle={{ enabled: false }}
     >
       <Stack.Navigator
         screenOptions={{ header: ({ options }) => <StackHeader title={options.title ?? ''} /> }}

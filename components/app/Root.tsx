@@ -14,6 +14,7 @@ import { AppContext, useStartedApp } from '@/hooks/useApp';
 import { useRelaunch } from '@/hooks/useDevice';
 import { useDataFailure } from '@/hooks/useFailures';
 import { useFinishTour } from '@/hooks/useLocation';
+import { usePageLanguage } from '@/hooks/usePageLanguage';
 import { useSetting } from '@/hooks/useSettings';
 import type { App } from '@/services/app';
 
@@ -59,6 +60,7 @@ function Screens(): ReactNode {
   const failure = useDataFailure();
   const finishTour = useFinishTour();
   const [isTourSeen] = useSetting('tourSeen');
+  usePageLanguage();
   if (failure) return <FailureScreen kind={failure} onRetry={relaunch} />;
   return (
     <>

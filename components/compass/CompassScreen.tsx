@@ -14,8 +14,8 @@ import { useDialShown } from '@/hooks/useCompass';
 import { useKeepAwake } from '@/hooks/useKeepAwake';
 import { useLocation } from '@/hooks/useLocation';
 import { WAKES_PULSE } from '@/hooks/usePulse';
-import { useStrings } from '@/hooks/useSettings';
-import { joinParts } from '@/utils/general/format';
+import { useSetting, useStrings } from '@/hooks/useSettings';
+import { bothNamesIn } from '@/utils/data/localName';
 import { livePlaceOf } from '@/utils/location/locationState';
 import { commonStrings } from '@/utils/strings/common';
 import { compassStrings } from '@/utils/strings/compass';
@@ -23,6 +23,7 @@ import { compassStrings } from '@/utils/strings/compass';
 export function CompassScreen(): ReactNode {
   const strings = useStrings(compassStrings);
   const { compass: title } = useStrings(commonStrings);
+  const [language] = useSetting('uiLanguage');
   const [sheet, setSheet] = useState<'menu' | 'help' | null>(null);
   const isFocused = useIsFocused();
   useDialShown(isFocused);
@@ -30,7 +31,7 @@ export function CompassScreen(): ReactNode {
   useAnnouncement(
     useLocation((state) => {
       const current = state.isForeground && livePlaceOf(state)?.current;
-      return current ? strings.nowIn(joinParts([current.nameEn, current.nameGa], ', ')) : null;
+      return current ? strings.nowIn(bothNamesIn(language, current)) : null;
     }),
   );
 

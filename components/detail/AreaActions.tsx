@@ -5,7 +5,7 @@ import { Action } from '@/components/common/Action';
 import { Notice } from '@/components/common/Notice';
 import { GuideButton } from '@/components/guide/GuideButton';
 import { useGoTo } from '@/hooks/useGoTo';
-import { useLocalName, useSetting, useStrings } from '@/hooks/useSettings';
+import { useSetting, useStrings } from '@/hooks/useSettings';
 import { useShareText } from '@/hooks/useShareText';
 import type { AreaDetail } from '@/services/townlands/areas';
 import { shareLineOf } from '@/utils/detail/shareLine';
@@ -16,7 +16,6 @@ export function AreaActions({ area }: { area: AreaDetail }): ReactNode {
   const { showOnMap } = useStrings(detailStrings);
   const { share: shareLabel } = useStrings(shareStrings);
   const [language] = useSetting('uiLanguage');
-  const nameOf = useLocalName();
   const goTo = useGoTo();
   const [share, feedback] = useShareText();
   return (
@@ -27,7 +26,7 @@ export function AreaActions({ area }: { area: AreaDetail }): ReactNode {
           <Action label={showOnMap} onPress={() => goTo.map(area.id)} />
         </View>
         <View style={styles.grow}>
-          <Action label={shareLabel} onPress={() => share(shareLineOf(area, language, nameOf))} />
+          <Action label={shareLabel} onPress={() => share(shareLineOf(area, language))} />
         </View>
       </View>
       {feedback && <Notice icon="information-outline" text={feedback} />}

@@ -90,8 +90,8 @@ test('a screen reader hears each townland once, and nothing of turning or a brie
   await fix(at(-400, 0));
   await pass(3000);
   expect(device.announce.mock.calls.flat()).toEqual([
-    'Now in Ballylar, An Baile Láir',
-    'Now in Westfield, An Mhóin Mhór',
+    'Now in Ballylar (An Baile Láir)',
+    'Now in Westfield (An Mhóin Mhór)',
   ]);
 });
 

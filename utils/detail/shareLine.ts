@@ -1,7 +1,7 @@
 import type { AreaDetail, AreaLink } from '@/services/townlands/areas';
 import { formatDegrees } from '@/utils/coordinates/degrees';
-import type { Level, Names } from '@/utils/data/townland';
-import { joinParts } from '@/utils/general/format';
+import { bothNamesIn, nameIn } from '@/utils/data/localName';
+import type { Level } from '@/utils/data/townland';
 import { groupBy } from '@/utils/general/groups';
 import type { Language } from '@/utils/strings/bilingual';
 import { commonStrings } from '@/utils/strings/common';
@@ -11,7 +11,6 @@ import { detailStrings } from '@/utils/strings/detail';
 export function shareLineOf(
   area: Pick<AreaDetail, 'level' | 'nameEn' | 'nameGa' | 'hierarchy' | 'inside'>,
   language: Language,
-  nameOf: (names: Names) => string,
 ): string {
   const { and, cited } = detailStrings[language];
   const withLevel = (name: string, level: Level): string =>
@@ -19,13 +18,11 @@ export function shareLineOf(
   const cite = (link: AreaLink): string =>
     link.level === 'county'
       ? commonStrings[language].county({ countyEn: link.nameEn, countyGa: link.nameGa })
-      : withLevel(nameOf(link), link.level);
+      : withLevel(nameIn(language, link), link.level);
 
-  const name = nameOf(area);
-  const otherName = [area.nameEn, area.nameGa].find((other) => other !== name);
   const levels = [...groupBy(area.hierarchy, ({ level }) => level).values()];
   const address = [
-    withLevel(joinParts([name, otherName && `(${otherName})`], ' '), area.level),
+    withLevel(bothNamesIn(language, area), area.level),
     ...levels.map((links) => links.map(cite).join(` ${and} `)),
   ];
   return `${address.join(', ')}: ${formatDegrees(area.inside)}`;

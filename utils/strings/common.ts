@@ -1,3 +1,4 @@
+import { nameIn } from '@/utils/data/localName';
 import type { CountyNames } from '@/utils/data/townland';
 import { bilingual } from '@/utils/strings/bilingual';
 
@@ -25,7 +26,8 @@ export const commonStrings = bilingual(
   {
     appName: 'Compás na mBailte Fearainn',
     compass: 'Compás',
-    back: 'Siar',
+    // "Siar" is also west.
+    back: 'Ar ais',
     close: 'Dún',
     loading: 'Á lódáil…',
     tryAgain: 'Bain triail eile as',
@@ -39,7 +41,7 @@ export const commonStrings = bilingual(
     },
     boundaryEstimated: 'Teorainn mheasta',
     // "Contae" would need the genitive, which the data lacks.
-    county: ({ countyEn, countyGa }) => countyGa ?? countyEn ?? '',
+    county: ({ countyEn, countyGa }) => nameIn('ga', { nameEn: countyEn ?? '', nameGa: countyGa }),
     sampleData: 'Sonraí samplacha',
     sampleDataHelp: 'Oileán cumtha é seo. Chun Éire a fháil, rith “npm run data” agus tú ar líne.',
   },

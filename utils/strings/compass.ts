@@ -76,9 +76,9 @@ export const compassStrings = bilingual(
     compassMode: 'Mód compáis',
     compassModeHelp: 'Múch é chun gach comharsa a liostú',
     search: 'Cuardaigh áit',
-    youAreIn: 'Seo an áit a bhfuil tú',
-    nearBoundary: (name) => `Gar don teorainn le ${name}`,
-    nowIn: (name) => `Baile fearainn anois: ${name}`,
+    youAreIn: 'Tá tú anseo',
+    nearBoundary: (name) => `Gar don teorainn: ${name}`,
+    nowIn: (name) => `Tá tú anseo anois: ${name}`,
     facing: 'Os do chomhair',
     facingLastKnown: 'Os do chomhair, an treo is déanaí',
     lastKnownHeading: 'An treo is déanaí',
@@ -89,14 +89,15 @@ export const compassStrings = bilingual(
     watersEdge: (distance) => `Tá bruach an uisce ${distance} uait`,
     townlandsEdge: (distance) => `Tá uisce nó talamh gan mhapáil ${distance} uait`,
     beyond: 'Níos faide anonn',
-    nothingBeyond: 'Níl baile fearainn taobh thall de laistigh de 3 km',
+    nothingBeyond: 'Níl baile fearainn eile sa treo seo laistigh de 3 km',
     nearest: 'An baile fearainn is gaire',
     neighbours: 'Comharsana',
     noNeighbours: 'Níl baile fearainn ar bith ag críochantacht leis seo.',
     noHeading: 'An tuaisceart ar barr',
     headingPoor: 'Níl an treo iontaofa',
     gridReference: 'Eangach na hÉireann',
-    points: ['T', 'TO', 'O', 'DO', 'D', 'DI', 'I', 'TI'],
+    // East and west come first: oirthuaisceart, oirdheisceart, iardheisceart, iarthuaisceart.
+    points: ['T', 'OT', 'O', 'OD', 'D', 'ID', 'I', 'IT'],
     pointNames: [
       'ó thuaidh',
       'soir ó thuaidh',
@@ -120,7 +121,7 @@ export const compassStrings = bilingual(
       ],
       [
         'Léigh an diail',
-        'Tá tusa sa lár, sa bhaile fearainn uaine. Is é an ceann buí atá os do chomhair, agus teorainn eile is ea gach ponc ar an líne. Uisce atá sa ghorm, agus uisce nó talamh gan bhaile fearainn atá sa liath. Tomhaistear an treo ón bhfíorthuaisceart.',
+        'Tá tusa sa lár, sa bhaile fearainn uaine. Is é an ceann buí atá os do chomhair, agus teorainn eile is ea gach ponc ar an líne. Uisce atá sa ghorm, agus uisce nó talamh nach bhfuil in aon bhaile fearainn atá sa liath. Seasann T, O, D agus I don tuaisceart, don oirthear, don deisceart agus don iarthar. Tomhaistear an treo ón bhfíorthuaisceart.',
       ],
       [
         'Féach níos géire',
@@ -132,7 +133,7 @@ export const compassStrings = bilingual(
       ],
       [
         'An Radharc',
-        'Tarraingíonn sé an talamh romhat, agus na hairde méadaithe, agus ainmníonn sé taobh an chnoic atá ar líne an radhairc. Tapáil talamh nó mullach ar bith chun é sin a ainmniú. Mura luíonn sé le fíor na spéire, tarraing ina áit é. Ní thaispeántar crainn, foirgnimh ná talamh atá níos faide ná 20 km uait.',
+        'Tarraingíonn sé an talamh romhat, agus a airde méadaithe, agus ainmníonn sé taobh an chnoic atá ar líne an radhairc. Tapáil talamh nó mullach ar bith chun é sin a ainmniú. Mura luíonn sé le fíor na spéire, tarraing go dtí an áit cheart é. Ní thaispeántar crainn, foirgnimh ná talamh atá níos faide ná 20 km uait.',
       ],
       [
         'Treoraigh ann mé',

@@ -30,8 +30,7 @@ export const creditStrings = bilingual<Record<Source, Wording>>(
   {
     sample: {
       name: 'Sampla Uí Bhreasail',
-      terms:
-        'Oileán samhailteach. Is cumadóireacht iad na hainmneacha, na teorainneacha agus na cnoic.',
+      terms: 'Oileán cumtha. Ní ann do na hainmneacha, do na teorainneacha ná do na cnoic.',
     },
     townlands: {
       name: 'Bailte fearainn: OpenStreetMap, trí townlands.ie',

@@ -10,7 +10,7 @@ export const diagnosticsStrings = bilingual(
   },
   {
     title: 'Diagnóisic',
-    help: 'Staid na mbraiteoirí agus earráidí le déanaí, i mBéarla, chun fadhb a thuairisciú. Ní luaitear suíomh ná baile fearainn.',
+    help: 'Staid na mbraiteoirí agus na hearráidí is déanaí, i mBéarla, chun fadhb a thuairisciú. Ní luaitear suíomh ná baile fearainn.',
     copy: 'Cóipeáil',
     copied: 'Cóipeáilte. Greamaigh i do thuairisc é.',
     notCopied: 'Níorbh fhéidir é a chóipeáil. Roghnaigh an téacs thíos ina ionad sin.',

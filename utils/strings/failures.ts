@@ -41,11 +41,11 @@ export const failureStrings = bilingual(
     blocking: {
       damaged: {
         title: 'Athshuiteáil an aip',
-        body: 'Tá damáiste déanta do shonraí na mbailte fearainn. Bain triail eile as ar dtús, mar imíonn do stair leis an aip.',
+        body: 'Tá damáiste déanta do shonraí na mbailte fearainn. Bain triail eile as ar dtús, mar scriostar do stair má bhaineann tú an aip.',
       },
       noRoom: {
         title: 'Déan spás ar an bhfón',
-        body: 'Níl spás ar an bhfón do shonraí na mbailte fearainn. Déan thart ar 100 MB de spás agus bain triail eile as. Coinnigh an aip, mar imíonn do stair léi.',
+        body: 'Níl spás ar an bhfón do shonraí na mbailte fearainn. Déan thart ar 100 MB de spás agus bain triail eile as. Coinnigh an aip, mar scriostar do stair má bhaineann tú í.',
       },
       notFetched: {
         title: 'Níor críochnaíodh an íoslódáil',
@@ -53,7 +53,7 @@ export const failureStrings = bilingual(
       },
       insecure: {
         title: 'Tá seoladh slán ag teastáil',
-        body: 'Ní thugann brabhsálaithe do shuíomh ná stóras ach do láithreáin shlána. Oscail an aip ag seoladh a thosaíonn le https.',
+        body: 'Ní cheadaíonn brabhsálaithe suíomh ná stóras ach do láithreáin shlána. Oscail an aip ag seoladh a thosaíonn le https.',
       },
       inUse: {
         title: 'Ar oscailt i gcluaisín eile',
@@ -66,12 +66,12 @@ export const failureStrings = bilingual(
     },
     storage: {
       corrupt:
-        'Bhí damáiste déanta do do stair. Cuireadh ar leataobh í, agus coinníodh ar féidir a léamh di. B’fhéidir go bhfuil an taifeadadh múchta anois: féach Stair.',
+        'Bhí damáiste déanta do do stair. Cuireadh ar leataobh í, agus coinníodh an méid di a bhí inléite. B’fhéidir go bhfuil an taifeadadh múchta anois: féach ar an Stair.',
       locked:
         'Tá an stair agus na socruithe in úsáid in áit eile, mar sin níl athruithe á sábháil.',
       newer:
-        'Shábháil leagan níos nuaí an stair agus na socruithe. Nuashonraigh an aip chun iad a úsáid.',
-      full: 'Tá an stóras lán. Tá gach ar sábháladh slán, agus sábhálfar cuairteanna agus socruithe nua nuair a bheidh spás ann.',
+        'Is leagan níos nuaí a shábháil an stair agus na socruithe. Nuashonraigh an aip chun iad a úsáid.',
+      full: 'Tá an stóras lán. Tá gach rud a sábháladh slán, agus sábhálfar cuairteanna agus socruithe nua nuair a bheidh spás ann.',
       failed: 'Níorbh fhéidir an stair nó na socruithe a léamh nó a shábháil.',
     },
   },

@@ -10,7 +10,7 @@ export const guideStrings = bilingual(
   },
   {
     start: 'Treoraigh ann mé',
-    end: 'Stop den treorú',
+    end: 'Stad den treorú',
     caution: 'Líne dhíreach í, ní cead slí',
     waiting: 'Ag fanacht le do shuíomh',
     arrived: 'Tá ceann scríbe bainte amach agat',

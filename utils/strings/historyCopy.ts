@@ -48,7 +48,11 @@ export const copyStrings = bilingual(
     notSaved:
       'Níorbh fhéidir an chóip a dhéanamh. Cinntigh go bhfuil spás saor ann, agus bain triail eile as.',
     restored: 'Athchóirithe',
-    counts: { added: 'Cuairteanna nua', extended: 'Fadaithe', unchanged: 'Anseo cheana' },
+    counts: {
+      added: 'Cuairteanna nua',
+      extended: 'Cuairteanna ar cuireadh leo',
+      unchanged: 'Anseo cheana',
+    },
     notRestored: 'Níor athraíodh aon rud',
     row: 'Ró',
     causes: {
@@ -65,7 +69,7 @@ export const copyStrings = bilingual(
       empty: 'Tá an chill seo folamh.',
       long: 'Tá an chill seo rófhada.',
       accents: 'Tá na sínte fada millte. Úsáid an bhunchóip, nó sábháil an comhad mar “CSV UTF-8”.',
-      id: 'Ní aitheantóir é seo a scríobh an aip. Úsáid an bhunchóip.',
+      id: 'Ní hí an aip a scríobh an t-aitheantóir seo. Úsáid an bhunchóip.',
       repeated: 'Tá an t-aitheantóir céanna ag cuairt eile.',
       time: 'Ní mór é a scríobh mar seo: 2027-06-20T10:00:00Z. Úsáid an bhunchóip, nó oscail an colún seo mar théacs.',
       order: 'Tá sé níos luaithe ná “First seen”.',

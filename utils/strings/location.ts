@@ -37,29 +37,29 @@ export const locationStrings = bilingual(
   {
     banners: {
       locating: 'Do shuíomh á aimsiú…',
-      locationOff: 'Suíomh múchta — cumasaigh sna Socruithe é nó socraigh suíomh',
+      locationOff: 'Suíomh múchta — cuir ar siúl sna Socruithe é nó socraigh suíomh',
       approximateOnly:
-        'Níl ach do gharshuíomh á roinnt. Cuir an suíomh beacht ar siúl don aip seo i Socruithe an fhóin.',
+        'Níl ach do gharshuíomh á chomhroinnt. Cuir an suíomh beacht ar siúl don aip seo i Socruithe an fhóin.',
       simulated: 'Suíomh ionsamhlaithe',
-      outside: 'Lasmuigh den chlúdach',
+      outside: 'Lasmuigh de na bailte fearainn',
       tooVague: 'Níl do shuíomh cruinn go leor chun baile fearainn a ainmniú.',
       unreadable: 'Níorbh fhéidir sonraí na mbailte fearainn a léamh anseo.',
     },
     whyOutside: {
-      water: 'Tá tú ar an uisce, agus níl sé sin in aon bhaile fearainn.',
+      water: 'Tá tú ar uisce nach bhfuil in aon bhaile fearainn.',
       noneHere:
-        'Níl an talamh seo in aon bhaile fearainn. Níl aon cheann in áiteanna áirithe, lár Bhaile Átha Cliath mar shampla.',
+        'Níl an talamh seo in aon bhaile fearainn. Tá áiteanna ann nach bhfuil ceann ar bith iontu, lár Bhaile Átha Cliath mar shampla.',
       waterOrNone:
-        'Tá tú ar an uisce, nó in áit gan bhailte fearainn, lár Bhaile Átha Cliath mar shampla.',
+        'Tá tú ar uisce, nó in áit nach bhfuil bailte fearainn inti, lár Bhaile Átha Cliath mar shampla.',
       abroad: 'Níl tú in Éirinn.',
     },
     advice:
-      'Téigh áit a bhfuil radharc agat ar an spéir. Gan comhartha fóin, féadfaidh sé cúpla nóiméad a thógáil ar dtús.',
+      'Téigh go háit a bhfuil radharc agat ar an spéir. Mura bhfuil comhartha fóin agat, b’fhéidir go mbeidh ort fanacht cúpla nóiméad.',
     openSettings: 'Oscail na Socruithe',
     useMyLocation: 'Úsáid mo shuíomh',
     setLocation: 'Socraigh suíomh…',
     headingAccess: {
-      needed: 'Iarrann an brabhsálaí seo cead sula roinneann sé an compás.',
+      needed: 'Iarrann an brabhsálaí seo cead sula gcomhroinneann sé an compás.',
       allow: 'Cuir an compás ar siúl',
       refused:
         'Níor ceadaíodh an compás. Dún an brabhsálaí agus oscail arís é chun go n-iarrfar cead athuair.',

@@ -11,8 +11,7 @@ export const mapStrings = bilingual(
   {
     title: 'Léarscáil',
     locate: 'Láraigh ar mo shuíomh',
-    // "In" would change the name's first letters.
-    youAreIn: (name) => `Anseo: ${name}`,
+    youAreIn: (name) => `Tá tú anseo: ${name}`,
     someEstimated: 'Tá teorainneacha measta san áireamh',
     failed: 'Níorbh fhéidir an léarscáil a tharraingt. Oibríonn an compás agus an cuardach fós.',
   },

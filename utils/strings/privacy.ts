@@ -40,15 +40,15 @@ export const privacyStrings = bilingual(
       },
       location: {
         heading: 'Do shuíomh',
-        body: 'Úsáideann an aip do shuíomh agus an treo ina bhfuil an fón dírithe chun bailte fearainn a ainmniú, ar an bhfón féin. Déanann sí é sin fad atá sí ar oscailt. Agus an fón faoi ghlas, ní dhéanann sí é ach le linn siúlóide a thosaíonn tú féin. Críochnaíonn siúlóid nuair a stopann tú í, nó tar éis 12 uair an chloig. Is é polasaí an déantóra a bhaineann le seirbhís suímh an fhóin féin. Is féidir leat an cead a dhiúltú agus suíomh a shocrú de láimh.',
+        body: 'Úsáideann an aip do shuíomh agus an treo ina bhfuil an fón dírithe chun bailte fearainn a ainmniú, ar an bhfón féin. Déanann sí é sin fad atá sí ar oscailt. Agus an fón faoi ghlas, ní dhéanann sí é ach le linn siúlóide a thosaíonn tú féin. Críochnaíonn siúlóid nuair a chuireann tú deireadh léi, nó tar éis 12 uair an chloig. Is é polasaí an déantóra a bhaineann le seirbhís suímh an fhóin féin. Is féidir leat an cead a dhiúltú agus suíomh a shocrú de láimh.',
       },
       stored: {
         heading: 'An méid a stóráiltear',
-        body: 'Coinníonn do ghléas do shocruithe, aon suíomh a shocraíonn tú de láimh, agus do chuairteanna: an baile fearainn, an lá, agus an chéad uair agus an uair dheireanach a bhí tú ann. Chun cuairteanna a oibriú amach, coinníonn sé freisin na bailte fearainn agus na hamanna ón 15 nóiméad deiridh a taifeadadh. Ní stóráiltear do bhealach. Ar fhón, ní chuirtear aon chuid de seo i gcúltaca agus ní aistrítear chuig fón nua é.',
+        body: 'Coinníonn do ghléas do shocruithe, aon suíomh a shocraíonn tú de láimh, agus do chuairteanna: an baile fearainn, an lá, agus an chéad uair agus an uair dheireanach a bhí tú ann. Chun cuairteanna a ríomh, coinníonn sé freisin na bailte fearainn agus na hamanna ón 15 nóiméad deiridh a taifeadadh. Ní stóráiltear do bhealach. Ar fhón, ní chuirtear aon chuid de seo i gcúltaca agus ní aistrítear chuig fón nua é.',
       },
       shared: {
-        heading: 'An méid is féidir leat a roinnt',
-        body: 'Is féidir leat do stair a shábháil mar chomhad CSV, nó áit nó lá a roinnt. Ní tharlaíonn sé sin ach nuair a iarrann tú é, agus is tusa a roghnaíonn cá dtéann sé. Liostaíonn an Diagnóisic earráidí a tharla le déanaí agus staid na mbraiteoirí, gan suíomh ná baile fearainn a lua. Ní fhágann sí an aip ach amháin má chóipeálann tú í.',
+        heading: 'An méid is féidir leat a chomhroinnt',
+        body: 'Is féidir leat do stair a shábháil mar chomhad CSV, nó áit nó lá a chomhroinnt. Ní tharlaíonn sé sin ach nuair a iarrann tú é, agus is tusa a roghnaíonn cá dtéann sé. Liostaíonn an Diagnóisic na hearráidí is déanaí agus staid na mbraiteoirí, gan suíomh ná baile fearainn a lua. Ní fhágann sí an aip ach amháin má chóipeálann tú í.',
       },
       network: {
         heading: 'An t-idirlíon',
@@ -56,7 +56,7 @@ export const privacyStrings = bilingual(
       },
       deleting: {
         heading: 'Scriosadh',
-        body: 'Is féidir leat an taifeadadh a mhúchadh, cuairt a scriosadh nó iad go léir a scriosadh. Má bhaineann tú an aip, nó má ghlanann tú sonraí an láithreáin sa bhrabhsálaí, scriostar gach rud seachas na cóipeanna a shábháil tú nó a roinn tú.',
+        body: 'Is féidir leat an taifeadadh a mhúchadh, cuairt a scriosadh nó an stair ar fad a ghlanadh. Má bhaineann tú an aip, nó má ghlanann tú sonraí an láithreáin sa bhrabhsálaí, scriostar gach rud seachas na cóipeanna a shábháil tú nó a chomhroinn tú.',
       },
     },
   },

@@ -33,16 +33,16 @@ export const refusalStrings: Bilingual<Record<Refusal, string>> = bilingual(
   },
   {
     empty: 'Clóscríobh comhordanáidí nó tagairt eangaí, nó roghnaigh baile thíos.',
-    tooLong: `Tá níos mó ná ${LIMIT} carachtar ansin. Cuir isteach an suíomh amháin.`,
+    tooLong: `Tá níos mó ná ${LIMIT} carachtar ansin. Ná cuir isteach ach an suíomh.`,
     unreadable:
       'Ní féidir é sin a léamh mar shuíomh. Bain triail as 53.0104, -6.3275 nó T 123 968.',
     ambiguous:
       'Is féidir é sin a léamh ar dhá bhealach. Cuir camóg idir an domhanleithead agus an domhanfhad.',
     twoPlaces: 'Tá níos mó ná suíomh amháin ansin. Ná coinnigh ach an ceann atá uait.',
     oneNumber: 'Níl ansin ach comhordanáid amháin. Tabhair an domhanleithead agus an domhanfhad.',
-    minutesRange: 'Caithfidh nóiméid agus soicindí a bheith faoi bhun 60.',
-    latitudeRange: 'Caithfidh an domhanleithead a bheith idir -90 agus 90.',
-    longitudeRange: 'Caithfidh an domhanfhad a bheith idir -180 agus 180.',
+    minutesRange: 'Ní mór do na nóiméid agus do na soicindí a bheith faoi bhun 60.',
+    latitudeRange: 'Ní mór don domhanleithead a bheith idir -90 agus 90.',
+    longitudeRange: 'Ní mór don domhanfhad a bheith idir -180 agus 180.',
     gridLetter: 'Níl aon chearnóg leis an litir sin ar Eangach na hÉireann.',
     gridNoLetter:
       'Teastaíonn litir na cearnóige i dtagairt eangaí, mar atá in T 123 968. Tá sí priontáilte ar an léarscáil.',
@@ -51,15 +51,15 @@ export const refusalStrings: Bilingual<Record<Refusal, string>> = bilingual(
     shortPlusCode:
       'Is pluschód gearr é sin, agus ní féidir é a léamh as líne. Úsáid an cód iomlán, a thosaíonn le 9C, nó na comhordanáidí.',
     eircode:
-      'Ní féidir Eircode a léamh as líne. Aimsigh i d’aip léarscáile é agus cóipeáil na comhordanáidí, nó cuardaigh ainm an bhaile fearainn.',
+      'Ní féidir Éirchód a léamh as líne. Aimsigh i d’aip léarscáile é agus cóipeáil na comhordanáidí, nó cuardaigh ainm an bhaile fearainn.',
     postcode:
       'Ní féidir cód poist a léamh as líne. Aimsigh i d’aip léarscáile é agus cóipeáil na comhordanáidí, nó cuardaigh ainm an bhaile fearainn.',
     gridFigures:
       'Teastaíonn dhá ghrúpa ar comhfhad, idir 2 agus 5 fhigiúr an ceann, i dtagairt eangaí.',
     missingMinus:
-      'Roghnaigh pointe in Éirinn. Is siar atá an domhanfhad, mar sin teastaíonn míneas nó W.',
+      'Roghnaigh pointe in Éirinn. Domhanfhad thiar atá in Éirinn, mar sin teastaíonn míneas nó W.',
     swapped:
-      'Roghnaigh pointe in Éirinn. Tá na huimhreacha droim ar ais: an domhanleithead ar dtús.',
+      'Roghnaigh pointe in Éirinn. Tá na huimhreacha droim ar ais: cuir an domhanleithead ar dtús.',
     outsideIreland: 'Roghnaigh pointe in Éirinn',
   },
 );

@@ -33,10 +33,10 @@ export const searchStrings = bilingual(
   {
     title: 'Cuardach',
     field: 'Ainm i nGaeilge nó i mBéarla',
-    hint: 'Clóscríobh baile fearainn, paróiste, sráidbhaile nó mullach. Cuir paróiste nó contae leis, mar shampla “An Ghléib, Cill Mhantáin”. Is féidir comhordanáidí, tagairt eangaí nó nasc léarscáile a ghreamú freisin.',
+    hint: 'Clóscríobh ainm baile fearainn, paróiste, sráidbhaile nó mullaigh. Cuir paróiste nó contae leis, mar shampla “An Ghléib, Cill Mhantáin”. Is féidir comhordanáidí, tagairt eangaí nó nasc léarscáile a ghreamú freisin.',
     none: 'Níl an t-ainm sin ar aon áit. Bíonn litrithe éagsúla ann, mar sin bain triail as cuid de.',
-    cut: `Seo an chéad ${MAX_RESULTS}. Clóscríobh tuilleadh, nó cuir contae leis.`,
-    tooLong: `Tá níos mó ná ${MAX_SEARCH_LENGTH} carachtar ansin. Cuir isteach an t-ainm amháin.`,
+    cut: `Seo an chéad ${MAX_RESULTS} toradh. Clóscríobh tuilleadh, nó cuir contae leis.`,
+    tooLong: `Tá níos mó ná ${MAX_SEARCH_LENGTH} carachtar ansin. Ná cuir isteach ach an t-ainm.`,
     likeness: { exact: 'Torthaí', partial: 'Cuid den ainm', near: 'Litrithe cosúla' },
     near: 'Litriú cosúil',
     showOnMap: 'Taispeáin ar an léarscáil',

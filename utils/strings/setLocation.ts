@@ -15,7 +15,7 @@ export const setLocationStrings = bilingual(
     title: 'Socraigh suíomh',
     field: 'Comhordanáidí nó tagairt eangaí',
     hint: 'Mar shampla 53.0104, -6.3275 nó 53°0′37″N 6°19′39″W, tagairt eangaí ar nós T 123 968, ITM, pluschód nó nasc léarscáile.',
-    pointIsIn: 'Seo an áit a bhfuil an pointe',
+    pointIsIn: 'Tá an pointe anseo',
     pointIsOutside: 'Níl an pointe seo in aon bhaile fearainn.',
     save: 'Sábháil',
     byName: 'Aimsigh baile fearainn de réir ainm',

@@ -20,10 +20,10 @@ export const settingsStrings = bilingual(
     title: 'Socruithe',
     language: 'Teanga an chomhéadain',
     privacy:
-      'Fanann do stair ar an bhfón seo. Ní dhéantar cúltaca di, ná í a chóipeáil chuig fón nua.',
+      'Fanann do stair ar an bhfón seo. Ní dhéantar cúltaca di agus ní chóipeáiltear chuig fón nua í.',
     keepAwake: 'Coinnigh an scáileán ar siúl',
-    keepAwakeHelp: 'Fad is atá an Compás ar taispeáint agus do shuíomh á leanúint aige',
-    replayTour: 'Féach ar an turas arís',
+    keepAwakeHelp: 'Fad atá an Compás ar taispeáint agus do shuíomh á leanúint aige',
+    replayTour: 'Féach ar an réamhrá arís',
     about: 'Eolas',
     appVersion: 'Leagan na haipe',
     dataVersion: 'Leagan na sonraí',

@@ -37,7 +37,7 @@ export const tourStrings = bilingual(
       },
       {
         title: 'Gan chomhartha, gan chuntas, gan rianú',
-        body: 'Tá gach rud ar d’fhón, agus ní fhágann aon rud é mura roinneann tú féin é. Iarrann an aip do shuíomh, agus ní úsáideann sí é ach fad atá sí ar oscailt nó ag taifeadadh siúlóide a thosaigh tú.',
+        body: 'Tá gach rud ar d’fhón, agus ní fhágann aon rud é mura gcomhroinneann tú féin é. Iarrann an aip do shuíomh, agus ní úsáideann sí é ach fad atá sí ar oscailt nó ag taifeadadh siúlóide a thosaigh tú.',
       },
     ],
   },

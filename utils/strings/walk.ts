@@ -25,26 +25,26 @@ export const walkStrings = bilingual(
   {
     record: 'Taifead siúlóid',
     recordHelp:
-      'Taifeadtar cuairteanna agus an fón faoi ghlas, ar feadh suas le 12 uair an chloig. Ní choinnítear do rian.',
+      'Taifeadtar cuairteanna agus an fón faoi ghlas, ar feadh suas le 12 uair an chloig. Ní stóráiltear do bhealach.',
     notInBrowser:
-      'Ní féidir le brabhsálaí taifeadadh agus an scáileán múchta. Is féidir leis an aip fóin.',
-    stopRecording: 'Stop taifeadadh na siúlóide',
+      'Ní féidir le brabhsálaí taifeadadh agus an scáileán múchta. Is féidir é sin a dhéanamh san aip don fhón.',
+    stopRecording: 'Stad de thaifeadadh na siúlóide',
     stop: 'Stad',
     recordAgain: 'Taifead arís',
     notices: {
       starting: 'Ag tosú ar an taifeadadh…',
       on: 'Siúlóid á taifeadadh',
       cutShort:
-        'Stop taifeadadh do shiúlóide nuair a dúnadh an aip. Tá na cuairteanna go dtí sin sábháilte.',
+        'Tháinig deireadh le taifeadadh do shiúlóide nuair a dúnadh an aip. Tá na cuairteanna go dtí sin sábháilte.',
       timeUp:
-        'Stop taifeadadh do shiúlóide tar éis 12 uair an chloig. Tá na cuairteanna sábháilte.',
+        'Tháinig deireadh le taifeadadh do shiúlóide tar éis 12 uair an chloig. Tá na cuairteanna sábháilte.',
       needsPrecise:
         'Chun siúlóid a thaifeadadh, cuir an suíomh ar siúl agus ceadaigh suíomh beacht don aip seo.',
       failed: 'Níorbh fhéidir tosú ar an tsiúlóid a thaifeadadh.',
     },
     systemNotice: {
       title: 'Siúlóid á taifeadadh',
-      body: 'Tá na bailte fearainn a dtugann tú cuairt orthu á sábháil. Oscail an aip chun stopadh.',
+      body: 'Tá na bailte fearainn a dtugann tú cuairt orthu á sábháil. Oscail an aip chun stad.',
     },
   },
 );

@@ -1,17 +1,16 @@
-import type { CountyNames } from '@/utils/data/townland';
-import { joinParts } from '@/utils/general/format';
+import { bothNamesIn } from '@/utils/data/localName';
+import { formatDate, joinParts } from '@/utils/general/format';
+import type { Language } from '@/utils/strings/bilingual';
+import { commonStrings } from '@/utils/strings/common';
+import { historyStrings } from '@/utils/strings/history';
 import { type Visit, walkersClock } from '@/utils/userData/visit';
 
 /** A day's townlands as a message, a line each, with both names. */
-export function dayText(
-  heading: string,
-  visits: Visit[],
-  county: (names: CountyNames) => string,
-): string {
+export function dayText(localDate: string, visits: Visit[], language: Language): string {
+  const heading = historyStrings[language].dayHeading(formatDate(localDate, language));
   const lines = visits.map((visit) => {
-    const { nameEn, nameGa } = visit;
-    const names = joinParts([nameEn, nameGa !== nameEn && nameGa && `(${nameGa})`], ' ');
-    return `${walkersClock(visit).time} ${joinParts([names, county(visit)], ', ')}`;
+    const place = [bothNamesIn(language, visit), commonStrings[language].county(visit)];
+    return `${walkersClock(visit).time} ${joinParts(place, ', ')}`;
   });
   return [heading, ...lines].join('\n');
 }

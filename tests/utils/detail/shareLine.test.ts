@@ -13,25 +13,24 @@ const townland = {
     link('province', 'Leinster', 'Laighin'),
   ],
 };
-const english = ({ nameEn }) => nameEn;
 
 test('a line has both names, the hierarchy and coordinates', () => {
-  expect(shareLineOf(townland, 'en', english)).toBe(
+  expect(shareLineOf(townland, 'en')).toBe(
     'Ballylar (An Baile Láir), Kiltest civil parish, Upper Test barony, Co. Laois, Leinster: 54.12346, -7.80000',
   );
 });
 
 test('in Irish, the Irish name leads', () => {
-  expect(shareLineOf(townland, 'ga', ({ nameEn, nameGa }) => nameGa ?? nameEn)).toBe(
+  expect(shareLineOf(townland, 'ga')).toBe(
     'An Baile Láir (Ballylar), Cill Tástála (paróiste dlí), Upper Test (barúntacht), Laois, Laighin: 54.12346, -7.80000',
   );
 });
 
 test('a parish gives its level and every county, and no name twice', () => {
   const hierarchy = [link('county', 'Carlow'), link('county', 'Wicklow')];
-  expect(
-    shareLineOf({ ...link('civil_parish', 'Kiltest'), inside, hierarchy }, 'en', english),
-  ).toBe('Kiltest civil parish, Co. Carlow and Co. Wicklow: 54.12346, -7.80000');
+  expect(shareLineOf({ ...link('civil_parish', 'Kiltest'), inside, hierarchy }, 'en')).toBe(
+    'Kiltest civil parish, Co. Carlow and Co. Wicklow: 54.12346, -7.80000',
+  );
 });
 
 test('a square mile is 640 acres', () => expect(formatAcres(1609.344 ** 2 / 10_000)).toBe('640'));

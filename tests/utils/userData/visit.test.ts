@@ -37,7 +37,14 @@ test('a day as text has the walker’s times and both names', () => {
     { ...visitNumber(1), nameGa: 'Gort na Sí' },
     { ...visitNumber(2, Date.parse('2027-06-20T14:30Z')), utcOffsetMin: -240 },
   ];
-  expect(dayText('Sunday', visits, ({ countyEn }) => countyEn)).toBe(
-    'Sunday\n11:00 Secretfield 1 (Gort na Sí), Laois\n10:30 Secretfield 2, Laois',
-  );
+  expect(dayText('2027-06-20', visits, 'en').split('\n')).toEqual([
+    'Townlands visited on Sunday 20 June 2027',
+    '11:00 Secretfield 1 (Gort na Sí), Co. Laois',
+    '10:30 Secretfield 2, Co. Laois',
+  ]);
+  expect(dayText('2027-06-20', visits, 'ga').split('\n')).toEqual([
+    'Bailte fearainn ar tugadh cuairt orthu, Dé Domhnaigh 20 Meitheamh 2027',
+    '11:00 Gort na Sí (Secretfield 1), Laois',
+    '10:30 Secretfield 2, Laois',
+  ]);
 });
