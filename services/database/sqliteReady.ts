@@ -1,5 +1,7 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 
+import { logged } from '@/services/diagnostics/errorLog';
+
 /** As in expo-sqlite's web/wa-sqlite/AccessHandlePoolVFS.js and web/worker.ts. */
 const POOL = { folder: 'expo-sqlite', size: 6 };
 
@@ -10,22 +12,25 @@ let ready: Promise<void> | undefined;
  * do so twice (maybeInitAsync in its web/worker.ts). This rejects where another tab has the files.
  */
 export function sqliteReady(): Promise<void> {
-  return (ready ??= fillPool()
-    .then(() => openDatabaseAsync(':memory:'))
-    .then((db) => db.closeAsync()));
+  return (ready ??= openDatabaseAsync(':memory:').then((db) => {
+    // Neither need hold up the launch.
+    Promise.all([db.closeAsync(), mendPool()]).catch(logged('Checking the browser’s storage'));
+  }));
 }
 
 /**
  * expo-sqlite keeps each database and journal in one of a pool of files, which it makes one by one
  * and only if there are none. Cut short after the first, it would have no room for a journal ever
- * again ("cannot create file"). It takes any empty file in the folder into the pool.
+ * again ("cannot create file"). At a launch it takes any empty file in the folder into the pool.
  */
-async function fillPool(): Promise<void> {
+async function mendPool(): Promise<void> {
   const root = await navigator.storage.getDirectory();
-  const folder = await root.getDirectoryHandle(POOL.folder, { create: true });
+  const folder = await root.getDirectoryHandle(POOL.folder);
   const names: string[] = [];
   for await (const name of folder.keys()) names.push(name);
+  if (names.length >= POOL.size) return;
   for (let count = names.length; count < POOL.size; count++) {
-    await folder.getFileHandle(`pool-${count}`, { create: true });
+    await folder.getFileHandle(crypto.randomUUID(), { create: true });
   }
+  location.reload();
 }

@@ -12,8 +12,8 @@ export function withFirstErrors(db: SQLiteDatabase): Database {
     try {
       return await (await statement.executeAsync<Row>(params)).getAllAsync();
     } finally {
-      // Finalizing fails only by repeating the statement's own failure.
-      await statement.finalizeAsync().catch(() => undefined);
+      // Finalizing fails only by repeating the statement's own failure, and nothing need wait for it.
+      statement.finalizeAsync().catch(() => undefined);
     }
   }
   return {
