@@ -3,6 +3,7 @@ import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reani
 
 import { Glyph } from '@/components/common/Glyph';
 import type { Tone } from '@/components/common/Type';
+import { OWN_LAYER } from '@/components/theme/tokens';
 
 interface Props {
   bearingDeg: number;
@@ -16,7 +17,7 @@ export function BearingArrow({ bearingDeg, heading, tone }: Props): ReactNode {
     transform: [{ rotate: `${bearingDeg - heading.get()}deg` }],
   }));
   return (
-    <Animated.View style={pointing}>
+    <Animated.View style={[OWN_LAYER, pointing]}>
       <Glyph name="arrow-up-bold" tone={tone} size={28} />
     </Animated.View>
   );

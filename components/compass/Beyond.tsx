@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { BothNames } from '@/components/common/BothNames';
@@ -22,12 +22,19 @@ export const Beyond = memo(function Beyond(): ReactNode {
   const strings = useStrings(compassStrings);
   const isApproximate = useCompass(({ dialPlace }) => dialPlace?.position.isApproximate);
   const [faced, ...beyond] = useLineAhead().crossings;
-  if (!faced) return null;
+  // The page would jump under a finger if it grew shorter with each turn.
+  const [minHeight, setMinHeight] = useState(0);
   return (
-    <View testID="beyond">
-      <Type kind="label" tone="muted" role="heading" style={styles.title}>
-        {beyond.length > 0 ? strings.beyond : strings.nothingBeyond}
-      </Type>
+    <View
+      testID="beyond"
+      style={{ minHeight }}
+      onLayout={({ nativeEvent }) => setMinHeight(nativeEvent.layout.height)}
+    >
+      {faced && (
+        <Type kind="label" tone="muted" role="heading" style={styles.title}>
+          {beyond.length > 0 ? strings.beyond : strings.nothingBeyond}
+        </Type>
+      )}
       {beyond.map(({ townland, distanceM }, i) => (
         <Stop
           key={i}

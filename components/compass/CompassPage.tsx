@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Notice } from '@/components/common/Notice';
@@ -35,7 +35,7 @@ const DIAL_MARGIN = GUTTER / 2;
 export function CompassPage({ onHelp }: { onHelp: () => void }): ReactNode {
   const [isCompassMode] = useSetting('compassMode');
   const [wantsView] = useSetting('showsView');
-  const showsView = useManifest().hasTerrain && wantsView;
+  const showsView = useDeferredValue(useManifest().hasTerrain && wantsView);
   const { fontScale } = useWindowDimensions();
   const heading = useDialHeading();
   const isFigureDue = useAfterFirstName();
@@ -105,7 +105,7 @@ export function CompassPage({ onHelp }: { onHelp: () => void }): ReactNode {
     <Page ref={page} contentContainerStyle={styles.page} onLayout={measure('room')}>
       <LineAheadProvider isFacing={showsFacing}>
         {order.map((name) => parts[name])}
-        <Beyond />
+        {showsFacing && <Beyond key={currentId} />}
       </LineAheadProvider>
     </Page>
   );

@@ -5,7 +5,7 @@ import Animated from 'react-native-reanimated';
 import { BothNames } from '@/components/common/BothNames';
 import { Plate } from '@/components/common/Plate';
 import { Type } from '@/components/common/Type';
-import { RADIUS, useColours } from '@/components/theme/tokens';
+import { OWN_LAYER, RADIUS, useColours } from '@/components/theme/tokens';
 import { useGoTo } from '@/hooks/useGoTo';
 import { useFixStatus, useLocation } from '@/hooks/useLocation';
 import { usePulse } from '@/hooks/usePulse';
@@ -14,6 +14,9 @@ import { isEstimated } from '@/utils/data/townland';
 import { joinParts } from '@/utils/general/format';
 import { commonStrings } from '@/utils/strings/common';
 import { compassStrings } from '@/utils/strings/compass';
+
+/** With large text, a phone shrinks the line back toward its usual size before cutting it. */
+const ONE_LINE = { numberOfLines: 1, adjustsFontSizeToFit: true, minimumFontScale: 0.67 };
 
 export const CurrentCard = memo(function CurrentCard(): ReactNode {
   const strings = useStrings(compassStrings);
@@ -28,6 +31,7 @@ export const CurrentCard = memo(function CurrentCard(): ReactNode {
   if (!current) return null;
 
   const isLive = fix.status !== 'lastKnown';
+  const mayBeNear = fix.status === 'good' && !isEstimated(current);
   const doubts = joinParts([
     fix.status === 'approximate' && fix.text,
     isEstimated(current) && common.boundaryEstimated,
@@ -52,11 +56,7 @@ export const CurrentCard = memo(function CurrentCard(): ReactNode {
       <BothNames {...current} size="large" tone={isLive ? 'onSign' : 'muted'} />
       {/* With the GPS there is always one line, so that nothing moves as a doubt comes or goes. */}
       {(doubts || fix.status !== 'simulated') && (
-        <Type
-          kind="small"
-          tone={isLive ? 'onSignMuted' : 'muted'}
-          numberOfLines={fix.status === 'good' ? 1 : undefined}
-        >
+        <Type kind="small" tone={isLive ? 'onSignMuted' : 'muted'} {...(mayBeNear && ONE_LINE)}>
           <Type kind="label" tone={isLive ? 'ahead' : 'muted'}>
             {doubts}
           </Type>
@@ -82,6 +82,7 @@ const styles = StyleSheet.create({
     columnGap: 12,
   },
   glow: {
+    ...OWN_LAYER,
     position: 'absolute',
     top: -4,
     right: -4,

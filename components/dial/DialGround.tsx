@@ -4,7 +4,7 @@ import Animated from 'react-native-reanimated';
 import { Path, type PathProps } from 'react-native-svg';
 
 import { Layer } from '@/components/dial/Layer';
-import { useColours } from '@/components/theme/tokens';
+import { OWN_LAYER, useColours } from '@/components/theme/tokens';
 import { useCompass } from '@/hooks/useCompass';
 import { useGuideControl } from '@/hooks/useGuide';
 import { useLineAhead } from '@/hooks/useLineAhead';
@@ -54,7 +54,9 @@ const Land = memo(function Land({ sheet }: { sheet: Sheet }): ReactNode {
 
 function Pulsing({ children }: { children: ReactNode }): ReactNode {
   return (
-    <Animated.View style={[StyleSheet.absoluteFill, usePulse(0.55)]}>{children}</Animated.View>
+    <Animated.View style={[StyleSheet.absoluteFill, OWN_LAYER, usePulse(0.55)]}>
+      {children}
+    </Animated.View>
   );
 }
 

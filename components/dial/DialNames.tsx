@@ -4,7 +4,7 @@ import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reani
 import Svg, { Text } from 'react-native-svg';
 
 import { centred } from '@/components/dial/Layer';
-import { FONTS, TYPE, useColours } from '@/components/theme/tokens';
+import { FONTS, OWN_LAYER, TYPE, useColours } from '@/components/theme/tokens';
 import { useCompass } from '@/hooks/useCompass';
 import { useLineAhead } from '@/hooks/useLineAhead';
 import { useLocalName } from '@/hooks/useSettings';
@@ -104,7 +104,7 @@ const Name = memo(function Name({ x, y, reach, heading, ...letters }: NameProps)
     return { transform: [{ translateX: place.x }, { translateY: place.y }] };
   });
   return (
-    <Animated.View testID="dial-name" style={[centred(width, height), riding]}>
+    <Animated.View testID="dial-name" style={[centred(width, height), OWN_LAYER, riding]}>
       <Letters {...letters} colour={ink} halo={land} />
     </Animated.View>
   );

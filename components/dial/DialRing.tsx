@@ -5,7 +5,7 @@ import Svg, { Circle, G, Path, Text } from 'react-native-svg';
 
 import { centred, Layer, Turning } from '@/components/dial/Layer';
 import { GuideMarker, MARKER_SIZE } from '@/components/guide/GuideMarker';
-import { FONTS, useColours } from '@/components/theme/tokens';
+import { FONTS, OWN_LAYER, useColours } from '@/components/theme/tokens';
 import { useCompass } from '@/hooks/useCompass';
 import { useGuide } from '@/hooks/useGuide';
 import { useStrings } from '@/hooks/useSettings';
@@ -107,7 +107,7 @@ function Flag({ bearingDeg, radius, heading }: Props & { bearingDeg: number }): 
     return { transform: [{ translateX: x }, { translateY: y }] };
   });
   return (
-    <Animated.View style={[centred(MARKER_SIZE), riding]}>
+    <Animated.View style={[centred(MARKER_SIZE), OWN_LAYER, riding]}>
       <GuideMarker />
     </Animated.View>
   );

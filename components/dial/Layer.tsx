@@ -3,6 +3,8 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 import Svg from 'react-native-svg';
 
+import { OWN_LAYER } from '@/components/theme/tokens';
+
 /** A box of this size in the middle of its parent, whatever the parent's size. */
 export function centred(width: number, height = width): ViewStyle {
   return {
@@ -49,5 +51,5 @@ interface TurningProps {
 /** Keeps north to the north, with no render. */
 export function Turning({ heading, ...rest }: TurningProps): ReactNode {
   const turned = useAnimatedStyle(() => ({ transform: [{ rotate: `${-heading.get()}deg` }] }));
-  return <Animated.View {...rest} style={[StyleSheet.absoluteFill, turned]} />;
+  return <Animated.View {...rest} style={[StyleSheet.absoluteFill, OWN_LAYER, turned]} />;
 }

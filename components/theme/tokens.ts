@@ -107,3 +107,5 @@ export const TARGET = 44;
 export const RADIUS = { plate: 12, control: 8 };
 /** Wider screens keep a phone's measure. */
 export const COLUMN = { width: '100%', maxWidth: 560, alignSelf: 'center' } as const;
+/** A browser then paints the view once, as a phone does, and not again as it moves or fades. */
+export const OWN_LAYER: object = { willChange: 'transform, opacity' };

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
+import { OWN_LAYER } from '@/components/theme/tokens';
 import { PATH_SCALE } from '@/utils/view/picture/panel';
 
 interface Props {
@@ -29,8 +30,5 @@ export function PanelArt({ slot, panelWidth, height, isWash, children }: Props):
     </View>
   );
 }
-
-/** A browser then paints the view once, as a phone does, and not again as it slides. */
-export const OWN_LAYER: object = { willChange: 'transform' };
 
 const styles = StyleSheet.create({ panel: { position: 'absolute', top: 0, ...OWN_LAYER } });

@@ -2,10 +2,9 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
-import { useColours } from '@/components/theme/tokens';
+import { OWN_LAYER, useColours } from '@/components/theme/tokens';
 import { GroundPanel } from '@/components/view/GroundPanel';
 import { NamedGround } from '@/components/view/NamedGround';
-import { OWN_LAYER } from '@/components/view/PanelArt';
 import { PanelNames } from '@/components/view/PanelNames';
 import { useCompass } from '@/hooks/useCompass';
 import { useLandView } from '@/hooks/useLandView';
