@@ -44,7 +44,7 @@ function Details({ area, isForParts }: { area: AreaDetail; isForParts?: boolean 
       <AreaPlate area={area} />
       <AreaActions area={area} />
       {isForParts && parts}
-      <Glossary entries={area.glossary} />
+      <Glossary gloss={area} />
       <LogainmLink logainmId={area.logainmId} />
       <Hierarchy area={area} />
       <Facts area={area} />

@@ -4,15 +4,15 @@ import { Row } from '@/components/common/Row';
 import { Section } from '@/components/common/Section';
 import { Type } from '@/components/common/Type';
 import { useLocalName, useStrings } from '@/hooks/useSettings';
-import type { GlossaryEntry } from '@/utils/data/glossary';
+import type { Gloss } from '@/utils/data/glossary';
 import { detailStrings } from '@/utils/strings/detail';
 
-export function Glossary({ entries }: { entries: GlossaryEntry[] }): ReactNode {
+export function Glossary({ gloss: { glossary, unglossed } }: { gloss: Gloss }): ReactNode {
   const strings = useStrings(detailStrings);
   const inLanguage = useLocalName();
   return (
     <Section title={strings.glossary}>
-      {entries.map(({ elementGa, meaningEn, meaningGa }, position) => (
+      {glossary.map(({ elementGa, meaningEn, meaningGa }, position) => (
         <Row key={position}>
           <Type>
             <Type kind="strong">{elementGa}</Type>
@@ -20,9 +20,17 @@ export function Glossary({ entries }: { entries: GlossaryEntry[] }): ReactNode {
           </Type>
         </Row>
       ))}
+      {unglossed.length > 0 && (
+        <Row>
+          <Type>
+            {`${strings.notInGlossary}: `}
+            <Type kind="strong">{unglossed.join(', ')}</Type>
+          </Type>
+        </Row>
+      )}
       <Row>
         <Type kind="small" tone="muted">
-          {entries.length ? strings.glossaryCaveat : strings.noGlossary}
+          {glossary.length ? strings.glossaryCaveat : strings.noGlossary}
         </Type>
       </Row>
     </Section>

@@ -1,6 +1,6 @@
 import type { Database } from '@/services/database/Database';
 import { createTownlands } from '@/services/townlands/townlands';
-import type { GlossaryEntry } from '@/utils/data/glossary';
+import type { Gloss, GlossaryWord } from '@/utils/data/glossary';
 import type { Level, Names, Townland } from '@/utils/data/townland';
 import { type LatLon, type Shape, toLatLon, toVertex } from '@/utils/geometry/outline';
 import { type Ground, groundAt } from '@/utils/geometry/townlandGrid';
@@ -10,7 +10,7 @@ export interface AreaLink extends Names {
   level: Level;
 }
 
-export interface AreaDetail extends AreaLink, Shape {
+export interface AreaDetail extends AreaLink, Shape, Gloss {
   areaHa: number;
   accuracyM: number;
   logainmId: string | null;
@@ -19,7 +19,6 @@ export interface AreaDetail extends AreaLink, Shape {
   /** From the civil parish up, without the levels that the data lacks. A parish can be in several counties. */
   hierarchy: AreaLink[];
   neighbours: AreaLink[];
-  glossary: GlossaryEntry[];
 }
 
 export interface Preset extends LatLon {
@@ -30,7 +29,7 @@ export interface Preset extends LatLon {
   countyGa: string | null;
 }
 
-type AreaRow = Omit<AreaDetail, 'inside' | 'hierarchy' | 'neighbours' | 'glossary'> & {
+type AreaRow = Omit<AreaDetail, 'inside' | 'hierarchy' | 'neighbours' | keyof Gloss> & {
   key: number;
   insideX: number;
   insideY: number;
@@ -47,7 +46,7 @@ export async function readArea(db: Database, id: string): Promise<AreaDetail | n
   );
   if (!row) return null;
   const { key, insideX, insideY, ...area } = row;
-  const [hierarchy, neighbours, glossary] = await Promise.all([
+  const [hierarchy, neighbours, words] = await Promise.all([
     // Keys run from the highest level to the lowest.
     db.getAllAsync<AreaLink>(
       `SELECT DISTINCT ${LINK_COLUMNS} FROM Area child
@@ -62,13 +61,20 @@ export async function readArea(db: Database, id: string): Promise<AreaDetail | n
       WHERE areaKey = ? ORDER BY a.nameEn`,
       [key],
     ),
-    db.getAllAsync<GlossaryEntry>(
+    db.getAllAsync<GlossaryWord>(
       `SELECT elementGa, meaningEn, meaningGa FROM GlossaryItem JOIN GlossaryWord ON key = wordKey
       WHERE areaKey = ? ORDER BY position`,
       [key],
     ),
   ]);
-  return { ...area, inside: toLatLon([insideX, insideY]), hierarchy, neighbours, glossary };
+  return {
+    ...area,
+    inside: toLatLon([insideX, insideY]),
+    hierarchy,
+    neighbours,
+    glossary: words.filter((word) => word.meaningEn !== null),
+    unglossed: words.filter((word) => word.meaningEn === null).map((word) => word.elementGa),
+  };
 }
 
 /** The id of the area of one level at a point. */

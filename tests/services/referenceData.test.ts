@@ -102,12 +102,12 @@ async function wrongAnswers(set, file, isRight) {
     expect(found.length).toBeGreaterThanOrEqual(0.97 * 700);
   });
 
-  test('85% of Irish names have a glossary row, and the files keep within their sizes', async () => {
+  test('95% of Irish names have a glossary row, and the files keep within their sizes', async () => {
     const [{ share }] = await openDataFolder(folderOf('island')).getAllAsync(
       "SELECT avg(key IN (SELECT areaKey FROM GlossaryItem)) AS share FROM Area WHERE level = 'townland' AND nameGa IS NOT NULL",
       [],
     );
-    expect(share).toBeGreaterThanOrEqual(0.85);
+    expect(share).toBeGreaterThanOrEqual(0.95);
     expect(statSync(`${folderOf('island')}/townlands.db`).size).toBeLessThanOrEqual(35e6);
     expect(statSync(`${folderOf('island')}/tiles.mbtiles`).size).toBeLessThanOrEqual(20e6);
   });

@@ -29,6 +29,7 @@ export const detailStrings = bilingual(
     hierarchy: 'Lies in',
     showOnMap: 'Show on the map',
     glossary: 'Words in the Irish name',
+    notInGlossary: 'Not in the glossary',
     noGlossary: 'No glossary for this name yet',
     glossaryCaveat:
       'These are the usual meanings of the words, not a researched origin of the name.',
@@ -65,6 +66,7 @@ export const detailStrings = bilingual(
     hierarchy: 'Suite laistigh de',
     showOnMap: 'Taispeáin ar an léarscáil',
     glossary: 'Focail san ainm Gaeilge',
+    notInGlossary: 'Gan mhíniú sa ghluais',
     noGlossary: 'Níl gluais ann don ainm seo fós',
     glossaryCaveat: 'Seo gnáthbhrí na bhfocal. Ní taighde ar bhunús an ainm é.',
     visits: 'Do chuairteanna',

@@ -45,8 +45,9 @@ CREATE TABLE Neighbour (
 CREATE TABLE GlossaryWord (
   key INTEGER PRIMARY KEY,
   elementGa TEXT NOT NULL,
-  meaningEn TEXT NOT NULL,
-  meaningGa TEXT
+  meaningEn TEXT,
+  meaningGa TEXT,
+  CHECK ((meaningEn IS NULL) = (meaningGa IS NULL))
 );
 CREATE TABLE GlossaryItem (
   areaKey INTEGER,

@@ -53,7 +53,7 @@ export function writeDatabase(file: string, contents: Contents, dataVersion: Dat
       })),
     ),
     ...glossaryTablesOf(
-      areas.map(({ nameGa }) => (nameGa ? glossOf(nameGa) : [])),
+      areas.map(({ nameGa }) => glossOf(nameGa ?? '')),
       contents.meanings,
     ),
     ...searchTablesOf(areaRows, landmarkRows),

@@ -1,11 +1,14 @@
 import fc from 'fast-check';
 
+import { PREFIX_ENTRIES } from '@/services/dataBuild/enrich/glossary/compounds';
+import { glossaryTablesOf } from '@/services/dataBuild/enrich/glossary/glossaryTables';
 import { glossOf } from '@/services/dataBuild/enrich/glossary/glossOf';
 import { SPELLINGS } from '@/services/dataBuild/enrich/glossary/lexicon';
+import { PHRASE_SPELLINGS } from '@/services/dataBuild/enrich/glossary/phrases';
 
 const elementsOf = (name) =>
   glossOf(name)
-    .map(({ elementGa }) => elementGa)
+    .glossary.map(({ elementGa }) => elementGa)
     .join(' ');
 
 describe.each([
@@ -27,9 +30,11 @@ describe.each([
   [
     'gives the dictionary form of genitives, plurals and older spellings',
     [
-      ['Béal Átha an Mhuilinn', 'béal áth muileann'],
+      ['Ceann Átha an Mhuilinn', 'ceann áth muileann'],
       ['Na Coillte Beaga', 'coill beag'],
       ['Barr an tSléibhe', 'barr sliabh'],
+      ['Páirc na bhFianna', 'páirc fia'],
+      ['Leaba na bhFiann', 'leaba fiann'],
       ['An Tulaigh Thoir', 'tulach thoir'],
       ['Druim Buidhe', 'droim buí'],
     ],
@@ -43,6 +48,21 @@ describe.each([
       ['An Bhreac-chluain', 'breac cluain'],
       ['Liatroim', 'liath droim'],
       ['Baile Gharbháin', 'baile'],
+      ['An tSeanmhainistir', 'sean mainistir'],
+      ['Eadarinis', 'eadar inis'],
+      ['Cruachroim', 'crua droim'],
+    ],
+  ],
+  [
+    'reads a first word, and no other, through a regular ending or lost fadas',
+    [
+      ['An Chraobhaigh Mhór', 'craobhach mór'],
+      ['Na Mulláin', 'mullán'],
+      ['Na Cillíní', 'cillín'],
+      ['Dun na Móna', 'dún móin'],
+      ['An Phairc Mhor', 'páirc mór'],
+      ['Baile Chraobhaigh', 'baile'],
+      ['Cnoc na Saile', 'cnoc'],
     ],
   ],
   [
@@ -82,14 +102,15 @@ describe.each([
   [
     'leaves out doubtful forms',
     [
-      ['Moin Mor', ''],
+      ['Gníomh go Leith', 'gníomh'],
+      ['An Eachlainn', ''],
       ['Kilmore', ''],
       ['Doire na mBreac', 'doire'],
       ['Cnoc an Choill', 'cnoc'],
       ['Baile an Chúil', 'baile'],
       ['Ard an Toir', 'ard'],
       ['An Láir Bhán', 'bán'],
-      ['Droim Dhá Thiar', 'droim'],
+      ['Droim Dhá Thiar', 'droim dá'],
     ],
   ],
 ])('%s', (_, cases) => {
@@ -104,7 +125,49 @@ test.each([
   ['An Chorr Bheag', 'corr', 'hill'],
   ['Corr-lios', 'corr', 'projecting'],
 ])('the sense follows the position: in %s, %s is "%s"', (name, element, sense) => {
-  expect(glossOf(name).find(({ elementGa }) => elementGa === element).meaningEn).toContain(sense);
+  expect(glossOf(name).glossary.find(({ elementGa }) => elementGa === element).meaningEn).toContain(
+    sense,
+  );
+});
+
+test.each([
+  ['Oileán an Mhadra Uisce', ['island', 'otter']],
+  ['Carraig an Mhadaidh Rua', ['rock', 'fox']],
+  ['Cnoc na gCearc Fraoigh', ['hill', 'grouse']],
+  ['Cnoc na Circe Fraoigh Thuaidh', ['hill', 'grouse', 'north']],
+  ['Cnoc an Mhic Tíre', ['hill', 'wolf']],
+  ['Cnoc an Mhuilinn Ghaoithe', ['hill', 'windmill']],
+  ['Béal Átha na Muice', ['approach to a ford', 'pig']],
+  ['Cnoc Dhá Ghlas', ['hill', 'two streams']],
+  ['Cnoc an Mhadra', ['hill', 'dog']],
+  ['Madra an Uisce', ['dog', 'water']],
+  ['Cnoc Mhic Thíre', ['hill']],
+])('a phrase is glossed whole, and only a phrase: %s is %j', (name, meanings) => {
+  expect(glossOf(name).glossary.map(({ meaningEn }) => meaningEn)).toEqual(meanings);
+});
+
+test.each([
+  ['An tInbhear Mór', []],
+  ['Oileán an Mhadra Uisce', []],
+  ['An tOgúl Mór', ['tOgúl']],
+  ['Cill Chuilinn', ['Chuilinn']],
+  ['Baile Mhic an Bhaird Thuaidh', ['Mhic an Bhaird']],
+  ['Gort-ui-Bhriain', ['ui-Bhriain']],
+  ['Cnoc na n-Ogúl (Smith)', ['n-Ogúl']],
+  ['Baile Sheáin Mór agus Gort Sheáin nó Manainn', ['Sheáin', 'Manainn']],
+  ['Manainn', []],
+])('beside its rows, %s has these parts with none: %j', (name, parts) => {
+  expect(glossOf(name).unglossed).toEqual(parts);
+});
+
+test('every entry has an Irish meaning that is neither its English one nor the word itself', () => {
+  const entries = [...SPELLINGS, ...PHRASE_SPELLINGS].map(({ entry }) => entry);
+  expect(
+    [...entries, ...PREFIX_ENTRIES].filter(
+      ({ elementGa, meaningEn, meaningGa }) =>
+        !meaningGa || [elementGa, meaningEn].includes(meaningGa),
+    ),
+  ).toEqual([]);
 });
 
 test('no spelling has two entries at one place in a name', () => {
@@ -135,7 +198,7 @@ test('any spelling is found under any mutation, composed or not', () => {
       fc.constantFrom(...MUTATIONS),
       fc.constantFrom('NFC', 'NFD'),
       ({ text, entry }, mutate, form) => {
-        expect(glossOf(`Xyz na ${mutate(text)}`.normalize(form))).toEqual([entry]);
+        expect(glossOf(`Xyz na ${mutate(text)}`.normalize(form)).glossary).toEqual([entry]);
       },
     ),
     { seed: 8, numRuns: 1000 },
@@ -149,9 +212,28 @@ test('any text gives rows without repeats', () => {
   );
   fc.assert(
     fc.property(fc.array(piece), fc.constantFrom(' ', '-'), (pieces, gap) => {
-      const elements = glossOf(pieces.join(gap)).map(({ elementGa }) => elementGa);
+      const elements = glossOf(pieces.join(gap)).glossary.map(({ elementGa }) => elementGa);
       expect(elements).toEqual([...new Set(elements)]);
     }),
     { seed: 9 },
   );
+});
+
+test("Logainm's meaning replaces that of a word with one sense, and no other", () => {
+  const meanings = new Map([
+    ['bán', 'grassland'],
+    ['corr', 'heron'],
+    ['cnoc', 'hill, height'],
+  ]);
+  const meaningsIn = (name) =>
+    glossaryTablesOf([glossOf(name)], meanings).GlossaryWord.map(({ meaningEn }) => meaningEn);
+  expect(meaningsIn('An Cnoc Bán')).toEqual(['hill, height', 'white']);
+  expect(meaningsIn('An Corrchnoc')).toEqual([expect.stringContaining('pointed'), 'hill, height']);
+});
+
+test("the Irish meaning stays where Logainm's English replaces ours", () => {
+  const gloss = glossOf('Muc');
+  expect(glossaryTablesOf([gloss], new Map([['muc', 'swine']])).GlossaryWord).toMatchObject([
+    { meaningEn: 'swine', meaningGa: gloss.glossary[0].meaningGa },
+  ]);
 });

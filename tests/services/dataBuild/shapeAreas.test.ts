@@ -1,5 +1,3 @@
-import { glossaryTablesOf } from '@/services/dataBuild/enrich/glossary/glossaryTables';
-import { glossOf } from '@/services/dataBuild/enrich/glossary/glossOf';
 import { readSources } from '@/services/dataBuild/read/readSources';
 import { writeLevelZips } from '@/services/dataBuild/sample/writeShapefile';
 import { shapeAreas } from '@/services/dataBuild/shape/shapeAreas';
@@ -63,16 +61,4 @@ test("a Logainm id that is another level's is dropped and listed", async () => {
   expect(idsOf('r100', 'r9', 'r11', 'r200')).toEqual([null, null, null, null]);
   expect(idsOf('r300', 'r10', 'r13')).toEqual(['100017', '34788', '34788']);
   expect(areas.report).toMatch(/4 Logainm ids dropped[^]*100017 from Kiltest \(r100\)/);
-});
-
-test("Logainm's meaning replaces that of a word with one sense, and no other", () => {
-  const meanings = new Map([
-    ['bán', 'grassland'],
-    ['corr', 'heron'],
-    ['cnoc', 'hill, height'],
-  ]);
-  const meaningsIn = (name) =>
-    glossaryTablesOf([glossOf(name)], meanings).GlossaryWord.map(({ meaningEn }) => meaningEn);
-  expect(meaningsIn('An Cnoc Bán')).toEqual(['hill, height', 'white']);
-  expect(meaningsIn('An Corrchnoc')).toEqual([expect.stringContaining('pointed'), 'hill, height']);
 });

@@ -1,32 +1,49 @@
-import { entryOf } from '@/services/dataBuild/enrich/glossary/lexicon';
+import type { Element } from '@/services/dataBuild/enrich/glossary/elements';
+import { entryOf, type Slot } from '@/services/dataBuild/enrich/glossary/lexicon';
 import type { GlossaryEntry } from '@/utils/data/glossary';
 import { unmutated } from '@/utils/irish/mutations';
 
-const CORR: GlossaryEntry = {
-  elementGa: 'corr',
-  meaningEn: 'odd, pointed, projecting',
-  meaningGa: 'biorach, starrach',
-};
-const LEAMH: GlossaryEntry = { elementGa: 'leamh', meaningEn: 'elm', meaningGa: 'leamhán' };
+type Prefix = [prefix: string, entry: GlossaryEntry | undefined];
+
+/** Senses that these have only at the start of a compound. */
+const OWN_PREFIXES: Element[] = [
+  ['ath', 'second, former', 'eile, tréigthe'],
+  ['briosc', 'brittle', 'sobhriste'],
+  ['cnámh', 'bone', 'cuid de chreatlach'],
+  ['corr', 'odd, pointed, projecting', 'biorach, starrach'],
+  ['crón', 'dark brown', 'dúdhonn'],
+  ['crua cruadh', 'hard', 'daingean, gan a bheith bog'],
+  ['eadar', 'between, middle', 'idir, láir'],
+  ['for far', 'outer, projecting, great', 'seachtrach, starrach, mór'],
+  ['leamh', 'elm', 'leamhán'],
+  ['mion', 'small', 'beag'],
+];
 
 const PLAIN_PREFIXES =
   'sean leath dubh garbh glas fionn ard breac crom cam caol rua liath mór bán geal gearr críon ' +
-  'bréan lom nua maol mín fuar dearg droch gall cloch fraoch coll each muc damh creamh cúl';
+  'bréan lom nua maol mín fuar dearg droch gall cloch fraoch coll each muc damh creamh cúl ' +
+  'beag bog both caoin claon clár cruinn dair fán fliuch idir salach';
 
 /** What a compound can start with, and the sense that it has there. */
-const PREFIXES: [prefix: string, entry: GlossaryEntry | undefined][] = [
+const PREFIXES: Prefix[] = [
   ...PLAIN_PREFIXES.split(' ').map((prefix) => prefixOf(prefix)),
   prefixOf('seana', 'sean'),
   prefixOf('leith', 'leath'),
   prefixOf('dú', 'dubh'),
   prefixOf('duibh', 'dubh'),
-  ['corr', CORR],
-  ['leamh', LEAMH],
+  prefixOf('beig', 'beag'),
+  prefixOf('bréin', 'bréan'),
+  prefixOf('bric', 'breac'),
+  prefixOf('caim', 'cam'),
+  prefixOf('croim', 'crom'),
+  prefixOf('muic', 'muc'),
+  prefixOf('sein', 'sean'),
+  ...OWN_PREFIXES.flatMap(ownPrefixesOf),
 ];
 
 export const PREFIX_ENTRIES = PREFIXES.flatMap(([, entry]) => entry ?? []);
 
-/** Only these end a compound, since a free split finds words inside personal names. */
+/** After a name's first word only these end a compound, since a free split finds words inside personal names. */
 const BASES = new Set(
   (
     'baile cnoc cill cluain doire lios coill droim dromainn gort ráth ceathrú ard ardán gleann ' +
@@ -37,26 +54,49 @@ const BASES = new Set(
   ).split(' '),
 );
 
+/** These letters at the end of a first word are mostly a suffix, as in eachlann, a stable. */
+const NEVER_BASES = new Set(['lann', 'clann', 'dair']);
+
 /** Compounds whose halves have run together. */
 const FUSED = new Map([
   ['liatroim', 'liathdroim'],
   ['liatroma', 'liathdroma'],
   ['eachroim', 'eachdroim'],
+  ['mucroim', 'mucdroim'],
+  ['galltroim', 'galldroim'],
+  ['cruachroim', 'cruadroim'],
+  ['garbhaile', 'garbhbaile'],
+  ['daimhinis', 'damhinis'],
+  ['duílios', 'dubhlios'],
+  ['duílis', 'dubhlios'],
+  ['duínis', 'dubhinis'],
+  ['leatóin', 'leathtóin'],
+  ['leatáite', 'leathtáite'],
 ]);
 
 /** The two halves of a closed compound such as seanbhaile, or nothing. `word` is unmutated. */
-export function halvesOf(word: string): GlossaryEntry[] {
+export function halvesOf(word: string, place: Slot): GlossaryEntry[] {
   const whole = FUSED.get(word) ?? word;
   for (const [prefix, entry] of PREFIXES) {
     if (!entry || !whole.startsWith(prefix)) continue;
     const base = entryOf(unmutated(whole.slice(prefix.length)), 'first');
-    if (base && BASES.has(base.elementGa)) return [entry, base];
+    if (base && canEndCompound(base.elementGa, place)) return [entry, base];
   }
   return [];
 }
 
-function prefixOf(prefix: string, element = prefix): [string, GlossaryEntry | undefined] {
+function canEndCompound(element: string, place: Slot): boolean {
+  return place === 'first' ? !NEVER_BASES.has(element) : BASES.has(element);
+}
+
+function prefixOf(prefix: string, element = prefix): Prefix {
   const entry =
     entryOf(element, 'afterWord') ?? entryOf(element, 'afterArticle') ?? entryOf(element, 'first');
   return [prefix, entry];
+}
+
+function ownPrefixesOf([spellings, meaningEn, meaningGa]: Element): Prefix[] {
+  const prefixes = spellings.split(' ');
+  const entry = { elementGa: prefixes[0], meaningEn, meaningGa };
+  return prefixes.map((prefix) => [prefix, entry]);
 }

@@ -1,10 +1,10 @@
 import { PREFIX_ENTRIES } from '@/services/dataBuild/enrich/glossary/compounds';
 import { SPELLINGS } from '@/services/dataBuild/enrich/glossary/lexicon';
-import type { GlossaryEntry } from '@/utils/data/glossary';
+import type { Gloss, GlossaryEntry, GlossaryWord } from '@/utils/data/glossary';
 import { groupBy } from '@/utils/general/groups';
 
 interface GlossaryTables {
-  GlossaryWord: (GlossaryEntry & { key: number })[];
+  GlossaryWord: (GlossaryWord & { key: number })[];
   GlossaryItem: { areaKey: number; position: number; wordKey: number }[];
 }
 
@@ -14,25 +14,27 @@ const SENSES = groupBy(
 );
 
 /**
- * Stores each meaning once. `glossaries` has each area's rows, in the order of the areas' keys, and
- * `meanings` replaces their English for the words that it has. A word with several senses, such as
- * bán, keeps its own, since a headword does not say which of them a meaning is for.
+ * Stores each meaning once. `glosses` is in the order of the areas' keys. `meanings` replaces the
+ * English for the words that it has, and the Irish stays.
  */
-export function glossaryTablesOf(
-  glossaries: GlossaryEntry[][],
-  meanings: Map<string, string>,
-): GlossaryTables {
-  const words = new Map<string, GlossaryEntry & { key: number }>();
-  const GlossaryItem = glossaries.flatMap((entries, i) =>
-    entries.map((entry, position) => {
-      const hasOneSense = SENSES.get(entry.elementGa)?.length === 1;
-      const meaningEn =
-        (hasOneSense && meanings.get(entry.elementGa.toLowerCase())) || entry.meaningEn;
-      const sense = `${entry.elementGa}: ${meaningEn}`;
-      const word = words.get(sense) ?? { ...entry, meaningEn, key: words.size + 1 };
+export function glossaryTablesOf(glosses: Gloss[], meanings: Map<string, string>): GlossaryTables {
+  const words = new Map<string, GlossaryWord & { key: number }>();
+  const GlossaryItem = glosses.flatMap(({ glossary, unglossed }, i) =>
+    [
+      ...glossary.map((entry) => withMeaningFrom(meanings, entry)),
+      ...unglossed.map((elementGa) => ({ elementGa, meaningEn: null, meaningGa: null })),
+    ].map((row, position) => {
+      const sense = `${row.elementGa}: ${row.meaningEn}`;
+      const word = words.get(sense) ?? { ...row, key: words.size + 1 };
       words.set(sense, word);
       return { areaKey: i + 1, position, wordKey: word.key };
     }),
   );
   return { GlossaryWord: [...words.values()], GlossaryItem };
+}
+
+/** A word with several senses, such as bán, keeps its own: a headword does not say which is meant. */
+function withMeaningFrom(meanings: Map<string, string>, entry: GlossaryEntry): GlossaryEntry {
+  const meaningEn = SENSES.get(entry.elementGa)?.length === 1 && meanings.get(entry.elementGa);
+  return meaningEn ? { ...entry, meaningEn } : entry;
 }

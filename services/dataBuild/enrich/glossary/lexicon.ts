@@ -1,5 +1,6 @@
 import { type Element, ELEMENTS } from '@/services/dataBuild/enrich/glossary/elements';
 import type { GlossaryEntry } from '@/utils/data/glossary';
+import { fold } from '@/utils/search/fold';
 
 /** Where a word stands in a name. A leading article does not count as a word. */
 export type Slot = 'first' | 'afterArticle' | 'afterWord';
@@ -23,9 +24,33 @@ const ENTRIES = new Map(
   ),
 );
 
-/** The entry of a lower-case, unmutated spelling at that place in a name. */
+/** Without its fada a word of two letters is too often another word, as ré is. */
+const FIRST_WORDS_WITHOUT_FADAS = new Map(
+  SPELLINGS.filter(({ text, places }) => text.length > 2 && places.includes('first')).map(
+    ({ text, entry }) => [fold(text), entry],
+  ),
+);
+
+/** Regular datives and plurals. */
+const FIRST_WORD_ENDINGS: [ending: RegExp, dictionaryEnding: string][] = [
+  [/aigh$/, 'ach'],
+  [/igh$/, 'each'],
+  [/acha$/, 'ach'],
+  [/áin$/, 'án'],
+  [/íní$/, 'ín'],
+  [/óga$/, 'óg'],
+];
+
+/**
+ * The entry of a lower-case, unmutated spelling at that place in a name. A first word is also read
+ * through a regular ending or lost fadas. Later in a name that would misread people's names.
+ */
 export function entryOf(spelling: string, place: Slot): GlossaryEntry | undefined {
-  return ENTRIES.get(`${place} ${spelling}`);
+  const listed = ENTRIES.get(`${place} ${spelling}`);
+  if (listed || place !== 'first') return listed;
+  const rule = FIRST_WORD_ENDINGS.find(([ending]) => ending.test(spelling));
+  const inflected = rule && ENTRIES.get(`${place} ${spelling.replace(...rule)}`);
+  return inflected ?? FIRST_WORDS_WITHOUT_FADAS.get(spelling);
 }
 
 function spellingsOf([spellings, meaningEn, meaningGa]: Element): Spelling[] {
@@ -34,11 +59,11 @@ function spellingsOf([spellings, meaningEn, meaningGa]: Element): Spelling[] {
     .flatMap((group, i) =>
       group.split(' ').map((marked) => ({ ...unmark(marked), isStandard: i === 0 })),
     );
-  const entry = { elementGa: parsed[0].text, meaningEn, meaningGa: meaningGa ?? null };
+  const entry = { elementGa: parsed[0].text, meaningEn, meaningGa };
   return parsed.map((spelling) => ({ ...spelling, entry }));
 }
 
-function unmark(marked: string): Pick<Spelling, 'text' | 'places'> {
+export function unmark(marked: string): Pick<Spelling, 'text' | 'places'> {
   const places = PLACES.filter((place) => marked.includes(MARKS[place]));
   return { text: marked.replace(/\P{L}/gu, ''), places: places.length > 0 ? places : PLACES };
 }

@@ -18,7 +18,10 @@ const PLAIN_ADJECTIVES = setOf(
   'mór móire beag nua dubh bán rua buí glas liath geal garbh fada gearr ard breac riabhach úr ' +
     'dearg maol salach íseal leathan loiscthe dóite',
 );
-/** These tell the parts of a divided townland apart, and are never anyone's name. */
+/**
+ * These tell the parts of a divided townland apart, and are never anyone's name. After "two", as in
+ * Droim Dhá Thiar, one is some other noun.
+ */
 const DIVISIONS = setOf('thiar thoir theas thuaidh uachtarach íochtarach láir meánach');
 
 /** The words of a name, less those that their neighbours show to be a surname or a saint. */
@@ -28,7 +31,7 @@ export function withoutPersonalNames(words: Word[]): Word[] {
     const word = unmutated(text);
     const isInName = expectsName || (word === 'maol' && couldBeSaint(words[i + 1]));
     expectsName = NAME_STARTS.has(word) || (isInName && NAME_LINKS.has(word));
-    if (DIVISIONS.has(text)) return true;
+    if (DIVISIONS.has(text)) return words[i - 1]?.text !== 'dhá';
     const followsHolyPlace = i > 0 && HOLY_PLACES.has(unmutated(words[i - 1].text));
     return !isInName && !(followsHolyPlace && couldBeSaint(words[i]));
   });
