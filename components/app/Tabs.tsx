@@ -11,6 +11,7 @@ import { CompassScreen } from '@/components/compass/CompassScreen';
 import { HistoryScreen } from '@/components/history/HistoryScreen';
 import { MapScreen } from '@/components/map/MapScreen';
 import { SettingsScreen } from '@/components/settings/SettingsScreen';
+import type { IconName } from '@/components/theme/icons';
 import { useColours } from '@/components/theme/tokens';
 import { useGeoLinks } from '@/hooks/useGeoLinks';
 import { useStrings } from '@/hooks/useSettings';
@@ -27,7 +28,7 @@ export function Tabs(): ReactNode {
   const common = useStrings(commonStrings);
   const { muted } = useColours();
   const { bottom } = useSafeAreaInsets();
-  const tab = (title: string, icon: string): BottomTabNavigationOptions => ({
+  const tab = (title: string, icon: IconName): BottomTabNavigationOptions => ({
     title,
     tabBarAccessibilityLabel: title,
     tabBarIcon: ({ focused }) => <Glyph name={icon} tone={focused ? 'accent' : 'muted'} />,

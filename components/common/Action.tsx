@@ -3,6 +3,7 @@ import { Pressable, StyleSheet } from 'react-native';
 
 import { Glyph } from '@/components/common/Glyph';
 import { type Tone, Type } from '@/components/common/Type';
+import type { IconName } from '@/components/theme/icons';
 import { GUTTER, RADIUS, TARGET, useColours } from '@/components/theme/tokens';
 
 interface Props {
@@ -47,7 +48,7 @@ export function Action({
 }
 
 interface IconActionProps extends Props {
-  icon: string;
+  icon: IconName;
   isDisabled?: boolean;
   tone?: Tone;
 }

@@ -4,12 +4,13 @@ import { BothNames } from '@/components/common/BothNames';
 import { Glyph } from '@/components/common/Glyph';
 import { Row } from '@/components/common/Row';
 import { Type } from '@/components/common/Type';
+import type { IconName } from '@/components/theme/icons';
 import type { Names } from '@/utils/data/townland';
 
 interface Props {
   names: Names;
   caption?: string;
-  icon?: string;
+  icon?: IconName;
   onPress: () => void;
   testID?: string;
 }

@@ -7,7 +7,7 @@ import { type IconName, ICONS } from '@/components/theme/icons';
 import { useColours } from '@/components/theme/tokens';
 
 interface Props {
-  name: string;
+  name: IconName;
   tone?: Tone;
   size?: number;
 }
@@ -17,7 +17,7 @@ export function Glyph({ name, tone = 'ink', size = 24 }: Props): ReactNode {
   return (
     <View aria-hidden>
       <Svg width={size} height={size} viewBox="0 0 24 24">
-        <Path d={ICONS[name as IconName]} fill={useColours()[tone]} />
+        <Path d={ICONS[name]} fill={useColours()[tone]} />
       </Svg>
     </View>
   );

@@ -4,11 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { Action } from '@/components/common/Action';
 import { Glyph } from '@/components/common/Glyph';
 import { Type } from '@/components/common/Type';
+import type { IconName } from '@/components/theme/icons';
 import { RADIUS, useColours } from '@/components/theme/tokens';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 export interface NoticeProps {
-  icon: string;
+  icon: IconName;
   text: string;
   detail?: string;
   isWarning?: boolean;

@@ -25,7 +25,7 @@ export function LocationMenu({ onClose }: { onClose: () => void }): ReactNode {
       choose: goTo.setLocation,
     },
     { icon: 'magnify', label: strings.search, choose: () => goTo.search('map') },
-  ];
+  ] as const;
   return (
     <Sheet title={strings.locationMenu} onClose={onClose}>
       <SwitchRow setting="compassMode" label={strings.compassMode} help={strings.compassModeHelp} />

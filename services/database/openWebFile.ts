@@ -2,9 +2,9 @@ import { wrap } from 'comlink';
 import { Asset } from 'expo-asset';
 
 import type { Database, SqlValue } from '@/services/database/Database';
-import { NOT_FETCHED } from '@/services/database/dataFailure';
+import { dataFailureOf, NOT_FETCHED } from '@/services/database/dataFailure';
 import type { FileWorker } from '@/services/database/fileWorker';
-import { logged } from '@/services/diagnostics/errorLog';
+import { logError, logged } from '@/services/diagnostics/errorLog';
 import { cacheNameOf } from '@/services/offline/cacheName';
 
 interface Options {
@@ -21,14 +21,24 @@ export async function openWebFile(asset: number, options: Options = {}): Promise
   const thread = new Worker(new URL('./fileWorker', window.location.href));
   const worker = wrap<FileWorker>(thread);
 
-  async function open(): Promise<void> {
-    const reading = worker.openSaved(url, options.sha256);
-    if (await reading.catch(logged('Opening a saved file'))) return;
-    await inCache((cache) => cache.delete(url));
+  async function openDownload(): Promise<Blob> {
     const file = await download(url, options).catch((cause) => {
       throw new Error(NOT_FETCHED, { cause });
     });
     await worker.open(file, options.sha256);
+    return file;
+  }
+
+  async function open(): Promise<void> {
+    const reading = worker.openSaved(url, options.sha256);
+    if (await reading.catch(logged('Opening a saved file'))) return;
+    await inCache((cache) => cache.delete(url));
+    const file = await openDownload().catch((error) => {
+      // As on a phone, a bad copy gets one more try.
+      if (dataFailureOf(error) !== 'damaged') throw error;
+      logError('Opening a downloaded file', error);
+      return openDownload();
+    });
     await inCache((cache) => cache.put(url, new Response(file)));
   }
 

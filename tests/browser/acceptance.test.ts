@@ -83,6 +83,9 @@ test('5. Offline use', async () => {
   // Flight mode. Chromium's imitation of it does not last through a service worker's page load.
   await phone.context.setOffline(true);
   await sees('Ballylar');
+  await phone.face(0);
+  await press(/^View$/);
+  await sees('Slieveard', page.getByTestId('view'));
   await press('Map', 'tab');
   await page.getByTestId('map-drawn').waitFor();
   await press('Centre on my location');
