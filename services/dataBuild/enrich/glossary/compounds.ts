@@ -43,7 +43,7 @@ const PREFIXES: Prefix[] = [
 
 export const PREFIX_ENTRIES = PREFIXES.flatMap(([, entry]) => entry ?? []);
 
-/** After a name's first word only these end a compound, since a free split finds words inside personal names. */
+/** Only these end a later word's compound, since a free split finds words inside personal names. */
 const BASES = new Set(
   (
     'baile cnoc cill cluain doire lios coill droim dromainn gort ráth ceathrú ard ardán gleann ' +
