@@ -40,7 +40,7 @@ export const GroundPanel = memo(function GroundPanel({ currentId, ...frame }: Pr
   return (
     <PanelArt {...frame}>
       <Rect width="100%" height="100%" fill={colours.bare} />
-      <G fillRule="evenodd" strokeLinejoin="round">
+      <G testID="view-ground" fillRule="evenodd" strokeLinejoin="round">
         {[...groupBy([...panel.townlands], ([id]) => fillOf(id))].map(([fill, paths]) => (
           <Path key={fill} d={paths.map(([, path]) => path).join('')} fill={fill} {...outlined} />
         ))}
