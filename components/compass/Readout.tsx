@@ -51,7 +51,7 @@ export function GridReference(): ReactNode {
       tone="muted"
       testID="grid-reference"
       aria-hidden={!text}
-      accessibilityLabel={`${gridReference} ${text}`}
+      accessibilityLabel={text ? `${gridReference} ${text}` : undefined}
       numberOfLines={1}
       maxFontSizeMultiplier={MOST_GROWTH}
       style={[styles.figures, styles.reference]}

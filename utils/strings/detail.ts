@@ -1,6 +1,12 @@
 import { formatAcres, formatHectares } from '@/utils/detail/size';
 import { bilingual } from '@/utils/strings/bilingual';
 
+const counted = (amount: string, unit: string): string =>
+  `${amount} ${unit}${amount === '1' ? '' : 's'}`;
+/** A noun stays singular after a number, and seven to ten eclipse it. */
+const acresInIrish = (amount: string): string =>
+  `${amount} ${/^([789]|10)$/.test(amount) ? 'n-acra' : 'acra'}`;
+
 export const detailStrings = bilingual(
   {
     title: 'Details',
@@ -10,7 +16,7 @@ export const detailStrings = bilingual(
     facts: 'Facts',
     area: 'Area',
     size: (areaHa: number): string =>
-      `${formatHectares(areaHa)} hectares • ${formatAcres(areaHa)} acres`,
+      `${counted(formatHectares(areaHa), 'hectare')} • ${counted(formatAcres(areaHa), 'acre')}`,
     electoralDivision: 'Electoral division',
     gridReference: 'Irish Grid reference, near its middle',
     parishTownlands: 'All townlands in the parish',
@@ -47,9 +53,9 @@ export const detailStrings = bilingual(
       'Níl ainm Gaeilge na háite seo i bhfoinsí na haipe, cé gur dócha go bhfuil ceann uirthi.',
     facts: 'Fíricí',
     area: 'Achar',
-    size: (areaHa) => `${formatHectares(areaHa)} heicteár • ${formatAcres(areaHa)} acra`,
+    size: (areaHa) => `${formatHectares(areaHa)} heicteár • ${acresInIrish(formatAcres(areaHa))}`,
     electoralDivision: 'Toghroinn',
-    gridReference: 'Tagairt d’Eangach na hÉireann, gar don lár',
+    gridReference: 'Tagairt eangaí, gar don lár',
     parishTownlands: 'Gach baile fearainn sa pharóiste',
     parts: {
       civil_parish: 'Bailte fearainn',
@@ -63,7 +69,7 @@ export const detailStrings = bilingual(
       civil_parish: (name) => `${name} (paróiste dlí)`,
       barony: (name) => `${name} (barúntacht)`,
     },
-    hierarchy: 'Suite laistigh de',
+    hierarchy: 'Na ranna ina bhfuil an áit',
     showOnMap: 'Taispeáin ar an léarscáil',
     glossary: 'Focail san ainm Gaeilge',
     notInGlossary: 'Gan mhíniú sa ghluais',
@@ -72,7 +78,7 @@ export const detailStrings = bilingual(
     visits: 'Do chuairteanna',
     noVisits: 'Níl aon cheann ar taifead',
     openLogainm: 'Oscail sa bhunachar logainmneacha',
-    needsConnection: 'Ceangal de dhíth',
+    needsConnection: 'Ceangal ag teastáil',
     noLogainmId: 'Níl iontráil sa bhunachar logainmneacha nasctha leis an áit seo.',
     openFailed: 'Níorbh fhéidir an leathanach a oscailt.',
   },
