@@ -87,7 +87,7 @@ export function LandView({
 }
 
 const styles = StyleSheet.create({
-  frame: { overflow: 'hidden', justifyContent: 'center' },
+  frame: { flexShrink: 1, overflow: 'hidden', justifyContent: 'center' },
   inert: { pointerEvents: 'none' },
   wait: { textAlign: 'center', marginHorizontal: GUTTER, paddingVertical: 8 },
   corner: { position: 'absolute', left: 5, bottom: 5, borderRadius: RADIUS.control },

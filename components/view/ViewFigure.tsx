@@ -16,18 +16,19 @@ interface Props extends Size {
   heading: SharedValue<number>;
 }
 
-/** The View and its card, as one panel. A long name grows the card over the foreground, so nothing moves. */
+/**
+ * The View and its card, as one panel. A long name grows the card and crops the foreground, so the
+ * land stays still and the buttons at its foot stay in reach.
+ */
 export function ViewFigure({ width, height, cardHeight, heading }: Props): ReactNode {
   const { sign } = useColours();
   return (
     <View style={[styles.panel, { width, height }]}>
-      <View>
+      <View style={styles.land}>
         <LandView width={width} height={height - cardHeight} heading={heading} />
         <FollowPhone />
       </View>
-      <View style={styles.card}>
-        <HillsideCard minHeight={cardHeight} />
-      </View>
+      <HillsideCard minHeight={cardHeight} />
       <View style={[styles.keyline, { borderColor: sign }]} />
     </View>
   );
@@ -35,7 +36,7 @@ export function ViewFigure({ width, height, cardHeight, heading }: Props): React
 
 const styles = StyleSheet.create({
   panel: { alignSelf: 'center', borderRadius: RADIUS.plate, overflow: 'hidden' },
-  card: { position: 'absolute', left: 0, right: 0, bottom: 0 },
+  land: { flexShrink: 1 },
   keyline: {
     position: 'absolute',
     inset: 0,

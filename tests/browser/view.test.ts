@@ -71,6 +71,6 @@ test('the list gives the townlands and summits in view, the nearest first', asyn
   const rows = await page.getByTestId('in-view').allInnerTexts();
   expect(rows[0]).toContain('Ballylar');
   expect(rows.join()).toMatch(/Northfield.*Summit: Slieveard 500\sm/s);
-  await press(/Northfield/);
+  await page.getByTestId('in-view').filter({ hasText: 'Northfield' }).first().click();
   await sees('Northfield', page.getByTestId('area'));
 });
