@@ -1,7 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
-import { watchGeoLinks } from '@/services/geoLinks';
+import { watchGeoLinks } from '@/services/system/geoLinks';
 
 /** Opens each link in Search, over whatever is showing. A link never changes the walker's location. */
 export function useGeoLinks(): void {

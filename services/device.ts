@@ -7,14 +7,14 @@ import { AppState } from 'react-native';
 
 import type { Device } from '@/services/app';
 import { openBundled } from '@/services/database/openBundled';
-import { announce, tick } from '@/services/feedback';
-import { keepAwake } from '@/services/keepAwake';
-import { openUrl } from '@/services/links';
 import { openMapFiles } from '@/services/map/mapFiles';
-import { watchOnline } from '@/services/online';
 import { headingSensor } from '@/services/sensors/heading';
 import { pocket } from '@/services/sensors/pocket';
 import { positionSensor } from '@/services/sensors/position';
+import { announce, tick } from '@/services/system/feedback';
+import { keepAwake } from '@/services/system/keepAwake';
+import { openUrl } from '@/services/system/links';
+import { watchOnline } from '@/services/system/online';
 import { userFile } from '@/services/userData/userFile';
 
 /** The phone or browser that the app is running on. */

@@ -10,10 +10,10 @@ import { courseBetween, courseToLines } from '@/utils/geometry/nearest';
 import { ringsOf } from '@/utils/geometry/outline';
 
 import { ask, command } from '../support/commands';
+import { describeInTheField } from '../support/inTheField';
 import { looseSpellings } from '../support/looseSpellings';
 import { NOISES } from '../support/noise';
 import { readRoute } from '../support/route';
-import { describeInTheField } from './location/inTheField';
 
 const SHARED = '../shared';
 const hasShared = existsSync(`${SHARED}/cases`);

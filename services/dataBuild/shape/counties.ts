@@ -1,4 +1,4 @@
-import type { AllNames } from '@/services/dataBuild/enrich/searchNames';
+import type { AllNames } from '@/services/dataBuild/enrich/search/searchNames';
 import type { Names } from '@/utils/data/townland';
 import type { LatLon } from '@/utils/geometry/outline';
 import { fold } from '@/utils/search/fold';

@@ -1,5 +1,9 @@
 import { otherRegionNames } from '@/services/dataBuild/enrich/search/regionNames';
-import { type AllNames, searchNamesOf, withHalves } from '@/services/dataBuild/enrich/searchNames';
+import {
+  type AllNames,
+  searchNamesOf,
+  withHalves,
+} from '@/services/dataBuild/enrich/search/searchNames';
 import { PLAINLY_IRISH } from '@/services/dataBuild/read/osm/record';
 import type { Level, Names } from '@/utils/data/townland';
 import { groupBy } from '@/utils/general/groups';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { AllNames } from '@/services/dataBuild/enrich/searchNames';
+import type { AllNames } from '@/services/dataBuild/enrich/search/searchNames';
 import { textOf } from '@/services/dataBuild/read/features/fields';
 
 /** The data dictionary capitalises names that clients of the API see in camel case. */

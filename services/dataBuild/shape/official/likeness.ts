@@ -1,4 +1,4 @@
-import { type AllNames, searchNamesOf } from '@/services/dataBuild/enrich/searchNames';
+import { type AllNames, searchNamesOf } from '@/services/dataBuild/enrich/search/searchNames';
 
 const QUALIFIER = /\s*\(.*\)/;
 

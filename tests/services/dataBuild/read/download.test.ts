@@ -3,9 +3,9 @@ import path from 'node:path';
 
 import { readManifest } from '@/services/dataBuild/write/output';
 
-import { command } from '../../support/commands';
-import { FOLDERS, scratchFolder } from '../../support/folders';
-import { listen } from '../../support/server';
+import { command } from '../../../support/commands';
+import { FOLDERS, scratchFolder } from '../../../support/folders';
+import { listen } from '../../../support/server';
 
 const scratch = scratchFolder();
 let server, requested, spoil;

@@ -13,9 +13,9 @@ import { cellsOf } from '@/utils/geometry/areaCells';
 import { boxOf, scaleAt, toVertex } from '@/utils/geometry/outline';
 import { groundAt } from '@/utils/geometry/townlandGrid';
 
-import { at, box, districtLevels } from '../../support/district';
-import { districtGround, feature, positionOf } from '../../support/districtGround';
-import { FOLDERS, scratchFolder } from '../../support/folders';
+import { at, box, districtLevels } from '../../../support/district';
+import { districtGround, feature, positionOf } from '../../../support/districtGround';
+import { FOLDERS, scratchFolder } from '../../../support/folders';
 
 const scratch = scratchFolder();
 const point = (place, properties) => feature('Point', positionOf(place), properties);

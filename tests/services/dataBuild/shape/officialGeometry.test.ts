@@ -7,7 +7,7 @@ import { matchOutlines } from '@/services/dataBuild/shape/official/match';
 import { overlapHa } from '@/services/dataBuild/shape/official/overlap';
 import { areaHaOf, decodeOutline } from '@/utils/geometry/outline';
 
-import { shapedArea } from '../../support/officialFixtures';
+import { shapedArea } from '../../../support/officialFixtures';
 
 const [X, Y] = [-730000, 5303400];
 const outlineOf = (corners) => [[[...corners, corners[0]].map(([x, y]) => [X + x, Y + y])]];

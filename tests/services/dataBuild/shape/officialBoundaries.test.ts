@@ -4,17 +4,17 @@ import { writeLevelZips } from '@/services/dataBuild/sample/writeShapefile';
 import { readManifest } from '@/services/dataBuild/write/output';
 import { decodeOutline } from '@/utils/geometry/outline';
 
-import { ask, command } from '../../support/commands';
-import { at, box, districtLevels, ringOf } from '../../support/district';
-import { FOLDERS, scratchFolder } from '../../support/folders';
+import { ask, command } from '../../../support/commands';
+import { at, box, districtLevels, ringOf } from '../../../support/district';
+import { FOLDERS, scratchFolder } from '../../../support/folders';
 import {
   areasIn,
   buildDistrict,
   inGrid,
   tailteRow,
   writeRows,
-} from '../../support/officialFixtures';
-import { listen } from '../../support/server';
+} from '../../../support/officialFixtures';
+import { listen } from '../../../support/server';
 
 const scratch = scratchFolder();
 const BALLYLAR = tailteRow(1, 'BALLYLAR', [[box(-300, -200, 300, 200)]]);

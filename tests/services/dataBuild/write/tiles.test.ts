@@ -8,8 +8,8 @@ import { LEVELS } from '@/utils/data/townland';
 import { toMercator } from '@/utils/map/camera';
 import { toMapText } from '@/utils/map/mapText';
 
-import { at } from '../../support/district';
-import { FOLDERS } from '../../support/folders';
+import { at } from '../../../support/district';
+import { FOLDERS } from '../../../support/folders';
 
 const db = openNodeDatabase(`${FOLDERS.district}/tiles.mbtiles`, { readonly: true });
 

@@ -5,9 +5,9 @@ import { likenessOf } from '@/services/dataBuild/shape/official/likeness';
 import { groupBy } from '@/utils/general/groups';
 import { fold } from '@/utils/search/fold';
 
-import { locatedNames, officialOutlines } from '../../support/agreement';
-import { command } from '../../support/commands';
-import { scratchFolder } from '../../support/folders';
+import { locatedNames, officialOutlines } from '../../../support/agreement';
+import { command } from '../../../support/commands';
+import { scratchFolder } from '../../../support/folders';
 
 const CARLOW = '../shared/data/tailte/carlow.geojson';
 const TOWNLANDS = '../shared/data/island/townlands.zip';

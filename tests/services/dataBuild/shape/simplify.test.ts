@@ -5,7 +5,7 @@ import { simplifyAreas } from '@/services/dataBuild/shape/simplify';
 import { courseToLines } from '@/utils/geometry/nearest';
 import { ringsOf, toLatLon } from '@/utils/geometry/outline';
 
-import { at, ringOf } from '../../support/district';
+import { at, ringOf } from '../../../support/district';
 
 const area = (...rings) => ({ outline: toPreciseOutline([rings]) });
 const wiggle = fc.array(

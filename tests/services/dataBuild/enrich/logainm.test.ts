@@ -4,11 +4,11 @@ import path from 'node:path';
 import { mainNameOf, PLACE } from '@/services/dataBuild/read/logainm/place';
 import { readManifest } from '@/services/dataBuild/write/output';
 
-import { ask } from '../../support/commands';
-import { at } from '../../support/district';
-import { scratchFolder } from '../../support/folders';
-import { areasIn, buildDistrict } from '../../support/officialFixtures';
-import { FAULTS, serveLogainm } from '../../support/publisherServers';
+import { ask } from '../../../support/commands';
+import { at } from '../../../support/district';
+import { scratchFolder } from '../../../support/folders';
+import { areasIn, buildDistrict } from '../../../support/officialFixtures';
+import { FAULTS, serveLogainm } from '../../../support/publisherServers';
 
 const scratch = scratchFolder();
 const KEY = 'an-invented-key';

@@ -6,9 +6,9 @@ import Sqlite from 'better-sqlite3';
 import { rowOf, tilesOver } from '@/services/dataBuild/shape/tileGrid';
 import { readManifest } from '@/services/dataBuild/write/output';
 
-import { command } from '../../support/commands';
-import { districtGround } from '../../support/districtGround';
-import { FOLDERS, scratchFolder } from '../../support/folders';
+import { command } from '../../../support/commands';
+import { districtGround } from '../../../support/districtGround';
+import { FOLDERS, scratchFolder } from '../../../support/folders';
 
 const scratch = scratchFolder();
 

@@ -2,10 +2,10 @@ import { existsSync, utimesSync } from 'node:fs';
 
 import { readManifest } from '@/services/dataBuild/write/output';
 
-import { box } from '../../support/district';
-import { FOLDERS, scratchFolder } from '../../support/folders';
-import { areasIn, buildDistrict } from '../../support/officialFixtures';
-import { FAULTS, serveArcGis } from '../../support/publisherServers';
+import { box } from '../../../support/district';
+import { FOLDERS, scratchFolder } from '../../../support/folders';
+import { areasIn, buildDistrict } from '../../../support/officialFixtures';
+import { FAULTS, serveArcGis } from '../../../support/publisherServers';
 
 const scratch = scratchFolder();
 const row = (TD_ID, ENGLISH, GAEILGE, LOGAINM_ID, ring) => ({

@@ -5,9 +5,9 @@ import { mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { downloadFile } from '@/services/dataBuild/read/network/download';
 import { withTemporaryPath } from '@/services/dataBuild/temporary';
 
-import { FOLDERS, scratchFolder } from '../../support/folders';
-import { buildDistrict } from '../../support/officialFixtures';
-import { listen } from '../../support/server';
+import { FOLDERS, scratchFolder } from '../../../support/folders';
+import { buildDistrict } from '../../../support/officialFixtures';
+import { listen } from '../../../support/server';
 
 const scratch = scratchFolder();
 const DATA = ['--import', 'tsx', 'services/cli/data.ts'];

@@ -8,10 +8,10 @@ import { zipShapefile } from '@/services/dataBuild/sample/writeShapefile';
 import { toVertex } from '@/utils/geometry/outline';
 import { groundAt } from '@/utils/geometry/townlandGrid';
 
-import { at, box, townlandRow } from '../../support/district';
-import { scratchFolder } from '../../support/folders';
-import { inGrid, tailteRow } from '../../support/officialFixtures';
-import { PRJ } from '../../support/projectionFiles';
+import { at, box, townlandRow } from '../../../support/district';
+import { scratchFolder } from '../../../support/folders';
+import { inGrid, tailteRow } from '../../../support/officialFixtures';
+import { PRJ } from '../../../support/projectionFiles';
 
 const scratch = scratchFolder();
 const plot = (i) => [[box(i * 400, 0, i * 400 + 400, 300)]];

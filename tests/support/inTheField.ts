@@ -4,11 +4,11 @@ import { createTownlands } from '@/services/townlands/townlands';
 import { courseToLines } from '@/utils/geometry/nearest';
 import { ringsOf } from '@/utils/geometry/outline';
 
-import { wait } from '../../support/fakeDevice';
-import { drifting, shifted } from '../../support/noise';
-import { deliver, deliveriesOf } from '../../support/pocket';
-import { readRoute } from '../../support/route';
-import { runningApp, withFakeClock } from '../../support/runningApp';
+import { wait } from './fakeDevice';
+import { drifting, shifted } from './noise';
+import { deliver, deliveriesOf } from './pocket';
+import { readRoute } from './route';
+import { runningApp, withFakeClock } from './runningApp';
 
 const START = '2027-06-20T05:00:00Z';
 const STEP_S = 5;

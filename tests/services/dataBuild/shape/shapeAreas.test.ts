@@ -2,8 +2,8 @@ import { readSources } from '@/services/dataBuild/read/readSources';
 import { writeLevelZips } from '@/services/dataBuild/sample/writeShapefile';
 import { shapeAreas } from '@/services/dataBuild/shape/shapeAreas';
 
-import { districtLevels } from '../../support/district';
-import { scratchFolder } from '../../support/folders';
+import { districtLevels } from '../../../support/district';
+import { scratchFolder } from '../../../support/folders';
 
 const scratch = scratchFolder();
 

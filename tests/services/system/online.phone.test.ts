@@ -1,6 +1,6 @@
 import { AppState, Platform } from 'react-native';
 
-import { watchOnline } from '@/services/online';
+import { watchOnline } from '@/services/system/online';
 
 let mockPhone;
 jest.mock('expo-network', () => ({

@@ -10,10 +10,10 @@ import { tidyName } from '@/services/dataBuild/read/official/tidyName';
 import { zipShapefile } from '@/services/dataBuild/sample/writeShapefile';
 import { mapVertices } from '@/utils/geometry/outline';
 
-import { box } from '../../support/district';
-import { scratchFolder } from '../../support/folders';
-import { collectionOf, inGrid, tailteRow, writeRows } from '../../support/officialFixtures';
-import { PRJ } from '../../support/projectionFiles';
+import { box } from '../../../support/district';
+import { scratchFolder } from '../../../support/folders';
+import { collectionOf, inGrid, tailteRow, writeRows } from '../../../support/officialFixtures';
+import { PRJ } from '../../../support/projectionFiles';
 
 const scratch = scratchFolder();
 const OUTLINE = [[box(0, 0, 410, 310)]];

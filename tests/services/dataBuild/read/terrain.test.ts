@@ -9,9 +9,9 @@ import { downloadFolder } from '@/services/dataBuild/read/chooseSources';
 import { writeLevelZips } from '@/services/dataBuild/sample/writeShapefile';
 import { decodePiece, PIECE_SIZE, pieceAt } from '@/utils/terrain/pieces';
 
-import { districtLevels } from '../../support/district';
-import { scratchFolder } from '../../support/folders';
-import { listen } from '../../support/server';
+import { districtLevels } from '../../../support/district';
+import { scratchFolder } from '../../../support/folders';
+import { listen } from '../../../support/server';
 
 const scratch = scratchFolder();
 let lines;
