@@ -1,7 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { startTransition, useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
+import { shallow } from 'zustand/shallow';
 
 import { useApp } from '@/hooks/useApp';
 import { useCompass } from '@/hooks/useCompass';
@@ -31,14 +32,28 @@ export function useDrawnView({ width, height }: Size): void {
   useEffect(() => () => landView.show(null), [landView]);
 }
 
-/** Selects from what the View names, so that turning renders only when that selection changes. */
+/**
+ * Selects from what the View names. Turning renders only when the selection changes, and then in
+ * slices, behind the sliding of the land. `select` must be stable.
+ */
 export function useNamedSight<T>(select: (sight: Sight, isTapped: boolean) => T): T | null {
-  const { picture, tapped } = useLandView(({ picture, tapped }) => ({ picture, tapped }));
-  return useCompass((state) => {
-    if (!picture || !viewPlaceOf(state)) return null;
-    const sight = namedSight(picture, tapped, state.headingDeg ?? 0);
-    return select(sight, sight === tapped);
-  });
+  const { landView, compass } = useApp();
+  const [selected, setSelected] = useState<T | null>(null);
+  useEffect(() => {
+    let last: T | null | undefined;
+    function follow(): void {
+      const { picture, tapped } = landView.store.getState();
+      const state = compass.store.getState();
+      const sight =
+        picture && viewPlaceOf(state) && namedSight(picture, tapped, state.headingDeg ?? 0);
+      const next = sight && select(sight, sight === tapped);
+      if (!shallow(next, last)) startTransition(() => setSelected((last = next)));
+    }
+    follow();
+    const stops = [landView.store.subscribe(follow), compass.store.subscribe(follow)];
+    return () => stops.forEach((stop) => stop());
+  }, [landView, compass, select]);
+  return selected;
 }
 
 interface ViewActions {
@@ -50,17 +65,19 @@ interface ViewActions {
 
 export function useViewActions(): ViewActions {
   const { landView, compass } = useApp();
-  const headingDeg = (): number => compass.store.getState().headingDeg ?? 0;
-  return {
-    tapAt(x, y) {
-      const { picture } = landView.store.getState();
-      if (!picture) return;
-      landView.tap(sightTapped(picture, (picture.canvas.roundWidth * headingDeg()) / 360 + x, y));
-    },
-    clearTap: () => landView.tap(null),
-    listInView() {
-      const { picture } = landView.store.getState();
-      return picture ? sightsInView(picture, headingDeg()) : [];
-    },
-  };
+  return useMemo(() => {
+    const headingDeg = (): number => compass.store.getState().headingDeg ?? 0;
+    return {
+      tapAt(x, y) {
+        const { picture } = landView.store.getState();
+        if (!picture) return;
+        landView.tap(sightTapped(picture, (picture.canvas.roundWidth * headingDeg()) / 360 + x, y));
+      },
+      clearTap: () => landView.tap(null),
+      listInView() {
+        const { picture } = landView.store.getState();
+        return picture ? sightsInView(picture, headingDeg()) : [];
+      },
+    };
+  }, [landView, compass]);
 }

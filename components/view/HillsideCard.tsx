@@ -11,7 +11,17 @@ import { useNamedSight, useViewActions } from '@/hooks/useLandView';
 import { useLocalName, useStrings } from '@/hooks/useSettings';
 import { formatDistance } from '@/utils/general/format';
 import { viewStrings } from '@/utils/strings/view';
+import type { Sight } from '@/utils/view/picture/sights';
 import { summitLabel } from '@/utils/view/summits';
+
+type Words = Pick<Sight, 'townland' | 'summit' | 'isWater'> & {
+  isTapped: boolean;
+  distance: string;
+};
+
+function wordsOf({ townland, summit, isWater, distanceM }: Sight, isTapped: boolean): Words {
+  return { townland, summit, isWater, isTapped, distance: formatDistance(distanceM) };
+}
 
 /** Names the hillside on the sight line, or whatever was tapped. */
 export function HillsideCard({ minHeight }: { minHeight: number }): ReactNode {
@@ -24,13 +34,7 @@ export function HillsideCard({ minHeight }: { minHeight: number }): ReactNode {
     currentId: dialPlace?.current?.id,
     isApproximate: dialPlace?.position.isApproximate,
   }));
-  const named = useNamedSight(({ townland, summit, isWater, distanceM }, isTapped) => ({
-    townland,
-    summit,
-    isWater,
-    isTapped,
-    distance: formatDistance(distanceM),
-  }));
+  const named = useNamedSight(wordsOf);
   if (!named) return <View style={{ minHeight, backgroundColor: card }} />;
 
   const { townland, summit, isWater, isTapped, distance } = named;

@@ -1,6 +1,5 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import type { SharedValue } from 'react-native-reanimated';
 
 import { IconAction } from '@/components/common/Action';
@@ -10,13 +9,13 @@ import { useViewColours } from '@/components/theme/viewColours';
 import { GuideInView } from '@/components/view/GuideInView';
 import { SightLine } from '@/components/view/SightLine';
 import { Strip } from '@/components/view/Strip';
+import { ViewGrip } from '@/components/view/ViewGrip';
 import { ViewList } from '@/components/view/ViewList';
-import { useCompass, useLineUpBy } from '@/hooks/useCompass';
+import { useCompass } from '@/hooks/useCompass';
 import { useDrawnView, useLandView, useViewActions } from '@/hooks/useLandView';
 import { useStrings } from '@/hooks/useSettings';
-import { useTurnControls } from '@/hooks/useTurnControls';
 import { viewStrings } from '@/utils/strings/view';
-import { PANEL_DEG, panelWidthOf, type Size, TAPE_HEIGHT } from '@/utils/view/picture/canvas';
+import { type Size, TAPE_HEIGHT } from '@/utils/view/picture/canvas';
 import type { Sight } from '@/utils/view/picture/sights';
 import { viewPlaceOf } from '@/utils/view/viewPlace';
 
@@ -30,9 +29,7 @@ export function LandView({
   const { sky } = useViewColours();
   const { sign } = useColours();
   const [listed, setListed] = useState<Sight[] | null>(null);
-  const { tapAt, listInView } = useViewActions();
-  const lineUpBy = useLineUpBy();
-  const controls = useTurnControls(strings.view, lineUpBy);
+  const { listInView } = useViewActions();
   useDrawnView({ width, height });
   const hasPlace = useCompass((state) => viewPlaceOf(state) !== null);
   const { isDrawn, hasFailed } = useLandView(({ panels, hasFailed }) => ({
@@ -44,17 +41,6 @@ export function LandView({
     : hasFailed
       ? strings.failed
       : !isDrawn && strings.drawing;
-
-  // The land follows the finger. A swipe up or down is left to the page.
-  const drag = Gesture.Pan()
-    .runOnJS(true)
-    .activeOffsetX([-6, 6])
-    .failOffsetY([-16, 16])
-    .onChange(({ changeX }) => lineUpBy((-changeX * PANEL_DEG) / panelWidthOf(width)));
-  const tap = Gesture.Tap()
-    .runOnJS(true)
-    .maxDistance(8)
-    .onEnd(({ x, y }, isTap) => isTap && tapAt(x - width / 2, y));
 
   return (
     <View testID="view" style={[styles.frame, { width, height, backgroundColor: sky }]}>
@@ -69,9 +55,7 @@ export function LandView({
           {wait}
         </Type>
       )}
-      <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
-        <View {...controls} collapsable={false} style={StyleSheet.absoluteFill} />
-      </GestureDetector>
+      <ViewGrip width={width} />
       {!wait && (
         <View style={[styles.corner, { backgroundColor: sky }]}>
           <IconAction

@@ -7,6 +7,7 @@ import { PanelArt } from '@/components/view/PanelArt';
 import { useLandView, useNamedSight } from '@/hooks/useLandView';
 import { panelAtSlot, SLOTS } from '@/utils/view/picture/canvas';
 import { PATH_SCALE } from '@/utils/view/picture/panel';
+import type { Sight } from '@/utils/view/picture/sights';
 
 interface Props {
   panelWidth: number;
@@ -14,11 +15,13 @@ interface Props {
   currentId?: string;
 }
 
+const idOf = ({ townland }: Sight): string | null => townland?.id ?? null;
+
 /** The townland that the card names, in yellow. Apart from the rest, so that turning redraws only it. */
 export function NamedGround({ currentId, ...frame }: Props): ReactNode {
   const { named } = useViewColours();
   const { ink, ahead, isDark } = useColours();
-  const id = useNamedSight(({ townland }) => townland?.id);
+  const id = useNamedSight(idOf);
   const panels = useLandView((state) => state.panels);
   if (!id || id === currentId) return null;
   return SLOTS.map((slot) => {
