@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { ActivityIndicator, KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 
@@ -14,6 +14,7 @@ import { AppContext, useStartedApp } from '@/hooks/useApp';
 import { useRelaunch } from '@/hooks/useDevice';
 import { useDataFailure } from '@/hooks/useFailures';
 import { useFinishTour } from '@/hooks/useLocation';
+import { useOfflineCopy } from '@/hooks/useOfflineCopy';
 import { usePageLanguage } from '@/hooks/usePageLanguage';
 import { useSetting } from '@/hooks/useSettings';
 import type { App } from '@/services/app';
@@ -46,13 +47,18 @@ export function Root({ starting }: Props): ReactNode {
 
 function Launch({ starting }: Props): ReactNode {
   const app = useStartedApp(starting);
+  if (!app) return <FirstVisitWait />;
   return (
-    app && (
-      <AppContext value={app}>
-        <Screens />
-      </AppContext>
-    )
+    <AppContext value={app}>
+      <Screens />
+    </AppContext>
   );
+}
+
+/** On a slow connection, a browser takes a while even to learn the language. */
+function FirstVisitWait(): ReactNode {
+  const { accent } = useColours();
+  return useOfflineCopy() && <ActivityIndicator color={accent} style={styles.fill} />;
 }
 
 function Screens(): ReactNode {

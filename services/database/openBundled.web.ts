@@ -15,9 +15,9 @@ export async function openBundled(manifest: DataManifest): Promise<Database> {
       sha256: manifest.databaseSha256,
       onProgress: (bytes) => reportDownload(bytes / manifest.databaseBytes),
     }),
-    // A second tab would have none of the user's settings. Any other failure is the history's to tell.
+    // A second tab would have none of the user's settings. Storage's other failures are the history's to tell.
     sqliteReady().catch((error) => {
-      if (dataFailureOf(error) === 'inUse') throw error;
+      if (['inUse', 'notFetched'].includes(dataFailureOf(error))) throw error;
     }),
   ]);
   // Only now, so that the map's files take none of the connection from the first name.

@@ -1,9 +1,11 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 
+import { NOT_FETCHED } from '@/services/database/dataFailure';
 import { logged } from '@/services/diagnostics/errorLog';
 
 /** As in expo-sqlite's web/wa-sqlite/AccessHandlePoolVFS.js and web/worker.ts. */
 const POOL = { folder: 'expo-sqlite', size: 6 };
+const LONGEST_START_MS = 60_000;
 
 let ready: Promise<void> | undefined;
 
@@ -12,9 +14,15 @@ let ready: Promise<void> | undefined;
  * do so twice (maybeInitAsync in its web/worker.ts). This rejects where another tab has the files.
  */
 export function sqliteReady(): Promise<void> {
-  return (ready ??= openDatabaseAsync(':memory:').then((db) => {
-    // Neither need hold up the launch.
-    Promise.all([db.closeAsync(), mendPool()]).catch(logged('Checking the browser’s storage'));
+  return (ready ??= new Promise((resolve, reject) => {
+    // expo-sqlite never answers if its worker's script fails to arrive.
+    const timer = setTimeout(() => reject(new Error(NOT_FETCHED)), LONGEST_START_MS);
+    openDatabaseAsync(':memory:')
+      .then((db) => {
+        resolve();
+        Promise.all([db.closeAsync(), mendPool()]).catch(logged('Checking the browser’s storage'));
+      }, reject)
+      .finally(() => clearTimeout(timer));
   }));
 }
 

@@ -16,6 +16,7 @@ const TILES = /\.mbtiles$/;
 const visit = (site, options) =>
   open({ url: site.url, at: at(0, 0), hasServiceWorker: true, ...options });
 const hangUp = (response) => response.destroy();
+const notFound = (response) => response.writeHead(404).end();
 const filesOf = (folder) => readdirSync(folder, { recursive: true }).map(String);
 
 /** Holds files back until the function that it gives is called. */
@@ -101,12 +102,9 @@ test.each([true, false])(
 
 test.each([
   ['a dropped connection', DATABASE, hangUp, 'The download did not finish'],
-  [
-    'a missing file',
-    DATABASE,
-    (response) => response.writeHead(404).end(),
-    'The download did not finish',
-  ],
+  ['a missing file', DATABASE, notFound, 'The download did not finish'],
+  ['a missing reader of data', /sql-wasm/, hangUp, 'The download did not finish'],
+  ['a missing reader of history', /wa-sqlite/, notFound, 'The download did not finish'],
   ['a missing worker', /fileWorker/, hangUp, 'The download did not finish'],
   ['a damaged database', DATABASE, (response) => response.end('SQLite'), 'Reinstall the app'],
   ['a map that stops coming', TILES, hangUp, 'Not yet saved for use offline'],
@@ -119,13 +117,25 @@ test.each([
 ])('%s has its own message, and trying again mends it', async (_, files, handle, message) => {
   const site = await publish(FOLDERS.districtWeb);
   site.hindrance = { files, handle };
-  const { press, sees } = await visit(site, { isFirstLaunch: true });
+  const { press, sees, errors } = await visit(site, { isFirstLaunch: true });
   await sees(message);
+  // SQLite's loader also throws its failure where nothing can catch it.
+  expect(errors.splice(0).filter((error) => !/wasm|WebAssembly/.test(error))).toEqual([]);
   site.hindrance = null;
   await press('Try again');
   await sees(READY);
   await press('Skip');
   await sees('Ballylar');
+});
+
+test('a history whose worker never arrives ends in a message, not an empty page', async () => {
+  const site = await publish(FOLDERS.districtWeb);
+  site.hindrance = { files: /\/worker-/, handle: hangUp };
+  const prepare = ({ page }) => page.clock.install();
+  const { page, sees } = await visit(site, { prepare, isFirstLaunch: true });
+  await page.locator('#root [role=progressbar] svg').waitFor();
+  await page.clock.runFor(60_000);
+  await sees('The download did not finish');
 });
 
 test('a saved database that has been damaged is fetched again', async () => {
