@@ -12,7 +12,7 @@ export const INSECURE = 'The page is not on HTTPS';
 export function dataFailureOf(error: unknown): DataFailure {
   const message = messageOf(error);
   if (message.includes(NO_ROOM)) return 'noRoom';
-  // The second is how both builds of SQLite say that their WebAssembly did not arrive.
+  // The second is how expo-sqlite says that its WebAssembly did not arrive.
   if (message.includes(NOT_FETCHED) || message.includes('Aborted(')) return 'notFetched';
   if (message.includes(INSECURE)) return 'insecure';
   return problemOf(error) === 'locked' ? 'inUse' : 'damaged';

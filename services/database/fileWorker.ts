@@ -3,6 +3,7 @@ import initSqlJs, { type Database } from 'sql.js';
 import wasmFile from 'sql.js/dist/sql-wasm-browser.wasm';
 
 import type { SqlValue } from '@/services/database/Database';
+import { NOT_FETCHED } from '@/services/database/dataFailure';
 
 // A web worker that holds one read-only database in memory. expo-sqlite would pass the whole file
 // through the page's thread at each launch, which took longer than anything else there.
@@ -15,7 +16,10 @@ const fileWorker = {
   async open(file: Blob, sha256?: string): Promise<void> {
     const bytes = new Uint8Array(await file.arrayBuffer());
     if (sha256 && sha256 !== (await sha256Of(bytes))) throw new Error('The file is damaged');
-    db = new (await loading).Database(bytes);
+    const sqlite = await loading.catch((error) => {
+      throw new Error(`${NOT_FETCHED}: ${error}`);
+    });
+    db = new sqlite.Database(bytes);
     db.run('PRAGMA query_only = ON; SELECT count(*) FROM sqlite_schema');
   },
 
