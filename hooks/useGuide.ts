@@ -7,7 +7,7 @@ import type { Destination, Guide } from '@/services/compass/guide';
 import { farCourseTo } from '@/utils/geometry/farCourse';
 import type { Course } from '@/utils/geometry/nearest';
 
-export interface Guidance {
+interface Guidance {
   townland: Destination;
   hasArrived: boolean;
   /** To its nearest edge. Null with no live position, and after arrival. */

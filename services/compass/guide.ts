@@ -11,7 +11,7 @@ export interface Destination extends Names, Shape {
   id: string;
 }
 
-export interface GuideState {
+interface GuideState {
   destination: Destination | null;
   /** The guide is over, and only its message is left. */
   hasArrived: boolean;

@@ -10,7 +10,7 @@ const SCOTLAND = { southLat: 55.25, westLon: -5.9 };
 /** A townland's edge and the water's are drawn apart, by up to the terrain's 90 m and more. */
 const PAST_EDGE_M = [15, 50, 100, 200];
 
-export type WhyNone = 'water' | 'noneHere' | 'waterOrNone' | 'abroad';
+type WhyNone = 'water' | 'noneHere' | 'waterOrNone' | 'abroad';
 
 /** Why a point is in no townland. */
 export function whyNoTownland(point: LatLon, isWater: boolean | null): WhyNone {
