@@ -6,13 +6,13 @@ const GAP_MS = 15 * 60_000;
 
 /** From the first good fix in a townland to the last. */
 export interface Stay {
-  /** Null outside every townland. Absent where "Clear all" erased it: the next fix supplies it. */
-  townlandId?: string | null;
+  /** Null outside every townland. */
+  townlandId: string | null;
   fromMs: number;
   toMs: number;
   /** The user deleted its visit, so it makes none until this time, the end of that day. */
   heldUntilMs?: number;
-  /** "Clear all" was used during it, so its townland is never saved. */
+  /** "Clear all" was used during it, so it is not saved while it is held. */
   isCleared?: boolean;
 }
 
@@ -36,7 +36,7 @@ export function nextStays(before: Stay[], townlandId: string | null, atMs: numbe
   const earlier = near.filter(({ fromMs }) => fromMs <= atMs);
   const later = near.slice(earlier.length);
   const joined = [...earlier.slice(-1), ...later.slice(0, 1)].filter(
-    (stay) => stay.townlandId === townlandId || stay.townlandId === undefined,
+    (stay) => stay.townlandId === townlandId,
   );
   const stay: Stay = {
     ...joined.find(({ heldUntilMs }) => heldUntilMs),
@@ -70,11 +70,7 @@ export function holdVisit(stays: Stay[], townlandId: string, localDate: string |
 }
 
 export function holdAll(stays: Stay[]): Stay[] {
-  return stays.map((stay) =>
-    stay.townlandId === null
-      ? stay
-      : { ...stay, heldUntilMs: endOfDay(stay.toMs), isCleared: true },
-  );
+  return stays.map((stay) => ({ ...stay, heldUntilMs: endOfDay(stay.toMs), isCleared: true }));
 }
 
 /** Whether the latest stay is one whose visit was deleted. */
@@ -82,11 +78,9 @@ export function isHolding(stays: Stay[]): boolean {
   return stays.slice(-1).some(({ toMs, heldUntilMs = -Infinity }) => toMs <= heldUntilMs);
 }
 
-/** What may be written to disk. */
+/** What may be written to disk. A cleared stay is not, so its hold ends when the app closes. */
 export function savable(stays: Stay[]): Stay[] {
-  return stays.map((stay) =>
-    stay.isCleared && isHolding([stay]) ? { ...stay, townlandId: undefined } : stay,
-  );
+  return stays.filter((stay) => !(stay.isCleared && isHolding([stay])));
 }
 
 function endOfDay(day: string | number): number {

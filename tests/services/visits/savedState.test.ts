@@ -110,15 +110,27 @@ describe('on a full disk', () => {
   });
 });
 
-test.each(['remove', 'clear'])('after %s and a restart, the visit stays away', async (how) => {
+test('after a deletion and a restart, the visit stays away', async () => {
   const file = memoryUserFile();
   const first = await launch(file);
   await first.stay(1, 0, 45);
-  await first.recorder[how]((await first.visits())[0]);
+  await first.recorder.remove((await first.visits())[0]);
   const second = await launch(file);
   await second.stay(1, 100, 200);
   expect([await second.names(), second.recorder.isHolding.getState()]).toEqual(['', true]);
   await second.stay(2, 201, 240);
+  expect([await second.names(), second.recorder.isHolding.getState()]).toEqual(['2', false]);
+});
+
+test('after Clear all and a restart, the next townland is recorded', async () => {
+  const file = memoryUserFile();
+  const first = await launch(file);
+  await first.stay(1, 0, 45);
+  await first.recorder.clear();
+  await first.stay(1, 46, 100);
+  expect([await first.names(), first.recorder.isHolding.getState()]).toEqual(['', true]);
+  const second = await launch(file);
+  await second.stay(2, 300, 330);
   expect([await second.names(), second.recorder.isHolding.getState()]).toEqual(['2', false]);
 });
 

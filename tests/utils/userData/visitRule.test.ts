@@ -5,12 +5,12 @@ import { holdAll, holdVisit, nextStays, savable } from '@/utils/userData/visitRu
 const START_MS = Date.parse('2027-06-20T10:00:00Z');
 
 /** Fixes are [second, townland]. Gives each visited townland's first and last second. */
-function walk(fixes, stays = []) {
+function walk(fixes, stays = [], keep = savable) {
   const visits = {};
   for (const [second, id] of fixes) {
     const step = nextStays(stays, id, START_MS + second * 1000);
-    // Saved and read back at each fix, as if the app were killed every time.
-    stays = JSON.parse(JSON.stringify(savable(step.stays)));
+    // By default saved and read back at each fix, as if the app were killed every time.
+    stays = JSON.parse(JSON.stringify(keep(step.stays)));
     const seconds = [
       ...(visits[id] ?? []),
       ...step.visitedAtMs.map((ms) => (ms - START_MS) / 1000),
@@ -69,7 +69,8 @@ test('only the last 15 minutes are remembered', () => {
 describe('after a deletion', () => {
   const { stays } = walk(parse('B0 B40 A50 A90'));
   const removed = savable(holdVisit(stays, 'A', '2027-06-20'));
-  const cleared = savable(holdAll(stays));
+  const cleared = holdAll(stays);
+  const inMemory = (all) => all;
 
   test.each([
     ['staying on makes no visit', removed, 'A100 A600 A1400', {}],
@@ -78,15 +79,24 @@ describe('after a deletion', () => {
     ['or a new stay, much later', removed, 'A2000 A2030', { A: [2000, 2030] }],
     ['undoing it records again', holdVisit(removed, 'A', null), 'A100', { A: [100, 100] }],
     ['an older day’s stops nothing', holdVisit(stays, 'A', '2027-06-19'), 'A99', { A: [99, 99] }],
-    ['Clear all holds, with no townland saved', cleared, 'A100 A200', {}],
-    ['and holds against a repeated batch', cleared, 'B0 B40 A50 A90', {}],
-    ['but not for a later stay', cleared, 'C2000 C2030', { C: [2000, 2030] }],
   ])('%s', (_, from, fixes, visits) => expect(walk(parse(fixes), from).visits).toEqual(visits));
+
+  test.each([
+    ['while the walker stays on', 'A100 A200', {}],
+    ['against a repeated batch', 'B0 B40 A50 A90', {}],
+    ['for no other townland', 'C100 C130', { C: [100, 130] }],
+  ])('Clear all holds %s', (_, fixes, visits) => {
+    expect(walk(parse(fixes), cleared, inMemory).visits).toEqual(visits);
+  });
+
+  test('nothing of a cleared stay is saved, not even its times', () => {
+    expect(savable(holdAll(walk(parse('B0 ~20 A50 A90')).stays))).toEqual([]);
+  });
 
   test('the hold ends at midnight', () => {
     const midnight = 13 * 3600;
     const late = holdAll(walk([[midnight - 100, 'A']]).stays);
     const fixes = [-50, 20].map((second) => [midnight + second, 'A']);
-    expect(walk(fixes, late).visits).toEqual({ A: [midnight + 20, midnight + 20] });
+    expect(walk(fixes, late, inMemory).visits).toEqual({ A: [midnight + 20, midnight + 20] });
   });
 });
