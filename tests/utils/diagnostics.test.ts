@@ -1,4 +1,7 @@
+import { INITIAL_COMPASS } from '@/utils/compass/compassState';
 import { withError } from '@/utils/diagnostics/loggedError';
+import { reportOf } from '@/utils/diagnostics/report';
+import { INITIAL_LOCATION } from '@/utils/location/locationState';
 
 const messagesOf = (error) => withError([], 'Testing', error, 0)[0].messages;
 
@@ -28,4 +31,17 @@ test('an error that repeats pushes out no other, and the log stays short', () =>
     { messages: ['Rare'], count: 1 },
   ]);
   expect(logAll([...Array(100).keys()])).toHaveLength(30);
+});
+
+test.each([
+  [
+    "Could not open URL 'https://www.logainm.ie/en/3112': No Activity",
+    "'https://www.logainm.ie/…':",
+  ],
+  ['Unable to parse the tile at mbtiles://tiles/12/1975/1327, sorry', 'mbtiles://tiles/… sorry'],
+  ['Cannot read file:///tmp/Gortnaleck%20walks.csv', 'file:///…'],
+])('a report keeps no path from %p', (message, kept) => {
+  const errors = withError([], 'Testing', new Error(message), 0);
+  const state = { location: INITIAL_LOCATION, compass: INITIAL_COMPASS, errors, nowMs: 0 };
+  expect(reportOf(state)).toContain(kept);
 });

@@ -6,6 +6,8 @@ import type { WalkStatus } from '@/utils/walk/walkStatus';
 
 /** A coordinate, grid reference or id has a long run of digits. An error code or a version has not. */
 const LOCATING_NUMBER = /-?\d+[.,]\d{3,}|\d{3,}(?: \d{3,})+|\d{5,}/g;
+/** The path of an address can name a townland's page, a map tile or the user's own file. */
+const ADDRESS = /(\w:\/\/[^\s/]*\/)[^\s'"]+/g;
 const HIDDEN = '…';
 
 export interface Diagnosis {
@@ -63,5 +65,6 @@ function withoutPlaces(text: string, { place, simulatedLocation }: LocationState
   return [simulatedLocation?.label, ...(nearby ?? [])]
     .filter((name): name is string => !!name)
     .reduce((left, name) => left.split(name).join(HIDDEN), text)
+    .replace(ADDRESS, `$1${HIDDEN}`)
     .replace(LOCATING_NUMBER, HIDDEN);
 }
