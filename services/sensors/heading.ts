@@ -19,9 +19,10 @@ import {
 
 /** iOS's accuracy runs from 0 to 3, and 2 means within 35°. */
 const LEAST_GOOD_ACCURACY = 2;
+/** Only the shortest: from Android 12, expo-sensors asks the system for a reading every 200 ms. */
 const INTERVAL_MS = 50;
-/** At that interval this takes most of a walker's stride out of the gravity, and lags by 0.5 s. */
-const RAW_EASING = 0.1;
+/** Easing over this long takes most of a walker's stride out of the gravity. */
+const RAW_LAG_S = 0.5;
 /** Anywhere on Earth the field lies between these. Outside them, metal or a magnet is near. */
 const FIELD_RANGE_MICROTESLA = [22, 67];
 
@@ -89,15 +90,17 @@ function watchSystemHeading(onReading: OnReading, onError: OnError): Promise<Sub
 function watchRawSensors(onReading: OnReading, readField: () => Vector | null): Subscription {
   // Android's accelerometer points to the sky, and iOS's to the ground.
   const sign = Platform.OS === 'android' ? 1 : -1;
-  let eased: { field: Vector; skyward: Vector } | undefined;
+  let eased: { field: Vector; skyward: Vector; atS: number } | undefined;
   Accelerometer.setUpdateInterval(INTERVAL_MS);
-  return Accelerometer.addListener(({ x, y, z }) => {
+  return Accelerometer.addListener(({ x, y, z, timestamp: atS }) => {
     const [field, skyward] = [readField(), { x: x * sign, y: y * sign, z: z * sign }];
     if (!field) return;
+    const share = 1 - Math.exp(((eased?.atS ?? atS) - atS) / RAW_LAG_S);
     // The field is eased alike, or a change of tilt would swing the heading while gravity caught up.
     eased = {
-      field: easeToward(eased?.field ?? field, field, RAW_EASING),
-      skyward: easeToward(eased?.skyward ?? skyward, skyward, RAW_EASING),
+      field: easeToward(eased?.field ?? field, field, share),
+      skyward: easeToward(eased?.skyward ?? skyward, skyward, share),
+      atS,
     };
     const degrees = pointingDeg(attitudeOfField(eased.field, eased.skyward), 0);
     onReading({ degrees, north: 'magnetic', isPoor: false });

@@ -159,7 +159,7 @@ describe('heading', () => {
     // Upright, with its back to the east, and shaken by a fifth of a g twice a second.
     emit(Magnetometer, { x: -18, y: -46, z: 0 });
     for (let i = 0; i < 100; i++) {
-      emit(Accelerometer, { x: 0, y: up, z: 0.2 * Math.sin((i * Math.PI) / 5) });
+      emit(Accelerometer, { x: 0, y: up, z: 0.2 * Math.sin((i * Math.PI) / 5), timestamp: i / 20 });
     }
     expect([readings().length, readings()[0]]).toEqual([100, magnetic(90)]);
     expect(Math.max(...readings().map(({ degrees }) => Math.abs(degrees - 90)))).toBeLessThan(10);
@@ -167,4 +167,19 @@ describe('heading', () => {
     await settle();
     expect(remove).toHaveBeenCalledTimes(2);
   });
+
+  test.each([20, 5])(
+    'at %i readings a second, the raw sensors follow a turn in 1.6 s',
+    async (hz) => {
+      Location.getForegroundPermissionsAsync.mockResolvedValue(DENIED);
+      DeviceMotion.isAvailableAsync.mockResolvedValue(false);
+      await watch();
+      for (let i = 0; i <= 1.6 * hz; i++) {
+        // Flat, to the north and then to the east.
+        emit(Magnetometer, i === 0 ? { x: 0, y: 18, z: -46 } : { x: -18, y: 0, z: -46 });
+        emit(Accelerometer, { x: 0, y: 0, z: isAndroid ? 1 : -1, timestamp: 500 + i / hz });
+      }
+      expect(Math.abs(readings().at(-1).degrees - 90)).toBeLessThan(3);
+    },
+  );
 });
