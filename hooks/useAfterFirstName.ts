@@ -1,6 +1,7 @@
-import { useDeferredValue, useEffect, useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 
 import { useLocation } from '@/hooks/useLocation';
+import { useTimeout } from '@/hooks/useTimeout';
 
 const LONGEST_WAIT_MS = 500;
 
@@ -11,9 +12,6 @@ const LONGEST_WAIT_MS = 500;
 export function useAfterFirstName(): boolean {
   const hasPlace = useLocation(({ place }) => place !== null);
   const [hasWaited, setWaited] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setWaited(true), LONGEST_WAIT_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  useTimeout(!hasWaited, LONGEST_WAIT_MS, () => setWaited(true));
   return useDeferredValue(hasPlace || hasWaited, false);
 }

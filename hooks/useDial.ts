@@ -3,17 +3,19 @@ import { startTransition, useDeferredValue, useEffect, useMemo, useState } from 
 import { useApp } from '@/hooks/useApp';
 import { useCompass } from '@/hooks/useCompass';
 import { createSteadier } from '@/utils/compass/steadier';
+import type { Townland } from '@/utils/data/townland';
+import type { Point } from '@/utils/dial/dialPlane';
 import { rangeFacing } from '@/utils/dial/dialScale';
-import { createSceneKeeper, type DialScene } from '@/utils/dial/dialScene';
+import { createSceneKeeper, type DialScene, townlandUnder } from '@/utils/dial/dialScene';
 
 /** How long the heading must hold before the dial draws back, and before it comes in again. */
 const WIDEN_MS = 300;
 const NARROW_MS = 1500;
 
-/** Reads the heading at the moment of a tap, with no render as it changes. */
-export function useReadHeading(): () => number {
+/** Finds what a tap fell on. It reads the heading at that moment, with no render as it changes. */
+export function useTownlandUnder(scene: DialScene | null): (point: Point) => Townland | null {
   const { store } = useApp().compass;
-  return () => store.getState().headingDeg ?? 0;
+  return (point) => scene && townlandUnder(scene, point, store.getState().headingDeg ?? 0);
 }
 
 /**

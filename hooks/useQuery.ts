@@ -3,9 +3,8 @@ import { useEffect, useState } from 'react';
 import { logError } from '@/services/diagnostics/errorLog';
 
 export interface Query<T> {
-  /** The latest answer. While `isLoading`, it is the one to the question before. */
+  /** The latest answer. Until a new question is answered, it is the one to the question before. */
   data: T | undefined;
-  isLoading: boolean;
   hasFailed: boolean;
   retry(): void;
 }
@@ -29,11 +28,9 @@ export function useQuery<T>(load: () => Promise<T>, revision = 0): Query<T> {
       isLatest = false;
     };
   }, [load, revision, attempt]);
-  const isLoading = answer.load !== load;
   return {
     data: answer.data,
-    isLoading,
-    hasFailed: !isLoading && !!answer.hasFailed,
+    hasFailed: answer.load === load && !!answer.hasFailed,
     retry: () => setAttempt(attempt + 1),
   };
 }

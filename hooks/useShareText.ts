@@ -1,6 +1,7 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
 import { useStrings } from '@/hooks/useSettings';
+import { useTimeout } from '@/hooks/useTimeout';
 import { logError } from '@/services/diagnostics/errorLog';
 import { shareText } from '@/services/share/shareText';
 import { shareStrings } from '@/utils/strings/share';
@@ -11,11 +12,7 @@ const FEEDBACK_MS = 4000;
 export function useShareText(): [share: (text: string) => void, feedback: string | null] {
   const strings = useStrings(shareStrings);
   const [outcome, setOutcome] = useState<'copied' | 'failed' | null>(null);
-  useEffect(() => {
-    if (!outcome) return;
-    const timer = setTimeout(() => setOutcome(null), FEEDBACK_MS);
-    return () => clearTimeout(timer);
-  }, [outcome]);
+  useTimeout(outcome, FEEDBACK_MS, () => setOutcome(null));
 
   function share(text: string): void {
     shareText(text).then(

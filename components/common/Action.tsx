@@ -4,7 +4,7 @@ import { Pressable, StyleSheet } from 'react-native';
 import { Glyph } from '@/components/common/Glyph';
 import { type Tone, Type } from '@/components/common/Type';
 import type { IconName } from '@/components/theme/icons';
-import { GUTTER, RADIUS, TARGET, useColours } from '@/components/theme/tokens';
+import { GUTTER, PRESSED, RADIUS, TARGET, useColours } from '@/components/theme/tokens';
 
 interface Props {
   label: string;
@@ -37,7 +37,7 @@ export function Action({
         styles.action,
         { borderColor: colours[isDisabled ? 'rule' : tone] },
         isFilled && { backgroundColor: colours[tone] },
-        pressed && styles.pressed,
+        pressed && PRESSED.control,
       ]}
     >
       <Type kind="strong" tone={isFilled ? 'onAccent' : colour} style={styles.label}>
@@ -66,7 +66,7 @@ export function IconAction({
       aria-label={label}
       disabled={isDisabled}
       onPress={onPress}
-      style={({ pressed }) => [styles.icon, pressed && styles.pressed]}
+      style={({ pressed }) => [styles.icon, pressed && PRESSED.control]}
     >
       <Glyph name={icon} tone={isDisabled ? 'rule' : tone} />
     </Pressable>
@@ -91,5 +91,4 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: RADIUS.control,
   },
-  pressed: { opacity: 0.55 },
 });

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { GrowthLimit } from '@/components/common/Type';
-import { RADIUS, useColours } from '@/components/theme/tokens';
+import { PRESSED, RADIUS, useColours } from '@/components/theme/tokens';
 
 const INSET = 4;
 const KEYLINE = 2;
@@ -38,7 +38,7 @@ export function Plate({ kind, children, highlight, onPress, testID }: Props): Re
       role="button"
       testID={testID}
       onPress={onPress}
-      style={({ pressed }) => [outer, pressed && styles.pressed]}
+      style={({ pressed }) => [outer, pressed && PRESSED.plate]}
     >
       {face}
     </Pressable>
@@ -57,5 +57,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: PADDING,
     paddingVertical: 7,
   },
-  pressed: { opacity: 0.8 },
 });

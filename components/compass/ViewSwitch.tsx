@@ -3,7 +3,7 @@ import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Glyph } from '@/components/common/Glyph';
 import { Type } from '@/components/common/Type';
-import { RADIUS, TARGET, useColours } from '@/components/theme/tokens';
+import { PRESSED, RADIUS, TARGET, useColours } from '@/components/theme/tokens';
 import { useManifest } from '@/hooks/useDevice';
 import { useSetting, useStrings } from '@/hooks/useSettings';
 import { dialStrings } from '@/utils/strings/dial';
@@ -24,7 +24,7 @@ export function ViewSwitch(): ReactNode {
       role="button"
       aria-label={label}
       onPress={() => setShowsView(!showsView)}
-      style={({ pressed }) => [styles.target, pressed && styles.pressed]}
+      style={({ pressed }) => [styles.target, pressed && PRESSED.control]}
     >
       <View style={[styles.face, { borderColor: accent }]}>
         <Glyph name={showsView ? 'compass-outline' : 'terrain'} tone="accent" size={22} />
@@ -40,7 +40,6 @@ export function ViewSwitch(): ReactNode {
 
 const styles = StyleSheet.create({
   target: { minWidth: TARGET, minHeight: TARGET, alignItems: 'center', justifyContent: 'center' },
-  pressed: { opacity: 0.55 },
   face: {
     flexDirection: 'row',
     alignItems: 'center',

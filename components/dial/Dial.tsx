@@ -1,4 +1,4 @@
-import { memo, type ReactNode, useDeferredValue, useEffect, useState } from 'react';
+import { memo, type ReactNode, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
@@ -9,9 +9,9 @@ import { ringWidthOf } from '@/components/dial/DialRing';
 import { DialZoom } from '@/components/dial/DialZoom';
 import { type Picked, PickedName } from '@/components/dial/PickedName';
 import { TARGET } from '@/components/theme/tokens';
-import { useDialScene, useReadHeading } from '@/hooks/useDial';
+import { useDialScene, useTownlandUnder } from '@/hooks/useDial';
+import { useTimeout } from '@/hooks/useTimeout';
 import type { Point } from '@/utils/dial/dialPlane';
-import { townlandUnder } from '@/utils/dial/dialScene';
 
 const LARGEST = 420;
 const PICK_MS = 8000;
@@ -35,15 +35,12 @@ export const Dial = memo(function Dial({ width, height, heading, showsFacing }: 
   const reach = radius - ringWidthOf(radius);
   const [chosenM, setChosenM] = useState<number | null>(null);
   const scene = useDialScene(reach, useDeferredValue(chosenM), showsFacing);
-  const readHeading = useReadHeading();
+  const townlandUnder = useTownlandUnder(scene);
   const [pick, setPick] = useState<Picked | null>(null);
-  useEffect(() => {
-    const timer = pick && setTimeout(() => setPick(null), PICK_MS);
-    return () => clearTimeout(timer ?? undefined);
-  }, [pick]);
+  useTimeout(pick, PICK_MS, () => setPick(null));
 
   function pickAt(point: Point): void {
-    const townland = scene && townlandUnder(scene, point, readHeading());
+    const townland = townlandUnder(point);
     setPick(townland && townland.id !== pick?.townland.id ? { townland, point } : null);
   }
 

@@ -18,6 +18,7 @@ import {
 } from '@/utils/dial/dialNames';
 import type { Point } from '@/utils/dial/dialPlane';
 import type { DialScene } from '@/utils/dial/dialScene';
+import { clamp } from '@/utils/general/numbers';
 
 /** Larger names would leave no room for any. */
 const MOST_GROWTH = 1.3;
@@ -25,7 +26,7 @@ const MOST_GROWTH = 1.3;
 const BLEED = 5;
 
 function useFontSize(): number {
-  return TYPE.label.fontSize * Math.min(MOST_GROWTH, Math.max(1, useWindowDimensions().fontScale));
+  return TYPE.label.fontSize * clamp(useWindowDimensions().fontScale, 1, MOST_GROWTH);
 }
 
 function useFacedTag(scene: DialScene): (Lettering & { id: string }) | null {

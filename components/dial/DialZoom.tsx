@@ -3,7 +3,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import { IconAction } from '@/components/common/Action';
 import { Type } from '@/components/common/Type';
-import { TARGET, useColours } from '@/components/theme/tokens';
+import { PRESSED, TARGET, useColours } from '@/components/theme/tokens';
 import { useStrings } from '@/hooks/useSettings';
 import { barLengthM, RANGES_M } from '@/utils/dial/dialScale';
 import type { Sheet } from '@/utils/dial/dialScene';
@@ -49,7 +49,7 @@ export const DialZoom = memo(function DialZoom({ sheet, isChosen, onChoose }: Pr
           role="button"
           aria-label={`${strings.scale(distance)}. ${strings.resetScale}`}
           onPress={() => onChoose(null)}
-          style={({ pressed }) => [styles.scale, pressed && styles.pressed]}
+          style={({ pressed }) => [styles.scale, pressed && PRESSED.control]}
         >
           {bar}
           <Type kind="label" tone="accent" maxFontSizeMultiplier={1.3} style={styles.auto}>
@@ -78,7 +78,6 @@ const styles = StyleSheet.create({
     minHeight: TARGET,
     alignItems: 'flex-end',
   },
-  pressed: { opacity: 0.55 },
   bar: { height: 6, marginTop: -2, borderWidth: 1.5, borderTopWidth: 0 },
   auto: { marginTop: 3, textDecorationLine: 'underline' },
   buttons: { position: 'absolute', right: 0, bottom: 0 },

@@ -7,7 +7,7 @@ import { Glyph } from '@/components/common/Glyph';
 import { PLATE_GROWTH } from '@/components/common/Plate';
 import { GrowthLimit, Type } from '@/components/common/Type';
 import { BearingArrow } from '@/components/compass/BearingArrow';
-import { RADIUS, TARGET, useColours } from '@/components/theme/tokens';
+import { PRESSED, RADIUS, TARGET, useColours } from '@/components/theme/tokens';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useCompass } from '@/hooks/useCompass';
 import { useGoTo } from '@/hooks/useGoTo';
@@ -44,7 +44,7 @@ export function GuideLine({ heading }: { heading: SharedValue<number> }): ReactN
       <Pressable
         role="button"
         onPress={() => goTo.detail(townland.id)}
-        style={({ pressed }) => [styles.body, pressed && styles.pressed]}
+        style={({ pressed }) => [styles.body, pressed && PRESSED.plate]}
       >
         {course ? (
           <BearingArrow bearingDeg={course.bearingDeg} heading={heading} tone="onSign" />
@@ -90,7 +90,6 @@ const styles = StyleSheet.create({
     paddingLeft: 8,
     paddingVertical: 5,
   },
-  pressed: { opacity: 0.8 },
   words: { flex: 1 },
   top: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 8 },
   name: { flexShrink: 1 },

@@ -4,8 +4,7 @@ import { Notice, type NoticeProps } from '@/components/common/Notice';
 import { useGoTo } from '@/hooks/useGoTo';
 import { useChooseLocation, useLocation, useOpenLocationSettings } from '@/hooks/useLocation';
 import { useLocalName, useStrings } from '@/hooks/useSettings';
-import { useWater } from '@/hooks/useWater';
-import { whyNoTownland } from '@/utils/compass/noTownland';
+import { useWhyOutside } from '@/hooks/useWhyOutside';
 import { type Banner, bannersOf } from '@/utils/location/locationState';
 import { locationStrings } from '@/utils/strings/location';
 
@@ -48,16 +47,4 @@ export function Banners(): ReactNode {
   return banners.map((banner) => (
     <Notice key={banner} {...notices[banner]} text={strings.banners[banner]} />
   ));
-}
-
-function useWhyOutside(isOutside: boolean): string | undefined {
-  const { whyOutside } = useStrings(locationStrings);
-  const water = useWater(
-    useLocation(({ place }) => (isOutside ? place?.surroundings.centre : undefined)),
-  );
-  return useLocation(({ place }) =>
-    isOutside && place
-      ? whyOutside[whyNoTownland(place.position, water?.isWaterAt(place.position) ?? null)]
-      : undefined,
-  );
 }

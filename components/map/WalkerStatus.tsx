@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useEffectEvent } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Notice } from '@/components/common/Notice';
@@ -6,6 +6,7 @@ import { Type } from '@/components/common/Type';
 import { COLUMN, GUTTER, useColours } from '@/components/theme/tokens';
 import { useFixStatus, useLocation } from '@/hooks/useLocation';
 import { useLocalName, useStrings } from '@/hooks/useSettings';
+import { useTimeout } from '@/hooks/useTimeout';
 import { joinParts } from '@/utils/general/format';
 import { type Banner, bannersOf } from '@/utils/location/locationState';
 import { locationStrings } from '@/utils/strings/location';
@@ -35,12 +36,7 @@ export function WalkerStatus({ isQuiet, isAsked, onDismiss }: Props): ReactNode 
     .filter((banner) => !IN_STATUS.includes(banner))
     .map((banner) => banners[banner]);
 
-  const dismiss = useEffectEvent(onDismiss);
-  useEffect(() => {
-    if (!isAsked) return;
-    const timer = setTimeout(() => dismiss(), NOTICE_MS);
-    return () => clearTimeout(timer);
-  }, [isAsked]);
+  useTimeout(isAsked, NOTICE_MS, onDismiss);
 
   if (isQuiet || status === 'none') {
     return (

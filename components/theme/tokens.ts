@@ -105,6 +105,8 @@ export const TYPE = {
 export const GUTTER = 16;
 export const TARGET = 44;
 export const RADIUS = { plate: 12, control: 8 };
+/** What shows a press. A plate is large, so it fades less. */
+export const PRESSED = { control: { opacity: 0.55 }, plate: { opacity: 0.8 } };
 /** Wider screens keep a phone's measure. */
 export const COLUMN = { width: '100%', maxWidth: 560, alignSelf: 'center' } as const;
 /** A browser then paints the view once, as a phone does, and not again as it moves or fades. */

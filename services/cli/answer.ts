@@ -3,6 +3,7 @@ import { readArea } from '@/services/townlands/areas';
 import { searchFor, type SearchOutcome } from '@/services/townlands/search';
 import { createTownlands } from '@/services/townlands/townlands';
 import { loadPanorama } from '@/services/view/loadPanorama';
+import { toRadians } from '@/utils/general/numbers';
 import type { LatLon } from '@/utils/geometry/outline';
 import { refusalStrings } from '@/utils/strings/refusals';
 import { searchStrings } from '@/utils/strings/search';
@@ -66,7 +67,7 @@ async function answerView(
   headingDeg: number,
   pitchDeg: number,
 ): Promise<object> {
-  const slope = Math.tan((pitchDeg * Math.PI) / 180);
+  const slope = Math.tan(toRadians(pitchDeg));
   const seen = seenAt(await loadPanorama(db, from), columnAt(headingDeg), slope);
   return { seen: seen?.townland?.id ?? null, seenM: seen && Math.round(seen.distanceM) };
 }

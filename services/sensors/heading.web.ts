@@ -1,7 +1,7 @@
 import type { HeadingReading, HeadingSensor } from '@/services/sensors/sensors';
 import { attitudeOfAngles, pointingDeg } from '@/utils/compass/attitude';
+import { toRadians } from '@/utils/general/numbers';
 
-const RAD_PER_DEG = Math.PI / 180;
 const MOST_GOOD_ERROR_DEG = 35;
 
 interface SafariOrientation extends DeviceOrientationEvent {
@@ -35,9 +35,7 @@ export const headingSensor: HeadingSensor = {
 /** With no sensor, a browser sends one event of nulls or none at all. */
 function fromAngles({ alpha, beta, gamma }: DeviceOrientationEvent): HeadingReading | null {
   if (alpha === null) return null;
-  const [alphaRad, betaRad, gammaRad] = [alpha, beta ?? 0, gamma ?? 0].map(
-    (deg) => deg * RAD_PER_DEG,
-  );
+  const [alphaRad, betaRad, gammaRad] = [alpha, beta ?? 0, gamma ?? 0].map(toRadians);
   const degrees = pointingDeg(
     attitudeOfAngles(alphaRad, betaRad, gammaRad),
     screen.orientation.angle,

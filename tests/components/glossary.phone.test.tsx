@@ -1,24 +1,16 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { at } from '../support/district';
-import { pass, renderApp } from '../support/renderApp';
+import { openDetail } from '../support/renderApp';
 import { withFakeClock } from '../support/runningApp';
 
 withFakeClock();
-
-async function openDetail(point, uiLanguage) {
-  const app = await renderApp({ settings: { uiLanguage } });
-  await app.fix(point);
-  fireEvent.press(screen.getByTestId('current-card'));
-  await pass();
-  await pass();
-}
 
 test.each([
   ['en', 'muileann — mill', 'Not in the glossary: Uí Mhóráin'],
   ['ga', 'muileann — teach meilte arbhair', 'Gan mhíniú sa ghluais: Uí Mhóráin'],
 ])('in %s, Detail names the words that have no row', async (language, row, notice) => {
-  await openDetail(at(0, 9000), language);
+  await openDetail(at(0, 9000), { settings: { uiLanguage: language } });
   expect(screen.getByText(row)).toBeOnTheScreen();
   expect(screen.getByText(notice)).toBeOnTheScreen();
   expect(screen.queryByText(/null/)).toBeNull();

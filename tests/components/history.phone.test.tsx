@@ -6,7 +6,7 @@ import { createUserData } from '@/services/userData/userData';
 import { createVisitLog } from '@/services/visits/visitLog';
 
 import { at } from '../support/district';
-import { pass, press, renderApp } from '../support/renderApp';
+import { openTab, pass, press, renderApp } from '../support/renderApp';
 import { withFakeClock } from '../support/runningApp';
 import { visitNumber } from '../support/userDatabase';
 
@@ -17,8 +17,7 @@ async function openHistory(visitCount = 0, options = {}) {
   const phone = await renderApp(options);
   const log = createVisitLog(createUserData(phone.device.userFile));
   for (let i = 0; i < visitCount; i++) await log.add(visitNumber(i, Date.now() + i * 60_000));
-  fireEvent.press(screen.getByLabelText('History'));
-  await pass();
+  await openTab('History');
   return phone;
 }
 const rowCount = () => screen.queryAllByTestId('visit').length;

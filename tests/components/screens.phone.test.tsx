@@ -8,7 +8,7 @@ import { createVisitLog, PAGE_SIZE } from '@/services/visits/visitLog';
 
 import { at } from '../support/district';
 import { FOLDERS } from '../support/folders';
-import { openTab, pass, press, renderApp } from '../support/renderApp';
+import { openDetail, openTab, pass, press, renderApp } from '../support/renderApp';
 import { withFakeClock } from '../support/runningApp';
 import { visitNumber } from '../support/userDatabase';
 
@@ -36,15 +36,6 @@ describe('the tour', () => {
 });
 
 describe('Detail', () => {
-  async function openDetail(point, options) {
-    const app = await renderApp(options);
-    await app.fix(point);
-    fireEvent.press(screen.getByTestId('current-card'));
-    await pass();
-    await pass();
-    return app;
-  }
-
   test('shows the area, glossary, hierarchy and visits, and opens Logainm in the interface language', async () => {
     const { device } = await openDetail(at(0, 0), { settings: { uiLanguage: 'ga' } });
     await pass(40_000);

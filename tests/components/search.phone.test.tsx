@@ -7,7 +7,7 @@ import { formatDegrees } from '@/utils/coordinates/degrees';
 import { at } from '../support/district';
 import { scratchFolder } from '../support/folders';
 import { writeNamesData } from '../support/namesData';
-import { pass, press, renderApp } from '../support/renderApp';
+import { openTab, pass, press, renderApp } from '../support/renderApp';
 import { withFakeClock } from '../support/runningApp';
 
 // As in ExpoLinkingModule.kt: the last link is kept until it is cleared.
@@ -45,8 +45,7 @@ async function openSearch(options) {
 
 async function switchToIrish() {
   await pass(1000);
-  fireEvent.press(screen.getByLabelText('Settings'));
-  await pass();
+  await openTab('Settings');
   await press('Gaeilge', 'radio');
   fireEvent.press(screen.getByLabelText('Compás'));
   await pass();

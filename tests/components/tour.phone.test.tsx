@@ -1,17 +1,16 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 
 import { TYPE } from '@/components/theme/tokens';
 
 import { at } from '../support/district';
-import { pass, press, renderApp } from '../support/renderApp';
+import { openTab, press, renderApp } from '../support/renderApp';
 import { withFakeClock } from '../support/runningApp';
 
 withFakeClock();
 
 async function openSettings() {
-  fireEvent.press(screen.getByLabelText('Settings'));
-  await pass();
+  await openTab('Settings');
 }
 
 test('the tour goes back, and changes language without losing its place', async () => {

@@ -44,3 +44,13 @@ export async function renderApp({ settings, wrapper, ...options } = {}) {
     },
   };
 }
+
+/** The Detail of the townland at a point, reached from the Compass. */
+export async function openDetail(point, options) {
+  const app = await renderApp(options);
+  await app.fix(point);
+  fireEvent.press(screen.getByTestId('current-card'));
+  await pass();
+  await pass();
+  return app;
+}

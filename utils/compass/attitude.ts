@@ -1,4 +1,5 @@
 import { normaliseDeg } from '@/utils/compass/heading';
+import { clamp, toDegrees, toRadians } from '@/utils/general/numbers';
 
 /** In the phone's own axes: x to its right edge, y to its top edge and z out of its screen. */
 export interface Vector {
@@ -14,7 +15,6 @@ export interface Attitude {
   up: Vector;
 }
 
-const RAD_PER_DEG = Math.PI / 180;
 /** The sine of the roll over which a phone goes from level to held on its side. */
 const ON_ITS_SIDE = { from: 0.5, to: 0.8 };
 
@@ -25,13 +25,13 @@ const ON_ITS_SIDE = { from: 0.5, to: 0.8 };
  * phone is turned anticlockwise under a picture that stays upright.
  */
 export function pointingDeg({ east, north, up }: Attitude, screenDeg: number): number {
-  const screenRad = screenDeg * RAD_PER_DEG;
+  const screenRad = toRadians(screenDeg);
   const right = { x: Math.cos(screenRad), y: -Math.sin(screenRad), z: 0 };
   const { from, to } = ON_ITS_SIDE;
-  const byBack = Math.min(1, Math.max(0, (Math.abs(dot(right, up)) - from) / (to - from)));
+  const byBack = clamp((Math.abs(dot(right, up)) - from) / (to - from), 0, 1);
   const eastward = (1 - byBack) * -dot(right, north) - byBack * east.z;
   const northward = (1 - byBack) * dot(right, east) - byBack * north.z;
-  return normaliseDeg(Math.atan2(eastward, northward) / RAD_PER_DEG);
+  return normaliseDeg(toDegrees(Math.atan2(eastward, northward)));
 }
 
 /** From the Euler angles that browsers and Android both give: about z, then x, then y. */

@@ -1,3 +1,5 @@
+import { toDegrees } from '@/utils/general/numbers';
+
 const SMOOTHING = 0.2;
 const SETTLED_DEG = 0.25;
 
@@ -27,7 +29,6 @@ export function compassPoint(headingDeg: number): number {
  * from the centre. The ground follows the finger, so dragging clockwise turns the walker left.
  */
 export function dragTurnDeg(x: number, y: number, byX: number, byY: number): number {
-  const angleDeg = (right: number, down: number): number =>
-    (Math.atan2(right, -down) * 180) / Math.PI;
+  const angleDeg = (right: number, down: number): number => toDegrees(Math.atan2(right, -down));
   return turnDeg(angleDeg(x, y), angleDeg(x - byX, y - byY));
 }

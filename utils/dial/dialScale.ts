@@ -1,4 +1,5 @@
 import type { Townland } from '@/utils/data/townland';
+import { clamp } from '@/utils/general/numbers';
 import { FACING_REACH_M } from '@/utils/geometry/facing';
 import { courseToLines, nearestShape } from '@/utils/geometry/nearest';
 import { type LatLon, ringsOf } from '@/utils/geometry/outline';
@@ -59,5 +60,5 @@ export function barLengthM(pointsPerM: number, mostPoints: number): number {
 
 /** The walker's dot shrinks as the range grows, so that it never covers a boundary 100 m away. */
 export function dotRadius(pointsPerM: number): number {
-  return Math.min(7.5, Math.max(1.5, 100 * pointsPerM - 1));
+  return clamp(100 * pointsPerM - 1, 1.5, 7.5);
 }

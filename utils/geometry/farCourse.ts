@@ -1,8 +1,8 @@
 import { normaliseDeg } from '@/utils/compass/heading';
+import { toDegrees, toRadians } from '@/utils/general/numbers';
 import type { Course } from '@/utils/geometry/nearest';
 import { type LatLon, ringsOf, type Shape, toLatLon } from '@/utils/geometry/outline';
 
-const RADIANS = Math.PI / 180;
 const WGS84 = { radiusM: 6_378_137, eccentricitySquared: 0.00669437999 };
 const MEAN_RADIUS_M = 6_371_009;
 
@@ -11,12 +11,12 @@ type InSpace = [x: number, y: number, z: number];
 
 function inSpace({ lat, lon }: LatLon): InSpace {
   const { radiusM, eccentricitySquared } = WGS84;
-  const sinLat = Math.sin(lat * RADIANS);
+  const sinLat = Math.sin(toRadians(lat));
   const normalM = radiusM / Math.sqrt(1 - eccentricitySquared * sinLat * sinLat);
-  const fromAxisM = normalM * Math.cos(lat * RADIANS);
+  const fromAxisM = normalM * Math.cos(toRadians(lat));
   return [
-    fromAxisM * Math.cos(lon * RADIANS),
-    fromAxisM * Math.sin(lon * RADIANS),
+    fromAxisM * Math.cos(toRadians(lon)),
+    fromAxisM * Math.sin(toRadians(lon)),
     normalM * (1 - eccentricitySquared) * sinLat,
   ];
 }
@@ -29,13 +29,13 @@ export function farCourseTo(shape: Shape): (from: LatLon) => Course {
   const rings = ringsOf(shape).map((ring) => ring.map((vertex) => inSpace(toLatLon(vertex))));
   return (from) => {
     const [x, y, z] = nearestFrom(inSpace(from), rings);
-    const [lat, lon] = [from.lat * RADIANS, from.lon * RADIANS];
+    const [lat, lon] = [toRadians(from.lat), toRadians(from.lon)];
     const east = y * Math.cos(lon) - x * Math.sin(lon);
     const north = z * Math.cos(lat) - (x * Math.cos(lon) + y * Math.sin(lon)) * Math.sin(lat);
     const halfChord = Math.min(1, Math.hypot(x, y, z) / (2 * MEAN_RADIUS_M));
     return {
       distanceM: 2 * MEAN_RADIUS_M * Math.asin(halfChord),
-      bearingDeg: normaliseDeg(Math.atan2(east, north) / RADIANS),
+      bearingDeg: normaliseDeg(toDegrees(Math.atan2(east, north))),
     };
   };
 }

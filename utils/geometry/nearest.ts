@@ -1,4 +1,5 @@
 import { normaliseDeg } from '@/utils/compass/heading';
+import { toDegrees, toRadians } from '@/utils/general/numbers';
 import {
   boxAround,
   boxesMeet,
@@ -6,6 +7,7 @@ import {
   ringsOf,
   scaleAt,
   type Shape,
+  toLatLon,
   toVertex,
   type Vertex,
 } from '@/utils/geometry/outline';
@@ -19,6 +21,17 @@ export interface Course {
 export function courseBetween(from: LatLon, to: LatLon): Course {
   const target = toVertex(to);
   return courseToLines(from, [[target, target]]);
+}
+
+/** Where a short course ends. */
+export function pointAlong(from: LatLon, { bearingDeg, distanceM }: Course): LatLon {
+  const { xM, yM } = scaleAt(from.lat);
+  const [x, y] = toVertex(from);
+  const bearingRad = toRadians(bearingDeg);
+  return toLatLon([
+    x + (distanceM * Math.sin(bearingRad)) / xM,
+    y + (distanceM * Math.cos(bearingRad)) / yM,
+  ]);
 }
 
 /** To the nearest point of any of the lines; Infinity away when there is none. */
@@ -45,7 +58,7 @@ export function courseToLines(from: LatLon, lines: readonly Vertex[][]): Course 
   }
   return {
     distanceM: Math.sqrt(leastSquared),
-    bearingDeg: normaliseDeg((bearingRad * 180) / Math.PI),
+    bearingDeg: normaliseDeg(toDegrees(bearingRad)),
   };
 }
 

@@ -1,4 +1,5 @@
 import type { Townland } from '@/utils/data/townland';
+import { toRadians } from '@/utils/general/numbers';
 import {
   castBeyond,
   castFacing,
@@ -50,7 +51,7 @@ export function createSurroundings(centre: LatLon, townlands: readonly Townland[
       const { xM, yM } = scaleAt(lat);
       last = { lat, lon, xM, yM, townland: locate(lat, lon) };
     }
-    const headingRad = (headingDeg * Math.PI) / 180;
+    const headingRad = toRadians(headingDeg);
     return {
       x: lon * UNITS_PER_DEG,
       y: lat * UNITS_PER_DEG,

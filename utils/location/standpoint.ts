@@ -1,6 +1,6 @@
 import type { Townland } from '@/utils/data/townland';
-import { type Course, courseToLines } from '@/utils/geometry/nearest';
-import { type LatLon, ringsOf, scaleAt, toLatLon, toVertex } from '@/utils/geometry/outline';
+import { courseToLines, pointAlong } from '@/utils/geometry/nearest';
+import { type LatLon, ringsOf, toVertex } from '@/utils/geometry/outline';
 import type { Surroundings } from '@/utils/geometry/surroundings';
 import { groundAt } from '@/utils/geometry/townlandGrid';
 
@@ -20,14 +20,4 @@ export function standpointIn(townland: Townland, point: LatLon, around: Surround
     pointAlong(edge, { bearingDeg: back.bearingDeg + turnDeg, distanceM: INSIDE_M }),
   );
   return steps.find(isInside) ?? edge;
-}
-
-function pointAlong(from: LatLon, { bearingDeg, distanceM }: Course): LatLon {
-  const { xM, yM } = scaleAt(from.lat);
-  const [x, y] = toVertex(from);
-  const bearingRad = (bearingDeg * Math.PI) / 180;
-  return toLatLon([
-    x + (distanceM * Math.sin(bearingRad)) / xM,
-    y + (distanceM * Math.cos(bearingRad)) / yM,
-  ]);
 }

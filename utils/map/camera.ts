@@ -1,3 +1,4 @@
+import { clamp, toRadians } from '@/utils/general/numbers';
 import { type Box, type LatLon, scaleAt, toLatLon, UNITS_PER_DEG } from '@/utils/geometry/outline';
 import { ZOOM_RANGE } from '@/utils/map/levels';
 
@@ -17,7 +18,7 @@ export interface ViewSize {
 
 /** Where a point falls on the web Mercator square, from 0 to 1 rightward and downward. */
 export function toMercator({ lat, lon }: LatLon): [x: number, y: number] {
-  return [lon / 360 + 0.5, 0.5 - Math.asinh(Math.tan((lat * Math.PI) / 180)) / (2 * Math.PI)];
+  return [lon / 360 + 0.5, 0.5 - Math.asinh(Math.tan(toRadians(lat))) / (2 * Math.PI)];
 }
 
 export function cameraToFit(box: Box, view: ViewSize): Camera {
@@ -27,7 +28,7 @@ export function cameraToFit(box: Box, view: ViewSize): Camera {
   const zoom = Math.log2((scale * FILL) / WORLD_POINTS);
   return {
     ...toLatLon([(box.minX + box.maxX) / 2, (box.minY + box.maxY) / 2]),
-    zoom: Math.max(ZOOM_RANGE.least, Math.min(CLOSEST_FIT, zoom)),
+    zoom: clamp(zoom, ZOOM_RANGE.least, CLOSEST_FIT),
   };
 }
 

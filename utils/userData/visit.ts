@@ -1,5 +1,6 @@
 import type { CountyNames, Names } from '@/utils/data/townland';
 import { groupBy } from '@/utils/general/groups';
+import { clamp } from '@/utils/general/numbers';
 
 const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
@@ -59,7 +60,7 @@ export function assumedOffsetMin(visit: Pick<Visit, 'firstSeenAt' | 'localDate'>
   const year = new Date(atMs).getUTCFullYear();
   const isSummer = clocksChangeMs(year, 2) <= atMs && atMs < clocksChangeMs(year, 9);
   const leastHours = Math.ceil((Date.parse(visit.localDate) - atMs) / HOUR_MS);
-  return 60 * Math.min(Math.max(Number(isSummer), leastHours), leastHours + 23);
+  return 60 * clamp(Number(isSummer), leastHours, leastHours + 23);
 }
 
 /** 01:00 UTC on the last Sunday of March (2) or October (9). */

@@ -1,5 +1,6 @@
 import type { Names } from '@/utils/data/townland';
 import { joinParts } from '@/utils/general/format';
+import { toDegrees } from '@/utils/general/numbers';
 import type { ViewTownland } from '@/utils/view/bands';
 import { type Horizon, slopeAt } from '@/utils/view/horizons';
 import { columnAt, eastOf, northOf, VIEW_REACH_M, type Viewpoint } from '@/utils/view/viewpoint';
@@ -34,7 +35,7 @@ export function summitsInSight(
     const northM = northOf(eye, eastM, summit.y);
     const distanceM = Math.hypot(eastM, northM);
     if (distanceM < TOP_M || distanceM > VIEW_REACH_M) return [];
-    const column = columnAt((Math.atan2(eastM, northM) * 180) / Math.PI);
+    const column = columnAt(toDegrees(Math.atan2(eastM, northM)));
     const slope = slopeAt(horizons[column], distanceM);
     if (slope <= slopeAt(horizons[column], distanceM - TOP_M)) return [];
     const townland = townlands.find(({ id }) => id === summit.townlandId) ?? null;

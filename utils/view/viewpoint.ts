@@ -1,3 +1,4 @@
+import { toRadians } from '@/utils/general/numbers';
 import { type LatLon, scaleAt, toVertex } from '@/utils/geometry/outline';
 
 export const VIEW_REACH_M = 20_000;
@@ -21,7 +22,7 @@ export interface Viewpoint {
 
 export function viewpointAt(point: LatLon): Viewpoint {
   const [x, y] = toVertex(point);
-  const bend = Math.tan((point.lat * Math.PI) / 180) / EARTH_RADIUS_M;
+  const bend = Math.tan(toRadians(point.lat)) / EARTH_RADIUS_M;
   return { x, y, ...scaleAt(point.lat), bend };
 }
 

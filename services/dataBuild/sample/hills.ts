@@ -7,6 +7,7 @@ import {
   type Square,
   squareOf,
 } from '@/services/dataBuild/sample/layout';
+import { clamp } from '@/utils/general/numbers';
 
 /** A line through the island, with a height in metres at each turn. */
 export type Course = [x: number, y: number, heightM: number][];
@@ -85,7 +86,7 @@ function along(course: Course, [x, y]: Spot): { away: number; heightM: number }[
   return course.slice(1).map(([toX, toY, toM], i) => {
     const [fromX, fromY, fromM] = course[i];
     const [dx, dy] = [toX - fromX, toY - fromY];
-    const t = Math.max(0, Math.min(1, ((x - fromX) * dx + (y - fromY) * dy) / (dx * dx + dy * dy)));
+    const t = clamp(((x - fromX) * dx + (y - fromY) * dy) / (dx * dx + dy * dy), 0, 1);
     return {
       away: Math.hypot(x - fromX - t * dx, y - fromY - t * dy),
       heightM: fromM + t * (toM - fromM),

@@ -1,5 +1,6 @@
 import simplify from 'simplify-js';
 
+import { toDegrees } from '@/utils/general/numbers';
 import { type Box, signedArea, toLatLon, toVertex, type Vertex } from '@/utils/geometry/outline';
 import { toMercator } from '@/utils/map/camera';
 
@@ -42,7 +43,7 @@ export function vertexAt([zoom, x, y]: Tile, [right, down]: TilePoint): Vertex {
   const [across, below] = [x + right / TILE_EXTENT, y + down / TILE_EXTENT].map(
     (at) => at / 2 ** zoom - 0.5,
   );
-  const lat = (Math.atan(Math.sinh(-2 * Math.PI * below)) * 180) / Math.PI;
+  const lat = toDegrees(Math.atan(Math.sinh(-2 * Math.PI * below)));
   return toVertex({ lat, lon: across * 360 }).map(Math.round) as Vertex;
 }
 

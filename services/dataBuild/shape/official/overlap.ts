@@ -1,3 +1,4 @@
+import { clamp } from '@/utils/general/numbers';
 import {
   type Box,
   boxOf,
@@ -56,8 +57,7 @@ function partOverlapHa(a: Ring[], b: Ring[], box: Box): number {
 function crossingsOf(rings: Ring[], firstY: number, step: number): number[][] {
   const rows: number[][] = [];
   while (rows.length < ROWS) rows.push([]);
-  const rowAbove = (y: number): number =>
-    Math.max(0, Math.min(ROWS, Math.ceil((y - firstY) / step)));
+  const rowAbove = (y: number): number => clamp(Math.ceil((y - firstY) / step), 0, ROWS);
   for (const ring of rings) {
     for (let i = 1; i < ring.length; i++) {
       const [a, b] = [ring[i - 1], ring[i]];
