@@ -95,7 +95,7 @@ export async function startApp(device: Device): Promise<App> {
   const tick = (): void =>
     location.store.getState().isForeground ? device.tick() : device.pocket?.buzz();
   location.onFix(watchCrossings(tick));
-  const guide = createGuide(location.store, settings, (id) => readArea(bundled, id), tick);
+  const guide = createGuide(location, settings, (id) => readArea(bundled, id), tick);
   const walk = createWalk({
     pocket: device.pocket,
     location,

@@ -2,10 +2,11 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import { logged } from '@/services/diagnostics/errorLog';
 import { createGuardedStore } from '@/services/diagnostics/guardedStore';
+import type { LocationService } from '@/services/location/location';
 import type { SettingsService } from '@/services/userData/settings';
-import type { Names } from '@/utils/data/townland';
+import type { Names, Townland } from '@/utils/data/townland';
 import type { Shape } from '@/utils/geometry/outline';
-import { livePlaceOf, type LocationState } from '@/utils/location/locationState';
+import { livePlaceOf } from '@/utils/location/locationState';
 
 export interface Destination extends Names, Shape {
   id: string;
@@ -27,7 +28,7 @@ const NO_GUIDE: GuideState = { destination: null, hasArrived: false };
 
 /** Holds the townland that the walker is making for, across restarts, until they reach it. */
 export function createGuide(
-  location: StoreApi<LocationState>,
+  location: LocationService,
   settings: SettingsService,
   read: (id: string) => Promise<Destination | null>,
   onArrival: () => void,
@@ -39,13 +40,16 @@ export function createGuide(
     void settings.change({ guideTo: state.hasArrived ? null : (state.destination?.id ?? null) });
   }
 
-  function checkArrival(): void {
+  function reach(townland: Townland | null): void {
     const { destination, hasArrived } = store.getState();
-    const place = livePlaceOf(location.getState());
-    if (!destination || hasArrived || place?.current?.id !== destination.id) return;
-    if (place.position.isApproximate) return;
+    if (!destination || hasArrived || townland?.id !== destination.id) return;
     keep({ destination, hasArrived: true });
     onArrival();
+  }
+
+  function reachShown(): void {
+    const place = livePlaceOf(location.store.getState());
+    if (place && !place.position.isApproximate) reach(place.current);
   }
 
   const { guideTo } = settings.store.getState();
@@ -53,10 +57,12 @@ export function createGuide(
     read(guideTo).then((destination) => {
       if (store.getState() !== store.getInitialState()) return;
       store.setState({ destination });
-      checkArrival();
+      reachShown();
     }, logged('Reading the guide’s townland'));
   }
-  location.subscribe(checkArrival);
+  // A set location gives no fixes, and the fixes of a walk in a pocket are not shown.
+  location.store.subscribe(reachShown);
+  location.onFix(({ townland, isGood }) => reach(isGood ? townland : null));
 
   return {
     store,

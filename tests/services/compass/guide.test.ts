@@ -3,6 +3,7 @@ import { readArea } from '@/services/townlands/areas';
 
 import { at } from '../../support/district';
 import { wait } from '../../support/fakeDevice';
+import { deliver, deliveriesOf } from '../../support/pocket';
 import { runningApp, withFakeClock } from '../../support/runningApp';
 
 withFakeClock();
@@ -57,6 +58,19 @@ test('a first fix in the townland is an arrival, but only a good one', async () 
   ]);
   await follow(10, () => [at(-500, 0)]);
   expect([app.guide.store.getState().hasArrived, device.tick.mock.calls.length]).toEqual([true, 1]);
+});
+
+test('a walker who passes through the townland with the phone locked has arrived', async () => {
+  const { app, device } = await guidedToWestfield();
+  await app.walk.start();
+  device.setForeground(false);
+  const thereAndBack = Array.from({ length: 600 }, (_, s) => ({
+    ...at(1.4 * (Math.abs(s - 300) - 300), 0),
+    accuracyM: 5,
+    stampMs: Date.now() + s * 1000,
+  }));
+  await deliver(app, deliveriesOf(thereAndBack, 1));
+  expect(app.guide.store.getState().hasArrived).toBe(true);
 });
 
 test('a townland that has left the data leaves no guide', async () => {
