@@ -1,4 +1,4 @@
-import type { IsWaterAt } from '@/utils/compass/noTownland';
+import { type IsWaterAt, whyNoTownland } from '@/utils/compass/noTownland';
 import type { Townland } from '@/utils/data/townland';
 import { cellsOf, type DialCells, ownerAt, type Spot, spotsOf } from '@/utils/dial/dialCells';
 import { outlinesOn } from '@/utils/dial/dialOutlines';
@@ -98,7 +98,8 @@ export function isGapWater(sheet: Sheet, isWaterAt: IsWaterAt): boolean {
     for (let y = -sheet.reach; y <= sheet.reach; y += step) {
       if (Math.hypot(x, y) >= sheet.reach || ownerAt(sheet, { x, y })) continue;
       gapCount++;
-      if (isWaterAt(fromPlane(sheet.plane, { x, y }))) waterCount++;
+      const point = fromPlane(sheet.plane, { x, y });
+      if (whyNoTownland(point, isWaterAt(point)) === 'water') waterCount++;
     }
   }
   return waterCount > gapCount * 0.6;

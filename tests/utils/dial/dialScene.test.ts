@@ -7,7 +7,7 @@ import { namesOf, namesThatFit, placeOf, tagOf } from '@/utils/dial/dialNames';
 import { FINENESS } from '@/utils/dial/dialOutlines';
 import { fromPlane } from '@/utils/dial/dialPlane';
 import { dotRadius, rangeFacing, RANGES_M } from '@/utils/dial/dialScale';
-import { createSceneKeeper, townlandUnder } from '@/utils/dial/dialScene';
+import { createSceneKeeper, isGapWater, townlandUnder } from '@/utils/dial/dialScene';
 import { areaHaOf, ringsOf, signedArea, toShape, toVertex } from '@/utils/geometry/outline';
 import { createSurroundings } from '@/utils/geometry/surroundings';
 
@@ -136,6 +136,13 @@ test('the range widens until the faced townland is in view', () => {
       Math.min(3000, facedM * 1.15),
     );
   }
+});
+
+test.each([
+  ['Lough Neagh', { lat: 54.62, lon: -6.4 }, true],
+  ['Manhattan, where the terrain has no heights', { lat: 40.71, lon: -74 }, false],
+])('whether ground at sea level is drawn as water: %s', async (_, point, isWater) => {
+  expect(isGapWater((await sceneAt(point)).sheet, () => true)).toBe(isWater);
 });
 
 test('a tap finds the townland under it at any heading, and none on the ring', async () => {
