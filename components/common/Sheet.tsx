@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconAction } from '@/components/common/Action';
+import { Overlay } from '@/components/common/Overlay';
 import { Type } from '@/components/common/Type';
 import { COLUMN, GUTTER, RADIUS, useColours } from '@/components/theme/tokens';
 import { useStrings } from '@/hooks/useSettings';
@@ -20,13 +21,7 @@ export function Sheet({ title, onClose, children }: Props): ReactNode {
   const { close } = useStrings(commonStrings);
   const { bottom } = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay label={title} onClose={onClose}>
       <View style={[styles.screen, { backgroundColor: scrim }]}>
         <Pressable accessible={false} tabIndex={-1} style={styles.outside} onPress={onClose} />
         <View style={[styles.panel, { backgroundColor: plate, paddingBottom: bottom + 8 }]}>
@@ -39,7 +34,7 @@ export function Sheet({ title, onClose, children }: Props): ReactNode {
           <ScrollView tabIndex={0}>{children}</ScrollView>
         </View>
       </View>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -1,8 +1,9 @@
 import { type ReactNode, useState } from 'react';
-import { Modal, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Action } from '@/components/common/Action';
+import { Overlay } from '@/components/common/Overlay';
 import { useColours } from '@/components/theme/tokens';
 import { Tour } from '@/components/tour/Tour';
 import { useStrings } from '@/hooks/useSettings';
@@ -19,16 +20,11 @@ export function ReplayTour(): ReactNode {
     <>
       <Action label={replayTour} onPress={() => setOpen(true)} />
       {isOpen && (
-        <Modal
-          statusBarTranslucent
-          navigationBarTranslucent
-          aria-label={replayTour}
-          onRequestClose={close}
-        >
+        <Overlay label={replayTour} onClose={close}>
           <View style={{ flex: 1, backgroundColor: ground, paddingTop: top }}>
             <Tour onFinish={close} />
           </View>
-        </Modal>
+        </Overlay>
       )}
     </>
   );
