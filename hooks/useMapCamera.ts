@@ -36,13 +36,9 @@ export function useMapCamera(view: ViewSize, walker: Walker, area: Box | undefin
   const { bundled, device } = useApp();
   const [hold, setHold] = useState<Hold>(area ? { on: 'area' } : ON_WALKER);
   const [rest, setRest] = useState<Camera | null>(null);
-  const [simulated, setSimulated] = useState(walker.simulatedLocation);
 
   const position = walker.isNearLand ? walker.position : undefined;
-  if (simulated !== walker.simulatedLocation) {
-    setSimulated(walker.simulatedLocation);
-    setHold(ON_WALKER);
-  } else if (hold.on === 'walker' && hasStrayed(hold, position)) {
+  if (hold.on === 'walker' && hasStrayed(hold, position)) {
     setHold({ ...hold, centre: position ?? null });
   }
 

@@ -47,11 +47,20 @@ export function MapPage({ Header, area, marked = null, isBuried }: Props): React
   // "Outside coverage" over an area's map would seem to speak of the area.
   const isAway = !!area && !walker.isNearLand;
 
-  function locate(): void {
-    setLocating(true);
-    if (!walker.position || isAway) return;
+  function showWalker(): void {
     choose(null);
     camera.followWalker();
+  }
+
+  function locate(): void {
+    setLocating(true);
+    if (walker.position && !isAway) showWalker();
+  }
+
+  const [simulated, setSimulated] = useState(walker.simulatedLocation);
+  if (simulated !== walker.simulatedLocation) {
+    setSimulated(walker.simulatedLocation);
+    showWalker();
   }
 
   return (

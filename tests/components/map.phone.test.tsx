@@ -56,6 +56,21 @@ test('loads on first opening, marks and names the walker’s townland, and opens
   );
 });
 
+test('a change of location closes the old place’s sheet and goes to the new', async () => {
+  const simulatedLocation = { ...at(0, 9000), label: 'Away' };
+  const { fix } = await openMap(null, { settings: { simulatedLocation } });
+  await dragTo(at(0, 9000), 13);
+  await tap(at(0, 9000));
+  expect(screen.getByTestId('area-sheet')).toBeOnTheScreen();
+  await openTab('Compass');
+  await press('Location menu');
+  await press('Use my location');
+  await fix(at(0, 0));
+  await openTab('Map');
+  expect(screen.queryByTestId('area-sheet')).toBeNull();
+  expect(offM(lastFlight(), at(0, 0))).toBeLessThan(1);
+});
+
 test('announces a tapped area by its name in the interface language', async () => {
   const { device, fix } = await renderApp({ settings: { uiLanguage: 'ga' } });
   await fix(at(0, 0));
