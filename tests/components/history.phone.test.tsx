@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Share } from 'react-native';
+import { SectionList, Share } from 'react-native';
 
 import { copyFiles } from '@/services/share/copyFiles';
 import { createUserData } from '@/services/userData/userData';
-import { createVisitLog } from '@/services/visits/visitLog';
+import { createVisitLog, PAGE_SIZE } from '@/services/visits/visitLog';
 
 import { at } from '../support/district';
 import { openTab, pass, press, renderApp } from '../support/renderApp';
@@ -89,4 +89,55 @@ test('a copy that cannot be written says so, and a cancelled picker says nothing
   expectText(/is in no backup/);
   await press('Save a copy');
   expectText(/The copy could not be made/);
+});
+
+async function withOneVisit(options) {
+  await (await renderApp(options)).fix(at(0, 0));
+  await openTab('History');
+  await pass(40_000);
+  await pass();
+  await pass();
+}
+
+test('lists a visit by its local date and time, and deletes it with no swipe', async () => {
+  await withOneVisit();
+  expect(screen.getByText('Sunday 20 June 2027')).toBeOnTheScreen();
+  expect(screen.getByTestId('visit')).toHaveTextContent(/Ballylar11:00 • Co. Laois/);
+  await press('Delete the visit to Ballylar');
+  await pass();
+  expect(screen.getByText(/No townlands visited yet/)).toBeOnTheScreen();
+});
+
+test('reads a page at a time, and opens a visit whose townland the data has dropped', async () => {
+  const { device } = await renderApp();
+  const log = createVisitLog(createUserData(device.userFile));
+  for (let i = 0; i < PAGE_SIZE + 5; i++) await log.add(visitNumber(1000 + i));
+  await openTab('History');
+  const listed = () => screen.UNSAFE_getByType(SectionList).props.sections[0].data.length;
+  expect(listed()).toBe(PAGE_SIZE);
+  fireEvent(screen.UNSAFE_getByType(SectionList), 'endReached');
+  await pass();
+  expect(listed()).toBe(PAGE_SIZE + 5);
+  fireEvent.press(screen.getAllByText(/^Secretfield/)[0]);
+  await pass();
+  expect(screen.getByText(/no longer in the app’s data/)).toBeOnTheScreen();
+});
+
+test('asks before it clears', async () => {
+  await withOneVisit();
+  await press('Clear all');
+  await press('Cancel');
+  expect(screen.getByTestId('visit')).toBeOnTheScreen();
+  await press('Clear all');
+  await press('Clear all');
+  await pass();
+  expect(screen.queryByTestId('visit')).toBeNull();
+});
+
+test('shows a failed write', async () => {
+  const { device, fix } = await renderApp();
+  device.userFile.isFull = true;
+  await fix(at(0, 0));
+  await pass();
+  expect(screen.getByText(/The storage is full/)).toBeOnTheScreen();
 });

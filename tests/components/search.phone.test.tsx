@@ -1,11 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { openNodeDatabase } from '@/services/cli/nodeDatabase';
+import { openDataFolder, openNodeDatabase } from '@/services/cli/nodeDatabase';
 import { formatDegrees } from '@/utils/coordinates/degrees';
 
 import { at } from '../support/district';
-import { scratchFolder } from '../support/folders';
+import { FOLDERS, scratchFolder } from '../support/folders';
 import { writeNamesData } from '../support/namesData';
 import { openTab, pass, press, renderApp } from '../support/renderApp';
 import { withFakeClock } from '../support/runningApp';
@@ -123,4 +123,21 @@ test('a geo: link opens in Search once, at launch or later, and sets no location
   expect(screen.getByTestId('area-sheet')).toBeOnTheScreen();
   await open('geo:0,0?q=Overwater');
   expect(rows()[0]).toHaveTextContent(/Overwater/);
+});
+
+test('Set location lands in a townland chosen by name, and a slow answer never replaces a newer one', async () => {
+  const db = openDataFolder(FOLDERS.district);
+  const getAllAsync = async (sql, params) => {
+    if (params.includes('west')) await new Promise((resolve) => setTimeout(resolve, 500));
+    return db.getAllAsync(sql, params);
+  };
+  await renderApp({ access: 'denied', openBundled: async () => ({ getAllAsync }) });
+  await press('Set location…');
+  await press('Find a townland by name');
+  await type('west');
+  await type('north');
+  await pass(2000);
+  fireEvent.press(screen.getByTestId('match'));
+  await pass();
+  expect(screen.getByTestId('current-card')).toHaveTextContent(/Northfield/);
 });

@@ -9,9 +9,18 @@ import { withFakeClock } from '../support/runningApp';
 
 withFakeClock();
 
-async function openSettings() {
-  await openTab('Settings');
-}
+test.each([[['Skip']], [['Next', 'Next', 'Continue']]])(
+  'asks for location only after %j',
+  async (presses) => {
+    const { device } = await renderApp({ settings: { tourSeen: false }, access: 'unasked' });
+    for (const name of presses) {
+      expect(device.positionSensor.requestAccess).not.toHaveBeenCalled();
+      await press(name);
+    }
+    expect(device.positionSensor.requestAccess).toHaveBeenCalledTimes(1);
+    expect(screen.getByLabelText('Location menu')).toBeVisible();
+  },
+);
 
 test('the tour goes back, and changes language without losing its place', async () => {
   await renderApp({ settings: { tourSeen: false } });
@@ -24,18 +33,11 @@ test('the tour goes back, and changes language without losing its place', async 
 
 test('a replay ends in Settings, and asks for nothing', async () => {
   const { device } = await renderApp({ access: 'denied' });
-  await openSettings();
+  await openTab('Settings');
   for (const button of ['Replay the tour', 'Next', 'Next', 'Continue']) await press(button);
   expect(screen.queryByText('3 of 3')).toBeNull();
   expect(screen.getByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
   expect(device.positionSensor.requestAccess).not.toHaveBeenCalled();
-});
-
-test('the privacy policy can be read in Settings', async () => {
-  await renderApp();
-  await openSettings();
-  await press('Privacy policy');
-  expect(screen.getByText(/with the phone locked only during a walk/)).toBeOnTheScreen();
 });
 
 test('every line of Overpass is tall enough for a capital’s fada', async () => {

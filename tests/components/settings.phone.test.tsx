@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { openTab, renderApp } from '../support/renderApp';
+import { openTab, press, renderApp } from '../support/renderApp';
 import { withFakeClock } from '../support/runningApp';
 
 withFakeClock();
@@ -23,4 +23,26 @@ test('the map credits every source in one line', async () => {
   expect(
     screen.getByText(/© OpenStreetMap contributors.+© OpenMapTiles.+Copernicus$/),
   ).toBeTruthy();
+});
+
+test('Settings shows the versions and credits, and replays the tour', async () => {
+  const { device } = await renderApp();
+  await openTab('Settings');
+  for (const text of [
+    '1.2.3',
+    device.manifest.version,
+    /^© OpenStreetMap contributors/,
+    /history stays on this phone/,
+  ]) {
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  }
+  await press('Replay the tour');
+  expect(screen.getByText('1 of 3')).toBeOnTheScreen();
+});
+
+test('the privacy policy can be read in Settings', async () => {
+  await renderApp();
+  await openTab('Settings');
+  await press('Privacy policy');
+  expect(screen.getByText(/with the phone locked only during a walk/)).toBeOnTheScreen();
 });
