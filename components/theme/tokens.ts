@@ -1,5 +1,4 @@
-import { Appearance } from 'react-native';
-import { create } from 'zustand';
+import { useIsDark } from '@/hooks/useIsDark';
 
 const LIGHT = {
   isDark: false,
@@ -63,11 +62,6 @@ const DARK: Colours = {
   waterName: '#86B7D6',
   landmark: '#B3A58F',
 };
-
-// Not useColorScheme, which in a browser reads the media query on every render. Chromium sends no
-// event for a change that has been read already, so a render at that moment would keep the old theme.
-const useIsDark = create(() => Appearance.getColorScheme() === 'dark');
-Appearance.addChangeListener(({ colorScheme }) => useIsDark.setState(colorScheme === 'dark', true));
 
 export function useColours(): Colours {
   return useIsDark() ? DARK : LIGHT;

@@ -4,7 +4,7 @@ import path from 'node:path';
 import Sqlite from 'better-sqlite3';
 
 import { BuildError } from '@/services/dataBuild/BuildError';
-import { digestOf } from '@/services/dataBuild/inputKey';
+import { digestOf } from '@/services/dataBuild/digest';
 import { readManifest } from '@/services/dataBuild/write/output';
 import { SCHEMA } from '@/services/dataBuild/write/schema';
 import { DATA_FILES, DATA_FORMAT, type DataManifest } from '@/utils/data/dataVersion';

@@ -1,9 +1,9 @@
-import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, statSync } from 'node:fs';
 import path from 'node:path';
 
 import { buildSync } from 'esbuild';
 
+import { digestOf } from '@/services/dataBuild/digest';
 import { BASE_MAP_FILE } from '@/services/dataBuild/read/baseMap';
 import { SAMPLE } from '@/services/dataBuild/read/chooseSources';
 import { LEVEL_FILES } from '@/services/dataBuild/read/osm/levels';
@@ -26,10 +26,6 @@ export function inputKeyOf(sources: string, baseMapFile: string | null): string 
 
 export function haveSameFiles(a: string, b: string): boolean {
   return a.split('-')[0] === b.split('-')[0];
-}
-
-export function digestOf(pieces: (string | Buffer)[]): string {
-  return pieces.reduce((hash, piece) => hash.update(piece), createHash('md5')).digest('hex');
 }
 
 function stemOf(name: string): string {

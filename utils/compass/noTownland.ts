@@ -1,5 +1,6 @@
 import { isInIreland } from '@/utils/coordinates/ireland';
-import { type LatLon, scaleAt, toLatLon, toVertex } from '@/utils/geometry/outline';
+import { pointAlong } from '@/utils/geometry/nearest';
+import type { LatLon } from '@/utils/geometry/outline';
 import type { Place } from '@/utils/location/place';
 
 /** Null where the data cannot tell. */
@@ -27,13 +28,8 @@ export function edgeAhead(
 ): { distanceM: number; isWater: boolean } | null {
   const gap = surroundings.gap(standpoint.lat, standpoint.lon, headingDeg);
   if (!gap) return null;
-  const [x, y] = toVertex(standpoint);
-  const { xM, yM } = scaleAt(standpoint.lat);
-  const headingRad = (headingDeg * Math.PI) / 180;
-  const isWater = PAST_EDGE_M.map((pastM) => Math.min(gap.toM, gap.fromM + pastM)).some((atM) =>
-    isWaterAt?.(
-      toLatLon([x + (Math.sin(headingRad) * atM) / xM, y + (Math.cos(headingRad) * atM) / yM]),
-    ),
+  const isWater = PAST_EDGE_M.map((pastM) => Math.min(gap.toM, gap.fromM + pastM)).some(
+    (distanceM) => isWaterAt?.(pointAlong(standpoint, { bearingDeg: headingDeg, distanceM })),
   );
   return { distanceM: gap.fromM, isWater };
 }

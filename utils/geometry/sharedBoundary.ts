@@ -81,13 +81,17 @@ function spanBeside([a, b]: Segment, [p, q]: Segment, { xM, yM }: Scale): [numbe
   const dx = (b[0] - a[0]) * xM;
   const dy = (b[1] - a[1]) * yM;
   const edgeM = Math.sqrt(dx * dx + dy * dy);
-  const along = (v: Vertex): number => ((v[0] - a[0]) * xM * dx + (v[1] - a[1]) * yM * dy) / edgeM;
-  const aside = (v: Vertex): number => ((v[1] - a[1]) * yM * dx - (v[0] - a[0]) * xM * dy) / edgeM;
-  const slope = (aside(q) - aside(p)) / (along(q) - along(p));
+  // With no closures, which are slow to make under tsx: the data build calls this millions of times.
+  const pAlongM = ((p[0] - a[0]) * xM * dx + (p[1] - a[1]) * yM * dy) / edgeM;
+  const qAlongM = ((q[0] - a[0]) * xM * dx + (q[1] - a[1]) * yM * dy) / edgeM;
+  const pAsideM = ((p[1] - a[1]) * yM * dx - (p[0] - a[0]) * xM * dy) / edgeM;
+  const qAsideM = ((q[1] - a[1]) * yM * dx - (q[0] - a[0]) * xM * dy) / edgeM;
+  const slope = (qAsideM - pAsideM) / (qAlongM - pAlongM);
   if (!(Math.abs(slope) <= MAX_SLOPE)) return null;
-  const startAsideM = aside(p) - slope * along(p);
-  let fromM = Math.max(0, Math.min(along(p), along(q)));
-  let toM = Math.min(edgeM, Math.max(along(p), along(q)));
+
+  const startAsideM = pAsideM - slope * pAlongM;
+  let fromM = Math.max(0, Math.min(pAlongM, qAlongM));
+  let toM = Math.min(edgeM, Math.max(pAlongM, qAlongM));
   if (slope === 0) {
     if (Math.abs(startAsideM) > BESIDE_M) return null;
   } else {

@@ -8,6 +8,9 @@ import { NO_MEMORY_TEXT, OUT_OF_MEMORY } from '@/services/dataBuild/process/expl
 import { exitOn, whileCatchingSignals } from '@/services/dataBuild/process/signals';
 import { removeAbandoned } from '@/services/dataBuild/temporary';
 
+/** The build makes millions of short-lived vertices, and is slow if V8 keeps stopping to collect them. */
+const ROOM_FOR_GARBAGE = '--max-semi-space-size=64';
+
 export type BuildRequest = Omit<BuildOptions, 'log'>;
 
 /**
@@ -16,6 +19,7 @@ export type BuildRequest = Omit<BuildOptions, 'log'>;
  */
 export async function buildApart(request: BuildRequest): Promise<void> {
   const child = fork(path.join(__dirname, 'buildProcess.ts'), {
+    execArgv: [...process.execArgv, ROOM_FOR_GARBAGE],
     stdio: ['ignore', 'inherit', 'pipe', 'ipc'],
   });
   const places = new Set<string>();

@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 
 import { openShapefile } from '@/services/dataBuild/read/features/shapefile';
+import { addressUnder } from '@/services/dataBuild/read/network/address';
 import { cacheFolder } from '@/services/dataBuild/read/network/cache';
 import { downloadFile } from '@/services/dataBuild/read/network/download';
 import { LEVEL_FILES } from '@/services/dataBuild/read/osm/levels';
@@ -26,9 +27,9 @@ export function downloadFolder(): string {
 }
 
 async function downloadBoundaries(folder: string, log: Log): Promise<void> {
-  const baseUrl = (process.env.TOWNLAND_DOWNLOAD_URL || PUBLISHER_URL).replace(/\/$/, '');
+  const baseUrl = process.env.TOWNLAND_DOWNLOAD_URL || PUBLISHER_URL;
   for (const name of Object.values(LEVEL_FILES)) {
-    const url = `${baseUrl}/${name}`;
+    const url = addressUnder(baseUrl, `/${name}`);
     const check = (downloaded: string): unknown => openShapefile(downloaded, url);
     await downloadFile({ url, file: path.join(folder, name), check, log });
   }

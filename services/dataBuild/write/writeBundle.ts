@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { digestOf } from '@/services/dataBuild/inputKey';
+import { digestOf } from '@/services/dataBuild/digest';
 import { SAMPLE } from '@/services/dataBuild/read/chooseSources';
 import type { Log } from '@/services/dataBuild/report';
 import { extentOf } from '@/services/dataBuild/shape/land';

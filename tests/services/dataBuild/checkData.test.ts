@@ -3,7 +3,7 @@ import { cpSync, readFileSync, rmSync, truncateSync, writeFileSync } from 'node:
 import Sqlite from 'better-sqlite3';
 
 import { needSoundData } from '@/services/dataBuild/checkData';
-import { digestOf } from '@/services/dataBuild/inputKey';
+import { digestOf } from '@/services/dataBuild/digest';
 import { readManifest } from '@/services/dataBuild/write/output';
 
 import { command } from '../../support/commands';

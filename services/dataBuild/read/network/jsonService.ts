@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto';
 import { existsSync, statSync } from 'node:fs';
 import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
@@ -8,6 +7,8 @@ import pRetry from 'p-retry';
 import type { z } from 'zod';
 
 import { BuildError } from '@/services/dataBuild/BuildError';
+import { digestOf } from '@/services/dataBuild/digest';
+import { addressUnder } from '@/services/dataBuild/read/network/address';
 import { cacheFolder } from '@/services/dataBuild/read/network/cache';
 import { withTemporaryPath } from '@/services/dataBuild/temporary';
 import { messageOf } from '@/utils/general/errors';
@@ -59,8 +60,8 @@ export async function readService<T>(
   }
 
   const get: Get = async (address, schema) => {
-    const url = `${service.url.replace(/\/$/, '')}${address}`;
-    const file = path.join(folder, `${createHash('md5').update(url).digest('hex')}.json`);
+    const url = addressUnder(service.url, address);
+    const file = path.join(folder, `${digestOf([url])}.json`);
     const isCached = existsSync(file);
     const body = isCached ? JSON.parse(await readFile(file, 'utf8')) : await request(service, url);
     const parsed = schema.safeParse(body);
@@ -82,7 +83,7 @@ export async function readService<T>(
   } catch (error) {
     if (!(error instanceof BuildError)) throw error;
     if (!(error instanceof RequestError)) await emptyCache();
-    throw new BuildError(`${service.name}: ${error.message} ${service.wayOut}`);
+    throw new BuildError(`${service.name}: ${error.message} ${service.wayOut}`, { cause: error });
   }
 }
 
