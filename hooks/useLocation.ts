@@ -13,11 +13,6 @@ export function useLocation<T>(select: (state: LocationState) => T): T {
   return useStore(useApp().location.store, useShallow(select));
 }
 
-/** Reads the location at the moment of a tap, with no render as it changes. */
-export function useReadLocation(): () => LocationState {
-  return useApp().location.store.getState;
-}
-
 /** How far the place can be trusted, and that in a few words. */
 export function useFixStatus(): { status: FixStatus; text: string } {
   const strings = useStrings(locationStrings);

@@ -6,9 +6,9 @@ import { at, box } from './district';
  * The district's ground, in its own metres east and north. A plain of 100 m bears one round hill, due
  * north. The lake fills the gap east of Eastfield, and a road runs through the village in Westfield.
  */
-export const PLAIN_M = 100;
-export const SUMMIT = { nameEn: 'Slieveard', nameGa: 'An Sliabh Ard', at: [0, 7000], heightM: 500 };
-export const VILLAGE = { nameEn: 'Abbeyvale', nameGa: 'Gleann na Mainistreach', at: [-550, 50] };
+const PLAIN_M = 100;
+const SUMMIT = { nameEn: 'Slieveard', nameGa: 'An Sliabh Ard', at: [0, 7000], heightM: 500 };
+const VILLAGE = { nameEn: 'Abbeyvale', nameGa: 'Gleann na Mainistreach', at: [-550, 50] };
 const HILL_RADIUS_M = 2000;
 
 export function feature(type, coordinates, properties) {

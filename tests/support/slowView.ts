@@ -10,7 +10,7 @@ const E2 = FLATTENING * (2 - FLATTENING);
 const RAD = Math.PI / 180;
 
 /** Calls `visit(lat, lon, distanceM)` at each step along a geodesic, until it gives a value. */
-export function alongGeodesic({ lat, lon }, headingDeg, stepM, visit) {
+function alongGeodesic({ lat, lon }, headingDeg, stepM, visit) {
   let azimuth = headingDeg * RAD;
   for (let distanceM = stepM; distanceM <= 20_000; distanceM += stepM) {
     const sinLat = sin(lat * RAD);
@@ -36,7 +36,7 @@ export function bilinear(sampleAt) {
   };
 }
 
-export function slopeTo(groundM, eyeGroundM, distanceM) {
+function slopeTo(groundM, eyeGroundM, distanceM) {
   return (groundM - (0.87 * distanceM ** 2) / (2 * R) - eyeGroundM - 10) / distanceM;
 }
 

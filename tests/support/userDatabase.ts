@@ -16,7 +16,7 @@ export const visitNumber = (number: number, atMs = Date.parse('2027-06-20T10:00:
   visitAt(townlandNumber(number), atMs, randomUUID());
 
 /** A user database that is never damaged, opened by `open`. */
-export const userFileOf = (open: () => Database) => ({
+const userFileOf = (open: () => Database) => ({
   open: async () => open(),
   setAside: () => Promise.reject(new Error('This database is not meant to be damaged')),
   openSetAside: async () => null,

@@ -9,7 +9,7 @@ export interface Vector {
 }
 
 /** How the phone is held: the world's directions, as unit vectors in the phone's axes. */
-export interface Attitude {
+interface Attitude {
   east: Vector;
   north: Vector;
   up: Vector;

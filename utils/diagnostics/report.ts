@@ -10,7 +10,7 @@ const LOCATING_NUMBER = /-?\d+[.,]\d{3,}|\d{3,}(?: \d{3,})+|\d{5,}/g;
 const ADDRESS = /(\w:\/\/[^\s/]*\/)[^\s'"]+/g;
 const HIDDEN = '…';
 
-export interface Diagnosis {
+interface Diagnosis {
   appVersion: string;
   dataVersion: string;
   system: string;

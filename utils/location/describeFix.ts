@@ -23,7 +23,7 @@ export function describeFix(state: LocationState, strings: Strings): string {
   }
 }
 
-export function formatAccuracy(accuracyM: number): string {
+function formatAccuracy(accuracyM: number): string {
   return accuracyM < 1000
     ? `±${Math.ceil(accuracyM)}\u00a0m`
     : `±${(accuracyM / 1000).toFixed(1)}\u00a0km`;

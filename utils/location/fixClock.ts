@@ -4,7 +4,7 @@ import type { Fix, PositionReading } from '@/utils/location/position';
 const SAME_LAG_MS = 3000;
 
 /** Dates readings by the phone's clock, whatever clock stamped them. */
-export interface FixClock {
+interface FixClock {
   /** Null for a reading that repeats an earlier one. Only a watch's first may be a cached one. */
   fromWatch(reading: PositionReading, isFirst: boolean, nowMs: number): Fix | null;
   /** Readings that waited to be delivered, the oldest first. */

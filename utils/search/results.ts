@@ -38,7 +38,7 @@ export interface FoundAreas {
   unknownPlaces: string[];
 }
 
-export interface ResultGroup {
+interface ResultGroup {
   likeness: Likeness;
   isElsewhere: boolean;
   /** Empty except for exact namesakes, which are listed county by county. */

@@ -5,7 +5,7 @@ import { clamp } from '@/utils/general/numbers';
 const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
 
-export interface NamedTownland extends Names, CountyNames {
+interface NamedTownland extends Names, CountyNames {
   id: string;
 }
 

@@ -16,7 +16,7 @@ export interface Stay {
   isCleared?: boolean;
 }
 
-export interface Step {
+interface Step {
   /** Those within 15 minutes of the fix, in order: all that the rule remembers. */
   stays: Stay[];
   /** The times at which the walker is now known to have been visiting the fix's townland. */

@@ -35,7 +35,7 @@ export function northOf(eye: Viewpoint, eastM: number, y: number): number {
 }
 
 /** At distance d, a column's line is at x + (dx + ddx d) d and y + (dy + ddy d) d. */
-export interface SightLine {
+interface SightLine {
   dx: number;
   dy: number;
   ddx: number;

@@ -6,7 +6,7 @@ const GAP_MS = 3000;
 const PATIENCE = 3;
 
 /** Puts readings back in order: Android delivers each batch as a job, in no promised order. */
-export interface ReadingQueue {
+interface ReadingQueue {
   /** Gives the readings that are ready, the oldest first, with no stamp twice. */
   add(batch: PositionReading[]): PositionReading[];
   drain(): PositionReading[];

@@ -10,7 +10,7 @@ import {
 import { clamp } from '@/utils/general/numbers';
 
 /** A line through the island, with a height in metres at each turn. */
-export type Course = [x: number, y: number, heightM: number][];
+type Course = [x: number, y: number, heightM: number][];
 
 /** In cells from the centre: past the islet, and short of where the cells end. */
 const OPEN_SEA = 6.9;

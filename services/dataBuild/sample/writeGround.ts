@@ -32,7 +32,7 @@ export function writeGround(folder: string, plan: GroundPlan): void {
 }
 
 /** The samples of the box, edges included. */
-export function geoTiffOf({ box, heightAt }: Omit<GroundPlan, 'layers'>): Uint8Array {
+function geoTiffOf({ box, heightAt }: Omit<GroundPlan, 'layers'>): Uint8Array {
   const [west, south] = sampleAt([box.minX, box.minY]);
   const [east, north] = sampleAt([box.maxX, box.maxY]);
   const [width, height] = [east - west + 1, north - south + 1];

@@ -9,8 +9,8 @@ import { type Sight, sightOfSlice, sightOfSummit } from '@/utils/view/picture/si
 import { type Summit, summitLabel } from '@/utils/view/summits';
 import { COLUMN_DEG, VIEW_REACH_M, wrapColumn } from '@/utils/view/viewpoint';
 
-export const LABEL_SIZE = 14;
-export const LINE_HEIGHT = 19;
+const LABEL_SIZE = 14;
+const LINE_HEIGHT = 19;
 const PADDING = 4;
 /** A longer name goes on two lines. */
 const WIDEST = 150;

@@ -41,7 +41,7 @@ CREATE TABLE SearchRegions (
 
 const BLOCK_SIZE = 96;
 
-export interface SearchableArea extends AllNames {
+interface SearchableArea extends AllNames {
   key: number;
   level: Level;
   parishKey: number | null;
@@ -50,7 +50,7 @@ export interface SearchableArea extends AllNames {
   countyKeys: number[];
 }
 
-export interface SearchableLandmark extends Names {
+interface SearchableLandmark extends Names {
   key: number;
   townlandKey: number | null;
 }
