@@ -208,3 +208,12 @@ test('an update waits whole, then replaces code and data together and keeps the 
   expect(saved.filter((name) => !newNames.includes(name))).toEqual([]);
   expect(saved.filter((name) => DATABASE.test(name))).toHaveLength(1);
 });
+
+test('a page that is not on HTTPS says so, and fetches no data', async () => {
+  const site = await publish(FOLDERS.districtWeb);
+  const prepare = ({ page }) =>
+    page.addInitScript("Object.defineProperty(window, 'isSecureContext', { value: false })");
+  const { sees } = await visit(site, { prepare, isFirstLaunch: true });
+  await sees('This needs a secure address');
+  expect(site.paths.filter((url) => DATABASE.test(url))).toEqual([]);
+});
