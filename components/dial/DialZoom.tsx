@@ -5,9 +5,9 @@ import { IconAction } from '@/components/common/Action';
 import { Type } from '@/components/common/Type';
 import { PRESSED, TARGET, useColours } from '@/components/theme/tokens';
 import { useStrings } from '@/hooks/useSettings';
-import { barLengthM, RANGES_M } from '@/utils/dial/dialScale';
+import { RANGES_M } from '@/utils/dial/dialScale';
 import type { Sheet } from '@/utils/dial/dialScene';
-import { formatDistance } from '@/utils/general/format';
+import { scaleBarOf } from '@/utils/general/scaleBar';
 import { dialStrings } from '@/utils/strings/dial';
 
 const LONGEST_BAR = 56;
@@ -23,8 +23,7 @@ interface Props {
 export const DialZoom = memo(function DialZoom({ sheet, isChosen, onChoose }: Props): ReactNode {
   const strings = useStrings(dialStrings);
   const { muted } = useColours();
-  const barM = barLengthM(sheet.pointsPerM, LONGEST_BAR);
-  const distance = formatDistance(barM).replace('.0', '');
+  const { label: distance, width } = scaleBarOf(1 / sheet.pointsPerM, LONGEST_BAR);
   const step = (icon: 'plus' | 'minus', label: string, by: number): ReactNode => {
     const rangeM = RANGES_M[RANGES_M.indexOf(sheet.rangeM) + by];
     return (
@@ -36,10 +35,7 @@ export const DialZoom = memo(function DialZoom({ sheet, isChosen, onChoose }: Pr
       <Type kind="label" tone="muted" maxFontSizeMultiplier={1.3}>
         {distance}
       </Type>
-      <View
-        testID="dial-scale"
-        style={[styles.bar, { width: barM * sheet.pointsPerM, borderColor: muted }]}
-      />
+      <View testID="dial-scale" style={[styles.bar, { width, borderColor: muted }]} />
     </>
   );
   return (

@@ -3,12 +3,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { Type } from '@/components/common/Type';
 import { useColours } from '@/components/theme/tokens';
-import { scaleBarOf } from '@/utils/map/scaleBar';
+import { scaleBarOf } from '@/utils/general/scaleBar';
+
+const LONGEST_BAR = 110;
 
 /** Our own, since MapLibre's on phones would be in miles wherever the region's roads are. */
 export function ScaleBar({ metresPerPoint }: { metresPerPoint: number }): ReactNode {
   const { ink, plate } = useColours();
-  const { label, width } = scaleBarOf(metresPerPoint);
+  const { label, width } = scaleBarOf(metresPerPoint, LONGEST_BAR);
   return (
     <View testID="scale-bar" style={[styles.plate, { backgroundColor: plate }]}>
       <Type kind="small" maxFontSizeMultiplier={1.5}>

@@ -15,7 +15,6 @@ const BOUNDARY_SHARE = 0.72;
 /** A range is kept until the need has changed by this factor. */
 const SLACK = 1.25;
 const EIGHT_WAYS_DEG = [0, 45, 90, 135, 180, 225, 270, 315];
-const BAR_LENGTHS_M = [20, 50, 100, 200, 500, 1000, 2000];
 
 function rangeOfAtLeast(neededM: number): number {
   return RANGES_M.find((rangeM) => rangeM >= neededM) ?? FACING_REACH_M;
@@ -51,11 +50,6 @@ function neededAround(point: LatLon, surroundings: Surroundings, current: Townla
 /** The range that brings the faced townland into view, or 0 if `rangeM` shows it already. */
 export function rangeFacing(facedM: number, rangeM: number): number {
   return facedM <= rangeM * 0.85 ? 0 : rangeOfAtLeast(facedM / BOUNDARY_SHARE);
-}
-
-/** The longest round distance that fits a scale bar. */
-export function barLengthM(pointsPerM: number, mostPoints: number): number {
-  return BAR_LENGTHS_M.filter((m) => m * pointsPerM <= mostPoints).pop() ?? BAR_LENGTHS_M[0];
 }
 
 /** The walker's dot shrinks as the range grows, so that it never covers a boundary 100 m away. */

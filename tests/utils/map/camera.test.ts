@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 
+import { scaleBarOf } from '@/utils/general/scaleBar';
 import { courseBetween } from '@/utils/geometry/nearest';
 import { toShape, toVertex } from '@/utils/geometry/outline';
 import { cameraToFit, metresPerPoint, toMercator } from '@/utils/map/camera';
 import { cameraOnLand } from '@/utils/map/landInSight';
 import { levelAt } from '@/utils/map/levels';
-import { scaleBarOf } from '@/utils/map/scaleBar';
 
 const RUNS = { seed: 12, numRuns: 300 };
 const between = (min, max) => fc.double({ min, max, noNaN: true });
@@ -80,7 +80,7 @@ test('the scale bar is as long as the distance that it names', () => {
   fc.assert(
     fc.property(between(51, 56), between(4, 17), (lat, zoom) => {
       const camera = { lat, lon: -8, zoom };
-      const { label, width } = scaleBarOf(metresPerPoint(camera));
+      const { label, width } = scaleBarOf(metresPerPoint(camera), 110);
       const [, figure, kilo] = label.match(/^([125]0*)\u00a0(k?)m$/);
       const end = { lat, lon: -8 + (width / 512 / 2 ** zoom) * 360 };
       expect(courseBetween(camera, end).distanceM / figure / (kilo ? 1000 : 1)).toBeCloseTo(1, 3);
