@@ -11,5 +11,5 @@ export function TapGuard(): ReactNode {
   const [isUp, setUp] = useState(true);
   useTimeout(isUp, GUARD_MS, () => setUp(false));
   // React Native would drop a view that draws nothing, and touches would pass.
-  return isUp && <View collapsable={false} style={StyleSheet.absoluteFill} />;
+  return isUp && <View testID="tap-guard" collapsable={false} style={StyleSheet.absoluteFill} />;
 }

@@ -3,13 +3,14 @@ import { at, LONGEST } from '../support/district';
 
 const open = browserSuite();
 
-async function setLocation({ page, press, sees }, { lat, lon }, name) {
+async function setLocation({ page, press, sees, takesTouches }, { lat, lon }, name) {
   await press('Location menu');
   await page.getByRole('dialog').getByRole('button', { name: 'Set location…' }).click();
   await page.getByRole('textbox').fill(`${lat} ${lon}`);
   await sees(name, page.getByTestId('preview'));
   await press('Save');
   await sees('Simulated location');
+  await takesTouches();
 }
 
 test('the card follows a walker over a boundary, and a screen reader is told', async () => {

@@ -76,7 +76,7 @@ test('a swipe up the dial scrolls the page, and one across it turns the dial', a
 });
 
 test('names on the dial are 14 points or more, and a tap names any shape', async () => {
-  const { page, face, sees } = await open({ at: at(0, 0) });
+  const { page, face, sees, takesTouches } = await open({ at: at(0, 0) });
   await face(90);
   await sees('Eastfield', page.getByTestId('dial-tag'));
   await sees(/Northfield|Westfield/, page.getByTestId('dial-name'));
@@ -84,6 +84,7 @@ test('names on the dial are 14 points or more, and a tap names any shape', async
     texts.map((text) => parseFloat(getComputedStyle(text).fontSize)),
   );
   expect(Math.min(...sizes)).toBeGreaterThanOrEqual(14);
+  await takesTouches();
   const { x, y } = await page.getByTestId('dial-walker').boundingBox();
   await page.mouse.click(x, y + 115);
   await sees('Westfield', page.getByTestId('picked'));

@@ -72,6 +72,8 @@ export async function openPhone(
         reading: { quaternion },
       });
     },
+    /** A new screen takes no touch for a moment. Playwright's locators wait for that, and its mouse does not. */
+    takesTouches: () => page.getByTestId('tap-guard').waitFor({ state: 'detached' }),
     press: (name, role = 'button') => page.getByRole(role, { name }).first().click(),
     sees: (text, within = page.locator('body > :not([role=log])')) =>
       within.getByText(text).filter({ visible: true }).first().waitFor(),
