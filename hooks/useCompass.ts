@@ -8,7 +8,7 @@ import type { CompassState } from '@/utils/compass/compassState';
 
 /** Renders again only when the selection, or one of its members, changes. */
 export function useCompass<T>(select: (state: CompassState) => T): T {
-  return useStore(useApp().compass.store, useShallow(select));
+  return useStore(useApp().compass.words, useShallow(select));
 }
 
 /** Runs the heading sensor for a screen other than the Compass. Any number may ask at once. */

@@ -43,14 +43,14 @@ export function useNamedSight<T>(select: (sight: Sight, isTapped: boolean) => T)
     let last: T | null | undefined;
     function follow(): void {
       const { picture, tapped } = landView.store.getState();
-      const state = compass.store.getState();
+      const state = compass.words.getState();
       const sight =
         picture && viewPlaceOf(state) && namedSight(picture, tapped, state.headingDeg ?? 0);
       const next = sight && select(sight, sight === tapped);
       if (!shallow(next, last)) startTransition(() => setSelected((last = next)));
     }
     follow();
-    const stops = [landView.store.subscribe(follow), compass.store.subscribe(follow)];
+    const stops = [landView.store.subscribe(follow), compass.words.subscribe(follow)];
     return () => stops.forEach((stop) => stop());
   }, [landView, compass, select]);
   return selected;

@@ -17,17 +17,16 @@ interface Props {
   slot: number;
   panelWidth: number;
   height: number;
-  currentId?: string;
 }
 
-export const GroundPanel = memo(function GroundPanel({ currentId, ...frame }: Props): ReactNode {
+export const GroundPanel = memo(function GroundPanel(frame: Props): ReactNode {
   const colours = useViewColours();
   const { sign, onSignMuted } = useColours();
   const panel = useLandView(({ panels }) => panels[panelAtSlot(frame.slot)]);
   if (!panel) return null;
   // By id, so that a townland keeps its colour as the walker moves.
   const fillOf = (id: string): string =>
-    id === currentId
+    id === panel.currentId
       ? colours.here
       : colours.fields[
           [...id].reduce((sum, c) => sum + c.charCodeAt(0), 0) % colours.fields.length

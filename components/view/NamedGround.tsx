@@ -12,20 +12,20 @@ import type { Sight } from '@/utils/view/picture/sights';
 interface Props {
   panelWidth: number;
   height: number;
-  currentId?: string;
 }
 
 const idOf = ({ townland }: Sight): string | null => townland?.id ?? null;
 
 /** The townland that the card names, in yellow. Apart from the rest, so that turning redraws only it. */
-export function NamedGround({ currentId, ...frame }: Props): ReactNode {
+export function NamedGround(frame: Props): ReactNode {
   const { named } = useViewColours();
   const { ink, ahead, isDark } = useColours();
   const id = useNamedSight(idOf);
   const panels = useLandView((state) => state.panels);
-  if (!id || id === currentId) return null;
+  if (!id) return null;
   return SLOTS.map((slot) => {
-    const path = panels[panelAtSlot(slot)]?.townlands.get(id);
+    const panel = panels[panelAtSlot(slot)];
+    const path = id !== panel?.currentId && panel?.townlands.get(id);
     return path ? (
       <PanelArt key={slot} slot={slot} isWash {...frame}>
         <Path

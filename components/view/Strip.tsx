@@ -6,7 +6,6 @@ import { OWN_LAYER, useColours } from '@/components/theme/tokens';
 import { GroundPanel } from '@/components/view/GroundPanel';
 import { NamedGround } from '@/components/view/NamedGround';
 import { PanelNames } from '@/components/view/PanelNames';
-import { useCompass } from '@/hooks/useCompass';
 import { useLandView } from '@/hooks/useLandView';
 import { PANEL_COUNT, panelWidthOf, type Size, SLOTS } from '@/utils/view/picture/canvas';
 
@@ -20,14 +19,13 @@ interface Props extends Size {
 
 /** The whole circle as one long drawing. Turning only slides it, with no render. */
 export const Strip = memo(function Strip({ width, height, heading }: Props): ReactNode {
-  const currentId = useCompass(({ dialPlace }) => dialPlace?.current?.id);
   const panelWidth = panelWidthOf(width);
   const roundWidth = panelWidth * PANEL_COUNT;
   const slid = useAnimatedStyle(() => {
     const turns = heading.get() / 360;
     return { transform: [{ translateX: width / 2 - (turns - Math.floor(turns)) * roundWidth }] };
   });
-  const frame = { panelWidth, height, currentId };
+  const frame = { panelWidth, height };
   return (
     <Animated.View style={[styles.strip, { width: roundWidth }, slid]}>
       {SLOTS.map((slot) => (

@@ -3,6 +3,7 @@ import type { StoreApi } from 'zustand/vanilla';
 import { createFacingTracker } from '@/services/compass/facingTracker';
 import { createHeadingFeed } from '@/services/compass/headingFeed';
 import { createNeighbourFinder } from '@/services/compass/neighbourFinder';
+import { paced } from '@/services/compass/paced';
 import { createGuardedStore } from '@/services/diagnostics/guardedStore';
 import type { HeadingSensor, Stop } from '@/services/sensors/sensors';
 import type { Townlands } from '@/services/townlands/townlands';
@@ -13,6 +14,8 @@ import { hasMoved } from '@/utils/location/place';
 
 export interface Compass {
   store: StoreApi<CompassState>;
+  /** The same at a reader's pace, for all that is rendered and not animated. */
+  words: StoreApi<CompassState>;
   /** The heading sensor runs while the dial is shown, and the outlook is kept up only then. */
   setDialShown(isShown: boolean): void;
   /** Runs the heading sensor for another screen, until each caller has let go. */
@@ -110,6 +113,7 @@ export function createCompass(
 
   return {
     store,
+    words: paced(store, now),
     setDialShown(isShown) {
       isDialShown = isShown;
       runSensor();

@@ -1,8 +1,5 @@
 import type { Work } from '@/utils/general/work';
 
-/** Short enough that a frame, a tap or a fix never waits long. */
-const SLICE_MS = 14;
-
 export interface Slicing {
   run<T>(work: Work<T>): Promise<T>;
   /** Lets other tasks run. */
@@ -11,7 +8,7 @@ export interface Slicing {
 }
 
 /** Runs works a slice at a time, one after another. Once stopped, none of them ever settles. */
-export function startSlicing(): Slicing {
+export function startSlicing(sliceMs: () => number): Slicing {
   let isStopped = false;
   let timer: ReturnType<typeof setTimeout> | undefined;
   const pause = (): Promise<void> =>
@@ -22,7 +19,7 @@ export function startSlicing(): Slicing {
     async run(work) {
       for (;;) {
         await pause();
-        for (const untilMs = Date.now() + SLICE_MS; Date.now() < untilMs;) {
+        for (const untilMs = Date.now() + sliceMs(); Date.now() < untilMs;) {
           const step = work.next();
           if (step.done) return step.value;
         }

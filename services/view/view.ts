@@ -25,6 +25,9 @@ const MOVE_M = 40;
 /** Past this, the last picture is of somewhere else, and is not shown while the next is drawn. */
 const ELSEWHERE_M = 400;
 
+/** Work is done in longer slices until there is a picture, whose sliding they would hold up. */
+const SLICE_MS = { blank: 30, showing: 12 };
+
 export interface Subject extends Size {
   from: LatLon;
   currentId: string | null;
@@ -35,7 +38,7 @@ export interface Subject extends Size {
 export interface ViewState {
   picture: Picture | null;
   /** These two go by panel. They change one at a time, those in view first, so no render is long. */
-  panels: (Panel | undefined)[];
+  panels: ((Panel & Pick<Subject, 'currentId'>) | undefined)[];
   labels: (Label[] | undefined)[];
   tapped: Sight | null;
   hasFailed: boolean;
@@ -56,6 +59,7 @@ export function createViewService(db: Database, headingDeg: () => number): ViewS
   let last: Subject | null = null;
   let slicing: Slicing | null = null;
   let isWhole = false;
+  const sliceMs = (): number => (store.getState().picture ? SLICE_MS.showing : SLICE_MS.blank);
 
   async function draw(subject: Subject, { run, pause }: Slicing): Promise<void> {
     const canvas = canvasOf(await loadPanorama(db, subject.from, run), subject);
@@ -68,12 +72,14 @@ export function createViewService(db: Database, headingDeg: () => number): ViewS
     const put = <T>(list: T[], index: number, item: T): T[] =>
       Object.assign([...list], { [index]: item });
     async function showPanel(index: number): Promise<void> {
-      const panel = await run(drawPanel(canvas, index));
+      const panel = { ...(await run(drawPanel(canvas, index))), currentId: subject.currentId };
+      await pause();
       store.setState(({ panels }) => ({ panels: put(panels, index, panel), hasFailed: false }));
     }
 
     for (const index of inView) await showPanel(index);
     const picture = await run(pictureOf(canvas, subject.currentId, subject.nameOf));
+    await pause();
     store.setState({ picture, tapped: null });
     for (const index of order) {
       if (!inView.includes(index)) await showPanel(index);
@@ -100,7 +106,7 @@ export function createViewService(db: Database, headingDeg: () => number): ViewS
       if (isAlike && (slicing ? movedM < ELSEWHERE_M : isWhole && movedM < MOVE_M)) return;
       stop();
       if (movedM >= ELSEWHERE_M || last?.width !== subject.width) store.setState(BLANK);
-      [last, isWhole, slicing] = [subject, false, startSlicing()];
+      [last, isWhole, slicing] = [subject, false, startSlicing(sliceMs)];
       const own = slicing;
       draw(subject, own).catch((error) => {
         logError('Drawing the View', error);

@@ -64,7 +64,11 @@ export function* drawPanel(canvas: Canvas, index: number): Work<Panel> {
   }
   const water = outline(stretchesBy(bands, ({ isWater }) => isWater || undefined).get(true));
   yield;
-  const shaded = columns.map((column) => shadedStretches(panorama, column));
+  const shaded: number[][][] = [];
+  for (const column of columns) {
+    shaded.push(shadedStretches(panorama, column));
+    yield;
+  }
   const speck = 2 * OVERLAP + 2;
   const shades: string[] = [];
   for (let level = 0; level < SHADE_GRADIENTS.length; level++) {
