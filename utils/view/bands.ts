@@ -46,13 +46,11 @@ function bandsAlong(
   townlands: ViewTownland[],
 ): Band[] {
   const horizon = horizons[column];
-  const [steps, nearestM, slopeOf, distance, indexOf] = [
-    STEPS_M,
-    NEAREST_M,
-    slopeAt,
-    distanceOf,
-    shapeOf,
-  ];
+  const steps = STEPS_M;
+  const nearestM = NEAREST_M;
+  const slopeOf = slopeAt;
+  const distance = distanceOf;
+  const indexOf = shapeOf;
   const crossings = new Int32Array(unsorted).sort();
   const bands: Band[] = [];
   const within: number[] = [];

@@ -38,7 +38,10 @@ export function* findCrossings(eye: Viewpoint, shapes: Shape[]): Work<Crossing[]
 }
 
 function addRing(eye: Viewpoint, ring: Ring, index: number, columns: Crossing[][]): void {
-  const [count, sines, cosines, reachM] = [COLUMN_COUNT, SINES, COSINES, VIEW_REACH_M];
+  const count = COLUMN_COUNT;
+  const sines = SINES;
+  const cosines = COSINES;
+  const reachM = VIEW_REACH_M;
   const perRadian = count / (2 * Math.PI);
   let lastEast = 0;
   let lastNorth = 0;

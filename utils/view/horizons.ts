@@ -61,7 +61,8 @@ function castHorizon(eye: Viewpoint, terrain: Terrain, column: number, into: Hor
   const ddx = line.ddx * COLUMNS_PER_UNIT;
   const ddy = line.ddy * ROWS_PER_UNIT;
   // Hot loops would pay for each read of an import or export.
-  const [height, steps] = [heightAt, STEPS_M];
+  const height = heightAt;
+  const steps = STEPS_M;
   terrain.unpack(x, y, 1, -Infinity);
   const eyeM = height(heights, width, x, y) + EYE_M;
   let steepest = -Infinity;

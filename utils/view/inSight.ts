@@ -24,7 +24,9 @@ export function* findInSight(eye: Viewpoint, horizons: Horizon[], reach: Box): W
 
   function mark(horizon: Horizon, column: number): void {
     const { dx, dy, ddx, ddy } = sightLineOf(eye, column);
-    const [x, y, steps] = [eye.x - west * WIDTH, eye.y - south * HEIGHT, STEPS_M];
+    const x = eye.x - west * WIDTH;
+    const y = eye.y - south * HEIGHT;
+    const steps = STEPS_M;
     for (let step = 0, count = steps.length, last = -Infinity; step < count; step++) {
       if (horizon[step] === last) continue;
       last = horizon[step];

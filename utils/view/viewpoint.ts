@@ -47,7 +47,8 @@ export const SINES = Float64Array.from({ length: COLUMN_COUNT }, (_, i) => Math.
 export const COSINES = SINES.map((_, i) => Math.cos(radiansOf(i)));
 
 export function sightLineOf({ xM, yM, bend }: Viewpoint, column: number): SightLine {
-  const [east, north] = [SINES[column], COSINES[column]];
+  const east = SINES[column];
+  const north = COSINES[column];
   return {
     dx: east / xM,
     dy: north / yM,

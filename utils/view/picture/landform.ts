@@ -17,7 +17,8 @@ export function hiddenStretches(horizon: Horizon, leastShare: number): number[] 
   const stretches: number[] = [];
   for (let step = 1, ridge = 0, count = steps.length; step < count; step++) {
     if (horizon[step] === horizon[ridge]) continue;
-    const [nearM, farM] = [steps[ridge], steps[step - 1]];
+    const nearM = steps[ridge];
+    const farM = steps[step - 1];
     if (farM - nearM > nearM * leastShare + SIDE.leastM) stretches.push(nearM, farM);
     ridge = step;
   }
@@ -33,8 +34,11 @@ export function shadedStretches({ eye, terrain, horizons }: Relief, column: numb
   const { dx, dy, ddx, ddy } = sightLineOf(eye, column);
   const rightX = (COSINES[column] / eye.xM) * COLUMNS_PER_UNIT;
   const rightY = (-SINES[column] / eye.yM) * ROWS_PER_UNIT;
-  const [horizon, steps, height] = [horizons[column], STEPS_M, heightAt];
-  const [perX, perY] = [COLUMNS_PER_UNIT, ROWS_PER_UNIT];
+  const horizon = horizons[column];
+  const steps = STEPS_M;
+  const height = heightAt;
+  const perX = COLUMNS_PER_UNIT;
+  const perY = ROWS_PER_UNIT;
   const stretches = SHADE_GRADIENTS.map((): number[] => []);
   let lastM = 0;
   let lastFall = 0;

@@ -19,7 +19,8 @@ export function* slicesOf({ panorama, height, yAt }: Canvas): Work<Slice[][]> {
     const slices: Slice[] = [];
     for (const { townland, isWater, nearM, farM } of panorama.bands[column]) {
       if (!townland || isWater) continue;
-      const [top, bottom] = [yAt(horizon, farM), Math.min(height, yAt(horizon, nearM))];
+      const top = yAt(horizon, farM);
+      const bottom = Math.min(height, yAt(horizon, nearM));
       if (top < bottom) slices.push({ townland, column, top, bottom });
     }
     columns.push(slices);

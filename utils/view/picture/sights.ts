@@ -15,7 +15,8 @@ export interface Sight extends Seen {
 
 function sightOf(canvas: Canvas, seen: Seen, column: number, y: number): Sight {
   const { townland, isWater, distanceM } = seen;
-  const [bearingDeg, x] = [column * COLUMN_DEG, column * canvas.columnWidth];
+  const bearingDeg = column * COLUMN_DEG;
+  const x = column * canvas.columnWidth;
   return { townland, isWater, distanceM, summit: null, bearingDeg, x, y };
 }
 

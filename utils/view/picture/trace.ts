@@ -29,7 +29,9 @@ export function traceRings(
       distances.push(distanceM);
       joins.push(-1, -1);
     }
-    let [left, right, waiting] = [leftStart, rightStart, -1];
+    let left = leftStart;
+    let right = rightStart;
+    let waiting = -1;
     while (left < rightStart || right < ends.length) {
       const isLeft =
         right === ends.length || (left < rightStart && distances[left] <= distances[right]);
@@ -49,7 +51,8 @@ export function traceRings(
     // Having come in on one side of an end, leave by the other.
     for (let slot = start; joins[slot] >= 0;) {
       const next = joins[slot];
-      const [from, to] = [ends[slot >> 1], ends[next >> 1]];
+      const from = ends[slot >> 1];
+      const to = ends[next >> 1];
       joins[slot] = joins[next] = -1;
       ring.push(from);
       if (from.column === to.column) {
