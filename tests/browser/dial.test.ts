@@ -55,9 +55,10 @@ test('with compass mode off, three neighbours show on the smallest phone', async
 });
 
 test('a swipe up the dial scrolls the page, and one across it turns the dial', async () => {
-  const { page, cdp, face, sees } = await atSetLocation({ ...SMALL, hasTouch: true });
+  const { page, cdp, face, sees, takesTouches } = await atSetLocation({ ...SMALL, hasTouch: true });
   await face(350);
   await sees('350° N', page.getByTestId('heading'));
+  await takesTouches();
   async function swipe(byX, byY) {
     const { x, y, width } = await page.getByRole('slider').boundingBox();
     const touch = (type, ...touchPoints) =>

@@ -74,3 +74,22 @@ test('the list gives the townlands and summits in view, the nearest first', asyn
   await page.getByTestId('in-view').filter({ hasText: 'Northfield' }).first().click();
   await sees('Northfield', page.getByTestId('area'));
 });
+
+test('the guide’s flag stands at its bearing, and waits at the side once that is out of view', async () => {
+  const { page, view, card, face, press, sees } = await openView();
+  await card.click();
+  await press('Guide me there');
+  await sees(LONGEST.nameEn, page.getByTestId('guide'));
+  async function flagShare(headingDeg) {
+    await face(headingDeg);
+    await sees(`${headingDeg}°`, page.getByTestId('view-heading').locator('..'));
+    await page.waitForTimeout(500);
+    const [frame, flag] = [
+      await view.boundingBox(),
+      await view.getByTestId('guide-marker').boundingBox(),
+    ];
+    return (flag.x + flag.width / 2 - frame.x) / frame.width;
+  }
+  expect(await flagShare(345)).toBeCloseTo(0.75, 1);
+  expect(await flagShare(120)).toBeCloseTo(0.04, 1);
+});
